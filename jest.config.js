@@ -1,0 +1,33 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const common = {
+  roots: ['<rootDir>/src', '<rootDir>/tools'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@tools/(.*)$': '<rootDir>/tools/$1',
+    '^@modules/(.*)$': '<rootDir>/modules/$1',
+  },
+};
+const seedProperties = '<rootDir>/tools/support/seedProperties.ts';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      transform: {
+        '\\.[mt]?[jt]s$': '<rootDir>/tools/support/jestTransform.js',
+      },
+      setupFiles: [seedProperties],
+    },
+    {
+      ...common,
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
+      setupFiles: [...expoPreset.setupFiles, seedProperties],
+    },
+  ],
+};

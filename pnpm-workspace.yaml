@@ -1,0 +1,8 @@
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+allowBuilds:
+  '@ast-grep/lang-kotlin': true
+  '@ast-grep/lang-swift': true
+  better-sqlite3: true
+  esbuild: true
+  unrs-resolver: true

@@ -1,0 +1,20 @@
+import { createDatabase, type Database } from '@/shared/db/database';
+import { migrate } from '@/shared/db/migrate';
+import type { Connection } from '@/shared/db/sql';
+
+import { journal } from './migrations/001-journal';
+import { fog } from './migrations/002-fog';
+
+/** Append only: a released migration never changes. */
+export const MIGRATIONS = [journal, fog];
+
+export async function openStorage(connection: Connection): Promise<Database> {
+  const db = createDatabase(connection);
+  try {
+    await migrate(db, MIGRATIONS);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+  return db;
+}

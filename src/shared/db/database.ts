@@ -1,0 +1,83 @@
+import type { Connection, SqlReader, SqlWriter } from './sql';
+
+/** What a commit changed: topics such as `trips`, each with the keys that its writer named. */
+export type Changes = ReadonlyMap<string, ReadonlySet<number>>;
+
+export interface Transaction extends SqlWriter {
+  /** Tells subscribers after the commit. Queries whose key starts with the topic are read again. */
+  changed(topic: string, keys?: Iterable<number>): void;
+}
+
+/**
+ * The one queue in front of SQLite. Reads wait in it too, so they never see half a
+ * transaction. A job that calls the database again, not its argument, waits for ever.
+ */
+export interface Database {
+  read<T>(job: (reader: SqlReader) => Promise<T>): Promise<T>;
+  write<T>(
+    job: (tx: Transaction) => Promise<T>,
+    options?: { urgent: boolean }
+  ): Promise<T>;
+  /** For what SQLite refuses inside a transaction: pragmas, VACUUM, ATTACH. */
+  maintain<T>(job: (writer: SqlWriter) => Promise<T>): Promise<T>;
+  subscribe(listener: (changes: Changes) => void): () => void;
+  close(): Promise<void>;
+}
+
+export function createDatabase(connection: Connection): Database {
+  const urgentJobs: (() => Promise<void>)[] = [];
+  const otherJobs: (() => Promise<void>)[] = [];
+  const listeners = new Set<(changes: Changes) => void>();
+  let draining = false;
+
+  async function drain(): Promise<void> {
+    draining = true;
+    for (let job; (job = urgentJobs.shift() ?? otherJobs.shift());) await job();
+    draining = false;
+  }
+
+  function enqueue<T>(job: () => Promise<T>, urgent = false): Promise<T> {
+    return new Promise((resolve, reject) => {
+      (urgent ? urgentJobs : otherJobs).push(() =>
+        Promise.resolve().then(job).then(resolve, reject)
+      );
+      if (!draining) void drain();
+    });
+  }
+
+  async function transact<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+    const changes = new Map<string, Set<number>>();
+    const changed: Transaction['changed'] = (topic, keys = []) => {
+      const known = changes.get(topic) ?? new Set();
+      for (const key of keys) known.add(key);
+      changes.set(topic, known);
+    };
+    let result: T;
+    await connection.exec('BEGIN IMMEDIATE');
+    try {
+      result = await job({ ...connection, changed });
+      await connection.exec('COMMIT');
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and this would hide the cause.
+      await connection.exec('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    // Apart from the commit, so that a listener's fault never reads as a failed write.
+    if (changes.size > 0) {
+      for (const listener of listeners)
+        void Promise.resolve(changes).then(listener);
+    }
+    return result;
+  }
+
+  return {
+    read: (job) => enqueue(() => job(connection)),
+    write: (job, options) => enqueue(() => transact(job), options?.urgent),
+    maintain: (job) => enqueue(() => job(connection)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => enqueue(() => connection.close()),
+  };
+}

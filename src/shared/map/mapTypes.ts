@@ -1,0 +1,59 @@
+import type { FeatureCollection } from 'geojson';
+import type { ReactNode, Ref } from 'react';
+
+import type { Bounds, LatLon } from '@/shared/geo/sphere';
+
+export interface Viewport {
+  center: LatLon;
+  /** On Mapbox's scale: the world is 512 points wide at zoom 0. */
+  zoom: number;
+  bounds: Bounds;
+}
+
+export interface EdgesPx {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export type CameraTarget = (
+  { center: LatLon; zoom?: number } | { bounds: Bounds }
+) & {
+  pitchDeg?: number;
+};
+
+/** A layer in the Mapbox style specification's own words, for both renderers. */
+export interface LayerStyle {
+  id: string;
+  type: 'fill' | 'line' | 'circle' | 'fill-extrusion';
+  filter?: unknown[];
+  layout?: Record<string, unknown>;
+  paint: Record<string, unknown>;
+}
+
+/** Sources draw in the order in which they mount, so keep one mounted and empty its shape. */
+export interface MapSourceProps {
+  id: string;
+  shape: FeatureCollection;
+  layers: readonly LayerStyle[];
+}
+
+export interface MapHandle {
+  moveTo(target: CameraTarget): void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  label: string;
+  initialCamera: CameraTarget;
+  /** What floating controls and sheets cover. The camera and the credits keep clear of it. */
+  coveredPx?: Partial<EdgesPx>;
+  /** Called when the user drags or zooms, and not when the app moves the camera. */
+  onUserMove?(): void;
+  /** Shown in place of the map on a phone that has no Mapbox token. */
+  fallback?: ReactNode;
+  children?: ReactNode;
+}
+
+export type BaseMapStatus = 'ready' | 'offline' | 'no-token';
