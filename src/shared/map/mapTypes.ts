@@ -1,4 +1,4 @@
-import type { FeatureCollection } from 'geojson';
+import type { FeatureCollection, GeoJsonProperties } from 'geojson';
 import type { ReactNode, Ref } from 'react';
 
 import type { Bounds, LatLon } from '@/shared/geo/sphere';
@@ -8,6 +8,17 @@ export interface Viewport {
   /** On Mapbox's scale: the world is 512 points wide at zoom 0. */
   zoom: number;
   bounds: Bounds;
+}
+
+/** From the map's top left corner. */
+export interface PointPx {
+  x: number;
+  y: number;
+}
+
+export interface SizePx {
+  width: number;
+  height: number;
 }
 
 export interface EdgesPx {
@@ -37,10 +48,12 @@ export interface MapSourceProps {
   id: string;
   shape: FeatureCollection;
   layers: readonly LayerStyle[];
+  onPressFeature?(properties: GeoJsonProperties): void;
 }
 
 export interface MapHandle {
   moveTo(target: CameraTarget): void;
+  toLatLon(pointsPx: readonly PointPx[]): Promise<LatLon[]>;
 }
 
 export interface MapViewProps {
@@ -51,9 +64,11 @@ export interface MapViewProps {
   coveredPx?: Partial<EdgesPx>;
   /** Called when the user drags or zooms, and not when the app moves the camera. */
   onUserMove?(): void;
+  /** Turns gestures off. */
+  locked?: boolean;
   /** Shown in place of the map on a phone that has no Mapbox token. */
   fallback?: ReactNode;
   children?: ReactNode;
 }
 
-export type BaseMapStatus = 'ready' | 'offline' | 'no-token';
+export type BaseMapStatus = 'ready' | 'offline' | 'no-token' | 'bad-token';

@@ -1,0 +1,63 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import type { Map as LibreMap } from 'maplibre-gl';
+import {
+  type CSSProperties,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+
+import { useBaseMapStatus } from './baseMap';
+import { MapFrame, type RendererProps } from './MapFrame';
+import type { MapViewProps } from './mapTypes';
+import { showBaseTiles } from './web/baseTiles';
+import { createLibreMap, setGesturesOn } from './web/createLibreMap';
+import { LibreMapContext } from './web/mapContext';
+import { MapCredit } from './web/MapCredit';
+
+export const CAN_DRAW_MAP = true;
+
+const containerStyle: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  isolation: 'isolate',
+};
+
+export function MapView(props: MapViewProps): ReactNode {
+  return <MapFrame {...props} Renderer={BrowserMap} />;
+}
+
+function BrowserMap({ rig, layout, label, locked, children }: RendererProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LibreMap | null>(null);
+  const hasTiles = useBaseMapStatus() === 'ready';
+
+  useEffect(() => {
+    const created = createLibreMap(container.current!, rig);
+    created.once('style.load', () => setMap(created));
+    return () => created.remove();
+  }, [rig]);
+
+  // Before the frame refits the camera, which the renderer limits by its size.
+  useLayoutEffect(() => void map?.resize(), [map, layout.sizePx]);
+  useEffect(() => {
+    if (!map) return;
+    map.getCanvas().setAttribute('aria-label', label);
+    setGesturesOn(map, !locked);
+  }, [map, label, locked]);
+  useEffect(
+    () => (map && hasTiles ? showBaseTiles(map) : undefined),
+    [map, hasTiles]
+  );
+
+  return (
+    <>
+      <div ref={container} style={containerStyle} />
+      <LibreMapContext value={map}>{map && children}</LibreMapContext>
+      <MapCredit coveredPx={layout.coveredPx} />
+    </>
+  );
+}
