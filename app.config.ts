@@ -5,6 +5,7 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 // docs/phone.md describes these settings.
 const appId = process.env.APP_ID || 'com.example.fogmap';
 const buildNumber = process.env.BUILD_NUMBER || '1';
+const hasLockScreenTimer = process.env.LOCK_SCREEN_TIMER !== 'off';
 
 const location: Plugins = [
   [
@@ -19,9 +20,15 @@ const location: Plugins = [
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
+      androidForegroundServiceIcon: './assets/notification.png',
     },
   ],
+  './plugins/withoutBackgroundFetch',
 ];
+
+const lockScreenTimer: Plugins = hasLockScreenTimer
+  ? [['@bacons/apple-targets', { root: './modules/trip-session/ios' }]]
+  : [['./plugins/withoutModule', { name: 'trip-session' }]];
 
 const config: ExpoConfig = {
   name: 'Fog Map',
@@ -29,14 +36,21 @@ const config: ExpoConfig = {
   scheme: 'fogmap',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
     buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    infoPlist: { NSSupportsLiveActivities: hasLockScreenTimer },
   },
   android: {
     package: appId,
     versionCode: Number(buildNumber),
+    adaptiveIcon: {
+      backgroundImage: './assets/adaptive-background.png',
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+    },
     allowBackup: false,
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
@@ -51,8 +65,13 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single' },
-  plugins: [...location, '@rnmapbox/maps'],
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ...location,
+    ...lockScreenTimer,
+    '@rnmapbox/maps',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160 }],
+  ],
 };
 
 export default config;
