@@ -1,0 +1,40 @@
+/** All that the phone builds may declare. A feature that needs more adds it here. */
+
+export const IOS_BACKGROUND_MODES = ['location'];
+
+export const IOS_USAGE_TEXTS = [
+  // expo-dev-client's, which a build phase strips from release builds.
+  'NSLocalNetworkUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
+
+export const IOS_ENTITLEMENTS: string[] = [];
+
+/** After the linked libraries' manifests are merged in. */
+export const ANDROID_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+].map((name) => `android.permission.${name}`);
+
+export const TIMER_MODULE = 'trip-session';
+export const TIMER_WIDGET_TARGET = 'TripTimer';
+export const OTHER_LOCAL_MODULES = { apple: ['backup-exclusion'], android: [] };
+
+/** Paths from the project's root, as source maps list them. */
+export const NEEDED_IN_BUNDLES = ['/src/shared/location/deviceLocation.ts'];
+export const BANNED_FROM_BUNDLES = [
+  /^\/node_modules\/@?maplibre/,
+  /^\/src\/features\/demo\//,
+  /^\/src\/shared\/location\/scriptedLocation\./,
+  /^\/(tools|e2e)\//,
+  /^\/(src|modules)\/.*\.(web|test)\.tsx?$/,
+];
