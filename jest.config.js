@@ -1,5 +1,3 @@
-const expoPreset = require('jest-expo/jest-preset');
-
 const common = {
   roots: ['<rootDir>/src', '<rootDir>/tools'],
   moduleNameMapper: {
@@ -27,7 +25,17 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
-      setupFiles: [...expoPreset.setupFiles, seedProperties],
+      moduleNameMapper: {
+        ...common.moduleNameMapper,
+        // Lucide's React Native entry is .mjs, which the preset does not transform.
+        '^lucide-react-native$': require.resolve('lucide-react-native'),
+        '\\.css$': '<rootDir>/tools/support/emptyModule.js',
+      },
+      setupFiles: [
+        seedProperties,
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/tools/support/mockNativeLibraries.js',
+      ],
     },
   ],
 };
