@@ -16,7 +16,7 @@ CREATE TABLE trips (
   fixCount INTEGER NOT NULL DEFAULT 0,
   poorFixCount INTEGER NOT NULL DEFAULT 0,
   fastFixCount INTEGER NOT NULL DEFAULT 0,
-  routePolyline TEXT NOT NULL DEFAULT '',
+  routePolyline TEXT NOT NULL DEFAULT '[]',
   routeToleranceM REAL NOT NULL DEFAULT 0
 );
 CREATE INDEX trips_by_start ON trips (startTs);

@@ -1,0 +1,41 @@
+import type { Fix } from '@/shared/location/locationSource';
+import { MINUTE_MS } from '@/shared/time/clock';
+
+/** Any point or segment changed. */
+export const FOOTPRINTS_TOPIC = 'footprints';
+
+/** A trip's accepted points changed. The keys are the times from which they did. */
+export const routeTopic = (tripId: number): string => `route/${tripId}`;
+
+export interface Segment {
+  id: number;
+  source: 'everyday' | 'trip' | 'import';
+  tripId: number | null;
+  importId: number | null;
+  stretchId: number | null;
+  startTs: number;
+  endTs: number;
+  edited: 0 | 1;
+}
+
+/** Within a segment, points follow each other in the order of their ids. */
+export interface Point extends Fix {
+  id: number;
+  segmentId: number;
+  accepted: 0 | 1;
+}
+
+/** What the recording rules decided, in the order in which it applies. */
+export type PointStep =
+  | { kind: 'accept'; fix: Fix; startsSegment: boolean }
+  | { kind: 'reject'; fix: Fix }
+  /** Removes a rejected point, which is about to be accepted. */
+  | { kind: 'unreject'; fix: Fix }
+  /** Removes the newest accepted point. */
+  | { kind: 'revoke' };
+
+const GAP_M = 100;
+
+export function isGap(distanceM: number, unseenMs: number): boolean {
+  return distanceM >= GAP_M || unseenMs >= MINUTE_MS;
+}

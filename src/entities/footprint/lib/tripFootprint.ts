@@ -1,0 +1,95 @@
+import {
+  encodeRoute,
+  FULL_DETAIL_M,
+  overviewOf,
+  simplifyPieces,
+  toPieces,
+  type RoutePiece,
+} from '@/entities/trip/lib/routePieces';
+import {
+  countStep,
+  noTotals,
+  type RoutePoint,
+} from '@/entities/trip/lib/routePoint';
+import { TRIPS_TOPIC, type TripTotals } from '@/entities/trip/lib/trip';
+import { updateTrip } from '@/entities/trip/lib/tripStore';
+import type { Transaction } from '@/shared/db/database';
+import type { SqlReader } from '@/shared/db/sql';
+
+import type { Cut } from './derivedData';
+import { routeTopic } from './footprint';
+import { readRoutePage } from './pointReader';
+import { cutSegments } from './pointWriter';
+
+const BEFORE_ALL_TS = Number.MIN_SAFE_INTEGER;
+
+/** A trip's totals and route, from its points alone. */
+export async function measureTrip(
+  reader: SqlReader,
+  tripId: number
+): Promise<{ totals: TripTotals; pieces: RoutePiece[] }> {
+  const totals = noTotals();
+  const pieces: RoutePiece[] = [];
+  let last: RoutePoint | null = null;
+  for (;;) {
+    const page: RoutePoint[] = await readRoutePage(reader, tripId, last);
+    if (page.length === 0) return { totals, pieces };
+    const lastLon = pieces.at(-1)?.coordinates.at(-1)?.[0];
+    pieces.push(
+      ...simplifyPieces(
+        toPieces(last ? [last, ...page] : page, lastLon),
+        FULL_DETAIL_M
+      )
+    );
+    for (const point of page) {
+      countStep(totals, last, point);
+      last = point;
+    }
+  }
+}
+
+/** Rewrites a finished trip's totals and stored route after its points changed. */
+export async function summariseTrip(
+  tx: Transaction,
+  tripId: number
+): Promise<void> {
+  const { totals, pieces } = await measureTrip(tx, tripId);
+  const overview = overviewOf(pieces);
+  await updateTrip(tx, tripId, {
+    ...totals,
+    routePolyline: encodeRoute(overview.pieces),
+    routeToleranceM: overview.toleranceM,
+  });
+  tx.changed(routeTopic(tripId), [BEFORE_ALL_TS]);
+}
+
+/** Removes what a trip recorded after this time. It then takes no more fixes. */
+export async function cutTripAfter(
+  tx: Transaction,
+  tripId: number,
+  ts: number
+): Promise<void> {
+  await tx.run(
+    `DELETE FROM points WHERE accepted = 0 AND ts > ?
+     AND segmentId IN (SELECT id FROM segments WHERE tripId = ?)`,
+    [ts, tripId]
+  );
+  const cuts = await tx.all<Cut>(
+    `SELECT id AS segmentId, coalesce(
+       (SELECT min(id) FROM points WHERE segmentId = segments.id AND accepted = 1 AND ts > ?), 0
+     ) AS fromPointId
+     FROM segments WHERE tripId = ? AND endTs > ?`,
+    [ts, tripId, ts]
+  );
+  await cutSegments(tx, cuts);
+  await tx.run('UPDATE stretches SET memory = NULL WHERE tripId = ?', [tripId]);
+}
+
+export async function deleteTrip(
+  tx: Transaction,
+  tripId: number
+): Promise<void> {
+  await cutTripAfter(tx, tripId, BEFORE_ALL_TS);
+  await tx.run('DELETE FROM trips WHERE id = ?', [tripId]);
+  tx.changed(TRIPS_TOPIC);
+}

@@ -1,0 +1,61 @@
+export const TRIPS_TOPIC = 'trips';
+
+/** What derives from a trip's accepted points. */
+export interface TripTotals {
+  distanceM: number;
+  /** The part of the distance that is a straight line across lost GPS. */
+  gapM: number;
+  /** Time spent within segments. */
+  recordedMs: number;
+  pointCount: number;
+}
+
+/** What the phone delivered, stored or not. */
+export interface FixTally {
+  fixCount: number;
+  poorFixCount: number;
+  fastFixCount: number;
+}
+
+export interface Trip extends TripTotals, FixTally {
+  id: number;
+  title: string | null;
+  state: 'recording' | 'paused' | 'finished';
+  startTs: number;
+  endTs: number | null;
+  startUtcOffsetMin: number;
+  endUtcOffsetMin: number | null;
+  /** Closed pauses only. */
+  pausedMs: number;
+  pausedAtTs: number | null;
+  /** Trip time minus phone time. It grows when the phone's clock steps back. */
+  clockShiftMs: number;
+  routePolyline: string;
+  routeToleranceM: number;
+}
+
+export interface TripPause {
+  fromTs: number;
+  toTs: number | null;
+}
+
+/** Time without pauses. `phoneTs` matters only while the trip is recording. */
+export function elapsedMs(trip: Trip, phoneTs: number): number {
+  const untilTs = trip.endTs ?? trip.pausedAtTs ?? phoneTs + trip.clockShiftMs;
+  return Math.max(0, untilTs - trip.startTs - trip.pausedMs);
+}
+
+export function durationMs(finished: Trip): number {
+  return elapsedMs(finished, finished.startTs);
+}
+
+/** Over the recorded parts alone, so that a flight does not swamp a day's walking. */
+export function averageSpeedMps({
+  distanceM,
+  gapM,
+  recordedMs,
+}: TripTotals): number | null {
+  return distanceM > gapM && recordedMs > 0
+    ? ((distanceM - gapM) / recordedMs) * 1000
+    : null;
+}

@@ -1,0 +1,112 @@
+import {
+  formatMoment,
+  formatUtcOffset,
+  wallClock,
+  type LocalMoment,
+} from '@/shared/format/dates';
+import {
+  formatDistance,
+  formatDuration,
+  formatSpeed,
+  type Formats,
+} from '@/shared/format/measures';
+
+import { averageSpeedMps, durationMs, type Trip } from './trip';
+
+const WEEKDAYS = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+export interface TripText {
+  title: string;
+  dates: string;
+  startTime: string;
+  endTime: string;
+  distance: string;
+  duration: string;
+  speedLabel: string;
+  speed: string;
+  /** What the figures leave out or guess, if anything. */
+  caveat: string | null;
+}
+
+export const startOf = (trip: Trip): LocalMoment => ({
+  ts: trip.startTs,
+  utcOffsetMin: trip.startUtcOffsetMin,
+});
+
+const endOf = (trip: Trip): LocalMoment => ({
+  ts: trip.endTs ?? trip.startTs,
+  utcOffsetMin: trip.endUtcOffsetMin ?? trip.startUtcOffsetMin,
+});
+
+export function defaultTitle(trip: Trip): string {
+  const start = wallClock(startOf(trip));
+  const hour = start.getUTCHours();
+  const part =
+    hour < 5
+      ? 'night'
+      : hour < 12
+        ? 'morning'
+        : hour < 17
+          ? 'afternoon'
+          : hour < 22
+            ? 'evening'
+            : 'night';
+  return `${WEEKDAYS[start.getUTCDay()]} ${part} trip`;
+}
+
+export function describeTrip(trip: Trip, formats: Formats): TripText {
+  const [start, end] = [startOf(trip), endOf(trip)];
+  const date = formatMoment(start, 'date', formats);
+  const oneDay = date === formatMoment(end, 'date', formats);
+  const oneYear =
+    wallClock(start).getUTCFullYear() === wallClock(end).getUTCFullYear();
+  const timeText = (moment: LocalMoment) =>
+    (oneDay ? '' : `${formatMoment(moment, 'day', formats)}, `) +
+    formatMoment(moment, 'time', formats) +
+    // Otherwise the two times would not add up to the duration.
+    (start.utcOffsetMin === end.utcOffsetMin
+      ? ''
+      : ` ${formatUtcOffset(moment.utcOffsetMin)}`);
+  const speed = formatSpeed(averageSpeedMps(trip), formats);
+  return {
+    title: trip.title ?? defaultTitle(trip),
+    dates: oneDay
+      ? date
+      : `${formatMoment(start, oneYear ? 'day' : 'shortDate', formats)} – ${formatMoment(end, 'shortDate', formats)}`,
+    startTime: timeText(start),
+    endTime: timeText(end),
+    distance: formatDistance(trip.distanceM, formats),
+    duration: formatDuration(durationMs(trip)),
+    speedLabel: speed.label,
+    speed: speed.text,
+    caveat: caveatOf(trip, formats),
+  };
+}
+
+function caveatOf(trip: Trip, formats: Formats): string | null {
+  const { fixCount, poorFixCount, fastFixCount, gapM, pointCount } = trip;
+  if (fixCount === 0)
+    return 'No GPS signal reached the phone during this trip.';
+  const sentences: string[] = [];
+  if (gapM >= 1)
+    sentences.push(
+      `${formatDistance(gapM, formats)} of the distance is a straight line across lost GPS.`
+    );
+  const unusedShare = (poorFixCount + fastFixCount) / fixCount;
+  if (unusedShare > 0.5) {
+    const why = poorFixCount >= fastFixCount ? 'too poor' : 'too fast';
+    sentences.push(
+      `${Math.floor(unusedShare * 100)}% of GPS fixes were ${why} to use.`
+    );
+  } else if (pointCount === 1)
+    sentences.push('Only one position was recorded.');
+  return sentences.join(' ') || null;
+}

@@ -1,0 +1,30 @@
+import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
+import type { Trip } from '@/entities/trip/lib/trip';
+import type { SqlReader } from '@/shared/db/sql';
+import { haversineM } from '@/shared/geo/sphere';
+import { MINUTE_MS } from '@/shared/time/clock';
+
+const FORGOTTEN_MS = 30 * MINUTE_MS;
+/** A phone lying still wanders about this far. */
+const RESTING_RADIUS_M = 50;
+const LAST_STEPS_MS = 2 * MINUTE_MS;
+
+/** When the user came to rest, if that was half an hour ago or more. */
+export async function readForgottenSinceTs(
+  reader: SqlReader,
+  trip: Trip,
+  phoneTs: number
+): Promise<number | null> {
+  const newestFirst = await readRouteEnd(reader, trip.id);
+  const away = newestFirst.findIndex(
+    (point) => haversineM(point, newestFirst[0]) > RESTING_RADIUS_M
+  );
+  const resting = away < 0 ? newestFirst : newestFirst.slice(0, away);
+  const arrival = resting.at(-1);
+  if (!arrival) return null;
+  const { ts } =
+    resting.find((point) => point.ts - arrival.ts <= LAST_STEPS_MS) ?? arrival;
+  return ts > trip.startTs && phoneTs + trip.clockShiftMs - ts >= FORGOTTEN_MS
+    ? ts
+    : null;
+}

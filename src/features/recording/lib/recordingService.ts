@@ -1,0 +1,185 @@
+import { elapsedMs } from '@/entities/trip/lib/trip';
+import { readOpenTrip } from '@/entities/trip/lib/tripStore';
+import type { Database } from '@/shared/db/database';
+import type {
+  Fix,
+  LocationAccess,
+  LocationSource,
+  UpdateMode,
+} from '@/shared/location/locationSource';
+import type { LockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
+import { SECOND_MS, type Clock } from '@/shared/time/clock';
+
+import { readEveryday, type EverydayMode } from './everyday';
+import { isGoodFix } from './fixTests';
+import { createRecorder } from './recorder';
+
+const RETRY_MS = 5 * SECOND_MS;
+
+/** What is true of this process and is not in the database. */
+export interface RecordingStatus {
+  access: LocationAccess | null;
+  mode: UpdateMode | null;
+  /** When updates started in this mode. */
+  modeSinceTs: number;
+  lastFix: Fix | null;
+  lastGoodFix: Fix | null;
+  saveFailed: boolean;
+  updatesFailed: boolean;
+}
+
+export const IDLE_STATUS: RecordingStatus = {
+  access: null,
+  mode: null,
+  modeSinceTs: 0,
+  lastFix: null,
+  lastGoodFix: null,
+  saveFailed: false,
+  updatesFailed: false,
+};
+
+export interface RecordingService {
+  /** Asks for precise location if need be, and gives null without it. */
+  startTrip(): Promise<number | null>;
+  pauseTrip(): Promise<void>;
+  resumeTrip(): Promise<void>;
+  finishTrip(atTs?: number): Promise<number | null>;
+  setEveryday(mode: EverydayMode): Promise<void>;
+  /** Resolves to whether precise location is granted. */
+  requestPrecise(): Promise<boolean>;
+  requestAlways(): Promise<void>;
+  receive(fixes: Fix[]): Promise<void>;
+  setForeground(foreground: boolean): Promise<void>;
+  /** Brings location updates and the lock screen in line with the database. It never rejects. */
+  align(): Promise<void>;
+}
+
+interface Parts {
+  db: Database;
+  clock: Clock;
+  location: LocationSource;
+  lockScreen: LockScreenTimer;
+  onStatus(status: RecordingStatus): void;
+}
+
+export function createRecordingService({
+  db,
+  clock,
+  location,
+  lockScreen,
+  onStatus,
+}: Parts): RecordingService {
+  const recorder = createRecorder(db, clock);
+  let status = IDLE_STATUS;
+  let foreground = false;
+  let aligning = Promise.resolve();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function report(change: Partial<RecordingStatus>): void {
+    status = { ...status, ...change };
+    onStatus(status);
+  }
+
+  /** For writes that no tap is waiting on: a failure is shown and tried again. */
+  async function saveInBackground(write: Promise<void>): Promise<void> {
+    const saveFailed = await write.then(
+      () => false,
+      () => true
+    );
+    clearTimeout(retry);
+    if (saveFailed) retry = setTimeout(() => void align(), RETRY_MS);
+    if (saveFailed !== status.saveFailed) report({ saveFailed });
+  }
+
+  async function alignNow(renew: boolean): Promise<void> {
+    const access = await location.readAccess();
+    report({ access });
+    const precise = access.grant === 'precise';
+    // The system would let "while using" go on in the background, so the limit is ours to keep.
+    const everydayPermitted = precise && (access.always || foreground);
+    await saveInBackground(recorder.permitEveryday(everydayPermitted));
+
+    const trip = await db.read(readOpenTrip);
+    const everyday = await db.read(readEveryday);
+    // Not awaited: the lock screen is a nicety, and may be waiting on a prompt.
+    lockScreen
+      .show(
+        trip && {
+          id: trip.id,
+          elapsedMs: elapsedMs(trip, clock.now()),
+          paused: trip.state === 'paused',
+        },
+        { renew }
+      )
+      .catch(() => undefined);
+
+    // Updates run on through always-on's pause, because Android cannot restart them in the background.
+    const everydayMode =
+      everydayPermitted && everyday.mode !== 'off' ? 'everyday' : null;
+    const mode = precise && trip?.state === 'recording' ? 'trip' : everydayMode;
+    if (mode === null) await location.stop();
+    else if (renew || mode !== status.mode) await location.start(mode);
+    report({
+      updatesFailed: false,
+      ...(mode !== status.mode && { mode, modeSinceTs: clock.now() }),
+    });
+  }
+
+  function align(renew = false): Promise<void> {
+    aligning = aligning
+      .then(() => alignNow(renew))
+      .catch(() => report({ updatesFailed: true }));
+    return aligning;
+  }
+
+  async function aligned<T>(change: Promise<T>): Promise<T> {
+    const result = await change;
+    await align();
+    return result;
+  }
+
+  async function requestPrecise(): Promise<boolean> {
+    if ((await location.readAccess()).grant !== 'precise')
+      await location.requestPrecise();
+    await align();
+    return status.access?.grant === 'precise';
+  }
+
+  return {
+    startTrip: async () =>
+      (await requestPrecise()) ? aligned(recorder.start()) : null,
+    pauseTrip: () => aligned(recorder.pause()),
+    resumeTrip: () => aligned(recorder.resume()),
+    finishTrip: (atTs) => aligned(recorder.finish(atTs)),
+    async setEveryday(mode) {
+      if (mode === 'on' && !(await requestPrecise())) return;
+      await aligned(recorder.setEveryday(mode));
+    },
+    requestPrecise,
+    requestAlways: () => aligned(location.requestAlways()),
+    receive(fixes) {
+      const saving = saveInBackground(recorder.deliver(fixes));
+      report({
+        lastFix: newest(status.lastFix, fixes, clock),
+        lastGoodFix: newest(status.lastGoodFix, fixes.filter(isGoodFix), clock),
+      });
+      return saving;
+    },
+    setForeground(isForeground) {
+      foreground = isForeground;
+      return align(isForeground);
+    },
+    align: () => align(),
+  };
+}
+
+function newest(known: Fix | null, fixes: Fix[], clock: Clock): Fix | null {
+  const nowTs = clock.now();
+  return fixes.reduce(
+    (best: Fix | null, fix) =>
+      best && best.ts > fix.ts && best.ts <= nowTs
+        ? best
+        : { ...fix, ts: Math.min(fix.ts, nowTs) },
+    known
+  );
+}

@@ -1,0 +1,57 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { durationMs } from '@/entities/trip/lib/trip';
+import { describeTrip } from '@/entities/trip/lib/tripText';
+
+import { traceFile, type Trace } from './traceFile';
+
+const USAGE = 'Usage: pnpm trace [--json] FILE...';
+
+function asJson(file: string, { trip, ...rest }: Trace): string {
+  const card = trip && {
+    startTs: trip.startTs,
+    endTs: trip.endTs,
+    pausedMs: trip.pausedMs,
+    durationMs: durationMs(trip),
+    distanceM: trip.distanceM,
+  };
+  return JSON.stringify({ file, trip: card, ...rest });
+}
+
+function asCard(file: string, { trip, points, cells }: Trace): string {
+  const acceptedCount = points.filter(({ accepted }) => accepted).length;
+  const text = trip && describeTrip(trip, { units: 'metric', locale: 'en-GB' });
+  const lines = [
+    text?.title,
+    text && `${text.dates}, ${text.startTime} to ${text.endTime} UTC`,
+    text && `${text.distance} · ${text.duration} · ${text.speed}`,
+    text?.caveat,
+    `${acceptedCount} points accepted, ${points.length - acceptedCount} rejected, ${cells.length} cells cleared`,
+  ];
+  return [file, ...lines.filter(Boolean)].join('\n  ');
+}
+
+async function main(): Promise<void> {
+  const { values, positionals: files } = parseArgs({
+    options: { json: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (files.length === 0) throw new Error('Name at least one file.');
+  for (const file of files) {
+    try {
+      const trace = await traceFile(resolve(process.env.INIT_CWD ?? '.', file));
+      console.log((values.json ? asJson : asCard)(file, trace));
+    } catch (cause) {
+      const error = (cause as Error).message;
+      if (values.json) console.log(JSON.stringify({ file, error }));
+      else console.error(`${file}: ${error}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exitCode = 2;
+});
