@@ -95,6 +95,17 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(logged).not.toHaveBeenCalled();
   });
 
+  test('a start while location is off fails, and spares the running updates', async () => {
+    const listener = jest.fn(async () => {});
+    source.listen(listener);
+    await source.start('trip');
+    phone.access.servicesOn = false;
+    await expect(source.start('trip')).rejects.toThrow('switched off');
+    phone.access.servicesOn = true;
+    await phone.deliver([FIX]);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('stopping is harmless when repeated, and works after a relaunch', async () => {
     await source.start('trip');
     launch('background');
@@ -108,7 +119,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     { grant: 'denied', always: false, servicesOn: true },
     { grant: 'approximate', always: true, servicesOn: true },
     { grant: 'precise', always: false, servicesOn: true },
-    { grant: 'precise', always: true, servicesOn: false },
+    { grant: 'precise', always: true, servicesOn: true },
+    { grant: 'denied', always: false, servicesOn: false },
   ])('reads %j without a prompt', async (access) => {
     phone.access = { ...access };
     expect(await source.readAccess()).toEqual(access);

@@ -82,8 +82,13 @@ export function createDeviceLocation(_clock: Clock): LocationSource {
       listener = receiver;
       announceListener();
     },
-    start: (mode) =>
-      Location.startLocationUpdatesAsync(TASK_NAME, updateOptions(mode)),
+    async start(mode) {
+      // Android would report success, drop its running request and make no new one.
+      if (!(await Location.hasServicesEnabledAsync())) {
+        throw new Error('Location is switched off on this phone.');
+      }
+      await Location.startLocationUpdatesAsync(TASK_NAME, updateOptions(mode));
+    },
     async stop() {
       // Stopping a task that is not registered throws.
       if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {

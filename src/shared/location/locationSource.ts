@@ -27,7 +27,10 @@ export interface LocationSource {
   openSettings: (() => Promise<void>) | null;
   /** Sets the one receiver of fixes. */
   listen(listener: FixListener): void;
-  /** Starts updates or applies the mode's options again. Android rejects this in the background. */
+  /**
+   * Starts updates or applies the mode's options again. Rejects while location is
+   * switched off and, on Android, in the background.
+   */
   start(mode: UpdateMode): Promise<void>;
   stop(): Promise<void>;
   /** One position for the map, never stored. It does not prompt; null when there is none. */

@@ -31,15 +31,20 @@ export function toNativeLocation(fix: Fix, os: SystemState['os']): object {
 
 /** The native half of expo-location, after its LocationModule.kt and LocationModule.swift. */
 export function createFakeLocationService(system: SystemState): object {
+  // With location switched off, iOS tells every app that it is denied.
+  const readGrant = (): LocationAccess['grant'] =>
+    system.os === 'ios' && !system.access.servicesOn
+      ? 'denied'
+      : system.access.grant;
   const isGranted = (): boolean =>
-    ['approximate', 'precise'].includes(system.access.grant);
+    ['approximate', 'precise'].includes(readGrant());
 
   function requirePermission(): void {
     if (!isGranted()) throw new Error('Not authorized to use location.');
   }
 
   function foregroundPermission(): object {
-    const { grant } = system.access;
+    const grant = readGrant();
     const androidAccuracy = grant === 'precise' ? 'fine' : 'coarse';
     return {
       granted: isGranted(),
@@ -60,7 +65,7 @@ export function createFakeLocationService(system: SystemState): object {
     getBackgroundPermissionsAsync: async () => backgroundPermission(),
     hasServicesEnabledAsync: async () => system.access.servicesOn,
     async requestForegroundPermissionsAsync() {
-      const { grant } = system.access;
+      const grant = readGrant();
       const offersUpgrade = system.os === 'android' && grant === 'approximate';
       if (grant === 'unasked' || offersUpgrade) {
         system.promptCount += 1;
@@ -80,9 +85,6 @@ export function createFakeLocationService(system: SystemState): object {
       options: LocationTaskOptions
     ) {
       requirePermission();
-      if (system.os === 'ios' && !system.access.servicesOn) {
-        throw new Error('Location services are disabled.');
-      }
       if (
         system.os === 'android' &&
         options.foregroundService &&

@@ -24,7 +24,7 @@ export function createFakePhone(os: SystemState['os']): FakePhone {
   let onAppStateChange: (state: string) => void = () => {};
 
   async function runTask(data: unknown, error: unknown): Promise<void> {
-    if (!phone.task || !phone.isDelivering) return;
+    if (!phone.task || !phone.isDelivering || !phone.access.servicesOn) return;
     if (!onTaskEvent) throw new Error('The app did not load its task manager.');
     const executionInfo = { eventId: 'event', taskName: phone.task.name };
     await onTaskEvent({ data, error, executionInfo });
