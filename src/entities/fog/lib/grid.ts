@@ -114,3 +114,10 @@ export function rowNarrowing(row: number): number {
 export function cellAreaDm2(row: number): number {
   return Math.max(1, Math.round(EQUATOR_CELL_DM2 * rowNarrowing(row)));
 }
+
+/** The area of one column between two heights, which are given in rows. */
+export function bandAreaDm2(south: number, north: number): number {
+  const height =
+    Math.cos(south * RADIANS_PER_ROW) - Math.cos(north * RADIANS_PER_ROW);
+  return (EQUATOR_CELL_DM2 * height) / RADIANS_PER_ROW;
+}

@@ -64,3 +64,20 @@ export function shrinkInto(
       (parent[firstRow + row] & kept) | (word && halveWord(word) << shift);
   }
 }
+
+export function countBits(word: number): number {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** How many sides lie between a set square and an unset one: the length of the outline. */
+export function countEdges(mask: Mask): number {
+  let count = 0;
+  for (let row = 0, below = mask[0]; row < TILE_SIDE; below = mask[row++]) {
+    const word = mask[row];
+    if (word !== 0) count += countBits((word ^ (word >> 1)) & 0x7fffffff);
+    if (word !== below) count += countBits(word ^ below);
+  }
+  return count;
+}

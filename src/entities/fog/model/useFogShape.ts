@@ -1,0 +1,42 @@
+import type { FeatureCollection } from 'geojson';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import type { Viewport } from '@/shared/map/mapTypes';
+
+import { createFogWatch } from '../lib/fogWatch';
+import { FULL_FOG } from '../lib/fogShape';
+import type { FogPicture } from '../lib/fogView';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isOnScreen = (): boolean => AppState.currentState !== 'background';
+
+/** The fog of a view, kept up to date. The share is null until the first read. */
+export function useFogShape(viewport: Viewport | null): {
+  shape: FeatureCollection;
+  exploredShare: number | null;
+} {
+  const db = useDatabase();
+  const isShown = useSyncExternalStore(subscribeToAppState, isOnScreen);
+  const [picture, setPicture] = useState<FogPicture | null>(null);
+  const watch = useMemo(
+    () =>
+      createFogWatch(db, setPicture, (error) =>
+        console.error('The fog could not be read.', error)
+      ),
+    [db]
+  );
+
+  useEffect(() => watch.start(), [watch]);
+  useEffect(
+    () => watch.show(isShown ? viewport : null),
+    [watch, isShown, viewport]
+  );
+
+  return picture ?? { shape: FULL_FOG, exploredShare: null };
+}
