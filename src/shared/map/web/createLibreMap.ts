@@ -53,6 +53,10 @@ export function createLibreMap(
   map.on('move', ({ originalEvent }) =>
     rig.reportMove(readPose(), Boolean(originalEvent))
   );
+  // The moves that follow a lone click of the wheel carry no event of the user's.
+  map.on('wheel', () => {
+    if (map.scrollZoom.isEnabled()) rig.reportMove(readPose(), true);
+  });
   map.on('moveend', () => rig.reportRest(readPose()));
   map.on('error', (event) => {
     if ('sourceId' in event && event.sourceId === BASE_TILES_ID) {

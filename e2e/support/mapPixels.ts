@@ -1,0 +1,125 @@
+import { expect, type Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { type LatLon, unwrapLon } from '@/shared/geo/sphere';
+import type { PointPx } from '@/shared/map/mapTypes';
+import { type Pose, toWorldPx } from '@/shared/map/projection';
+import { colors, FOG_OPACITY } from '@/shared/ui/tokens';
+
+import { PARK, type Rgb } from './streetTile';
+
+const FOG = [...Buffer.from(colors.fog.slice(1), 'hex')];
+/** The darkest channel of any test tile, less a little. */
+const DARKEST_GROUND = 160;
+const ROUNDING = 3;
+const SAMPLE_STEP_PX = 8;
+const STILL_TIMEOUT_MS = 15_000;
+
+const underFog = (value: number, channel: number) =>
+  FOG[channel] * FOG_OPACITY + value * (1 - FOG_OPACITY);
+
+const isFog = (color: Rgb) =>
+  color.every(
+    (value, channel) =>
+      value >= underFog(DARKEST_GROUND, channel) - ROUNDING &&
+      value <= underFog(255, channel) + ROUNDING
+  );
+
+const isPark = (color: Rgb) =>
+  [PARK, PARK.map(underFog)].some((park) =>
+    park.every((value, channel) => Math.abs(value - color[channel]) <= ROUNDING)
+  );
+
+/** The map that the user sees, and sample points of it that nothing covers. */
+function readMap(page: Page) {
+  return page.evaluate((stepPx) => {
+    const openPoints: PointPx[] = [];
+    let map: HTMLElement | undefined;
+    for (let y = 0; y < innerHeight; y += stepPx) {
+      for (let x = 0; x < innerWidth; x += stepPx) {
+        const hit = document
+          .elementFromPoint(x, y)
+          ?.closest<HTMLElement>('[data-pose]');
+        map ??= hit ?? undefined;
+        if (hit && hit === map) openPoints.push({ x, y });
+      }
+    }
+    if (!map) throw new Error('No map is on screen.');
+    const { x, y, width, height } = map.getBoundingClientRect();
+    return {
+      pose: JSON.parse(map.dataset.pose!) as Pose,
+      middle: { x: x + width / 2, y: y + height / 2 },
+      openPoints,
+    };
+  }, SAMPLE_STEP_PX);
+}
+
+type VisibleMap = Awaited<ReturnType<typeof readMap>>;
+
+/** A screenshot, taken while the camera stood still. */
+async function photograph(page: Page) {
+  let map!: VisibleMap;
+  let image!: PNG;
+  await expect(async () => {
+    map = await readMap(page);
+    image = PNG.sync.read(await page.screenshot({ scale: 'css' }));
+    const { pose, middle } = await readMap(page);
+    expect({ pose, middle }, 'the map at rest').toEqual({
+      pose: map.pose,
+      middle: map.middle,
+    });
+  }).toPass({ timeout: STILL_TIMEOUT_MS, intervals: [100] });
+
+  function colorAt({ x, y }: PointPx): Rgb {
+    const start = (y * image.width + x) * 4;
+    return [image.data[start], image.data[start + 1], image.data[start + 2]];
+  }
+  return { map, colorAt };
+}
+
+function project({ lat, lon }: LatLon, { pose, middle }: VisibleMap): PointPx {
+  if (pose.pitchDeg !== 0) throw new Error('The map is tilted.');
+  const center = toWorldPx(pose.center, pose.zoom);
+  const nearest = { lat, lon: unwrapLon(lon, pose.center.lon) };
+  const { x, y } = toWorldPx(nearest, pose.zoom);
+  return {
+    x: Math.floor(middle.x + x - center.x),
+    y: Math.floor(middle.y + y - center.y),
+  };
+}
+
+/** Where a place is on the page, for the mouse. */
+export async function pixelOf(page: Page, place: LatLon): Promise<PointPx> {
+  return project(place, (await photograph(page)).map);
+}
+
+/** Throws if the place is off screen or under a control, where its colour would say nothing. */
+export async function isFoggedAt(page: Page, place: LatLon): Promise<boolean> {
+  const { map, colorAt } = await photograph(page);
+  const point = project(place, map);
+  const isInView = await page.evaluate(
+    ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-pose]'),
+    point
+  );
+  if (!isInView) {
+    throw new Error(`The map is not in view at ${point.x}, ${point.y}.`);
+  }
+  return isFog(colorAt(point));
+}
+
+async function shareOfMap(page: Page, matches: (color: Rgb) => boolean) {
+  const { map, colorAt } = await photograph(page);
+  return (
+    map.openPoints.map(colorAt).filter(matches).length / map.openPoints.length
+  );
+}
+
+/** How much of the uncovered map is fog, from 0 to 1. */
+export function foggedShare(page: Page): Promise<number> {
+  return shareOfMap(page, isFog);
+}
+
+/** Whether the tile server's town is drawn, under fog or not. */
+export async function showsTiles(page: Page): Promise<boolean> {
+  return (await shareOfMap(page, isPark)) > 0.01;
+}
