@@ -32,7 +32,7 @@ function openMiddlePx({ sizePx, coveredPx }: MapLayout): PointPx {
 }
 
 /** The ground in view through the uncovered part, less the margin, in world pixels. */
-function openGroundPx(layout: MapLayout, pitchDeg: number) {
+function openGroundPx(layout: MapLayout, pitchDeg: number): SizePx {
   const { sizePx, coveredPx } = layout;
   const middle = openMiddlePx(layout);
   const halfRoomPx = (openPx: number) =>
@@ -41,24 +41,21 @@ function openGroundPx(layout: MapLayout, pitchDeg: number) {
   const halfY = halfRoomPx(sizePx.height - coveredPx.top - coveredPx.bottom);
   const at = (x: number, y: number) =>
     groundOffsetPx({ x: middle.x + x, y: middle.y + y }, sizePx, pitchDeg);
-  // Under pitch the bottom edge is the narrowest.
+  // Under pitch the bottom edge is the nearest and the narrowest.
+  const focus = at(0, 0);
   const southWest = at(-halfX, halfY);
   const southEast = at(halfX, halfY);
-  const northY = at(0, -halfY).y;
   return {
-    width: southEast.x - southWest.x,
-    height: southWest.y - northY,
-    middle: {
-      x: (southWest.x + southEast.x) / 2,
-      y: (southWest.y + northY) / 2,
-    },
+    width: 2 * Math.min(focus.x - southWest.x, southEast.x - focus.x),
+    height: 2 * (southWest.y - focus.y),
   };
 }
 
 /** The pose that shows a target in the middle of the map's uncovered part. */
 export function fitCamera(target: CameraTarget, layout: MapLayout): Pose {
   const pitchDeg = clamp(target.pitchDeg ?? 0, 0, MAX_PITCH_DEG);
-  const poseWith = (focusAtZoom0: PointPx, offset: PointPx, zoom: number) => {
+  const offset = groundOffsetPx(openMiddlePx(layout), layout.sizePx, pitchDeg);
+  const poseWith = (focusAtZoom0: PointPx, zoom: number) => {
     const x = focusAtZoom0.x - offset.x / 2 ** zoom;
     const y = focusAtZoom0.y - offset.y / 2 ** zoom;
     return { center: wrapPlace(fromWorldPx({ x, y }, 0)), zoom, pitchDeg };
@@ -67,7 +64,6 @@ export function fitCamera(target: CameraTarget, layout: MapLayout): Pose {
   if ('center' in target) {
     return poseWith(
       toWorldPx(target.center, 0),
-      groundOffsetPx(openMiddlePx(layout), layout.sizePx, pitchDeg),
       clamp(target.zoom ?? STREET_ZOOM, 0, MAX_ZOOM)
     );
   }
@@ -82,7 +78,6 @@ export function fitCamera(target: CameraTarget, layout: MapLayout): Pose {
   );
   return poseWith(
     { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 },
-    room.middle,
     clamp(Math.log2(scale), 0, MAX_FITTED_ZOOM)
   );
 }
