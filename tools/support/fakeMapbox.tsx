@@ -54,8 +54,10 @@ export function ShapeSource({ id, shape, ...props }: Props): ReactNode {
   return createElement('RNMBXShapeSource', { ...props, testID: id });
 }
 
-const layer = (nativeName: string) => (props: Props) =>
-  createElement(nativeName, { ...props, testID: props.id });
+const layer = (nativeName: string) =>
+  function Layer(props: Props) {
+    return createElement(nativeName, { ...props, testID: props.id });
+  };
 
 export const FillLayer = layer('RNMBXFillLayer');
 export const LineLayer = layer('RNMBXLineLayer');
