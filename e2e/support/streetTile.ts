@@ -1,9 +1,9 @@
 import { PNG } from 'pngjs';
 
-export type Rgb = readonly [number, number, number];
+type Rgb = readonly [number, number, number];
 
-/** Every tile has a park, and nothing in the app has its colour. */
-export const PARK: Rgb = [190, 230, 170];
+/** Every tile has parks, by which a test knows that tiles are drawn. */
+const PARK: Rgb = [190, 230, 170];
 const LAND: Rgb = [244, 241, 234];
 const BUILDING: Rgb = [228, 222, 212];
 const STREET: Rgb = [255, 255, 255];
