@@ -1,10 +1,20 @@
-import type { FeatureCollection, Geometry, Position } from 'geojson';
+import type {
+  FeatureCollection,
+  MultiPoint,
+  MultiPolygon,
+  Position,
+} from 'geojson';
 
 import { type Tile, TILE_SIDE } from './grid';
-import { latOfSquare, lonOfSquare, type TileDrawing } from './tileDrawing';
+import {
+  cellSizePx,
+  latOfSquare,
+  lonOfSquare,
+  type TileDrawing,
+} from './tileDrawing';
 import { tilesPerAxis } from './tileRange';
 
-export type FogPart = 'fog' | 'edge';
+export type FogPart = keyof TileDrawing;
 
 export interface DrawnTile {
   tile: Tile;
@@ -53,66 +63,34 @@ function coverAround(level: number, tiles: readonly Tile[]): Position[][][] {
   return rectangles;
 }
 
-/** Joins lines end to start, because a soft stroke shows a nick wherever it is broken. */
-function joinLines(pieces: readonly Position[][]): {
-  rings: Position[][];
-  lines: Position[][];
-} {
-  const placeOf = ([lon, lat]: Position): number =>
-    Math.round(lon * 1e6) * 2 ** 24 + Math.round(lat * 1e7);
-  const byStart = new Map(pieces.map((piece) => [placeOf(piece[0]), piece]));
-  const following = new Map<Position[], Position[]>();
-  for (const piece of pieces) {
-    const end = piece[piece.length - 1];
-    const next = byStart.get(placeOf(end));
-    if (next?.[0][0] === end[0] && next[0][1] === end[1])
-      following.set(piece, next);
-  }
-  const unused = new Set(pieces);
-  const joinFrom = (first: Position[]): Position[] => {
-    const line = [first[0]];
-    for (
-      let piece: Position[] | undefined = first;
-      piece && unused.delete(piece);
-      piece = following.get(piece)
-    ) {
-      line.pop();
-      line.push(...piece);
-    }
-    return line;
-  };
-  const followers = new Set(following.values());
-  const lines = pieces.filter((piece) => !followers.has(piece)).map(joinFrom);
-  const rings: Position[][] = [];
-  for (const piece of unused) rings.push(joinFrom(piece));
-  return { rings, lines };
-}
-
 /** Fog over the whole world, with holes where these tiles of one level are cleared. */
 export function fogShapeOf(drawn: readonly DrawnTile[]): FeatureCollection {
   const tiles = drawn.map(({ tile }) => tile);
-  const { rings, lines } = joinLines(
-    drawn.flatMap(({ drawing }) => drawing.lines)
-  );
-  const allRings = rings.concat(...drawn.map(({ drawing }) => drawing.rings));
-  const fog = coverAround(tiles[0]?.level ?? 0, tiles).concat(
-    ...drawn.map(({ drawing }) => drawing.fog)
-  );
-  const parts: [FogPart, Geometry & { coordinates: unknown[] }][] = [
-    ['fog', { type: 'MultiPolygon', coordinates: fog }],
-    [
-      'edge',
-      { type: 'MultiPolygon', coordinates: allRings.map((ring) => [ring]) },
-    ],
-    ['edge', { type: 'MultiLineString', coordinates: lines }],
+  const gather = <Part extends keyof TileDrawing>(part: Part) =>
+    ([] as unknown[]).concat(
+      ...drawn.map(({ drawing }) => drawing[part])
+    ) as TileDrawing[Part];
+  const cover = coverAround(tiles[0]?.level ?? 0, tiles);
+  const parts: [FogPart, MultiPolygon | MultiPoint][] = [
+    ['fog', { type: 'MultiPolygon', coordinates: cover.concat(gather('fog')) }],
+    ['glow', { type: 'MultiPoint', coordinates: gather('glow') }],
+    ['puff', { type: 'MultiPoint', coordinates: gather('puff') }],
+    ['billow', { type: 'MultiPoint', coordinates: gather('billow') }],
   ];
+  const middle = tiles[tiles.length >> 1];
+  const squarePxAtZoom0 =
+    middle &&
+    cellSizePx(
+      latOfSquare(middle.level, (middle.row + 0.5) * TILE_SIDE),
+      middle.level
+    );
   return {
     type: 'FeatureCollection',
     features: parts
       .filter(([, { coordinates }]) => coordinates.length > 0)
       .map(([part, geometry]) => ({
         type: 'Feature',
-        properties: { part },
+        properties: { part, squarePxAtZoom0 },
         geometry,
       })),
   };

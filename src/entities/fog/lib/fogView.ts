@@ -1,17 +1,21 @@
 import type { FeatureCollection } from 'geojson';
 
 import type { SqlReader } from '@/shared/db/sql';
-import { RADIANS_PER_DEGREE } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
+import { clamp } from '@/shared/map/projection';
 
 import { readExploredShare } from './exploredShare';
 import { type DrawnTile, fogShapeOf, FULL_FOG } from './fogShape';
-import { CELLS_PER_AXIS, TILE_SIDE, tileOfKey } from './grid';
-import { countEdges } from './mask';
+import { type Tile, TILE_SIDE, tileOfKey } from './grid';
 import { isSamePatch, type Patch, patchOf } from './patch';
 import { TOP_LEVEL } from './summary';
-import { createTileCache } from './tileCache';
-import { drawTile, MOST_ROUNDNESS } from './tileDrawing';
+import { createTileCache, type TileCache } from './tileCache';
+import {
+  cellSizePx,
+  drawTile,
+  roundnessFor,
+  verticesPerEdge,
+} from './tileDrawing';
 import { type CellBox, cellBoxOf, keyOfTile, tilesIn } from './tileRange';
 
 export interface FogPicture {
@@ -31,30 +35,54 @@ interface KnownTile extends DrawnTile {
   roundness: number;
 }
 
-const WORLD_PX_AT_ZOOM_0 = 512;
-const LEAST_SQUARE_PX = 2.5;
+const LEAST_SQUARE_PX = 1.6;
 /** Drawn beyond each side of the view, so that a drag finds it ready. */
-const MARGIN_SHARE = 0.25;
-/** Past either limit a coarser level is drawn, which bounds the work for any history. */
+const MARGIN_SHARES = [0.25, 0];
+/** Past either limit the margin goes, and then detail. That bounds the work for any history. */
 const MOST_TILES = 400;
-const MOST_EDGES = 20_000;
+const MOST_VERTICES = 26_000;
 const MOST_KNOWN_TILES = 600;
 
-/** The side of a square with the same area on screen as one cell. */
-function cellSizePx({ center, zoom }: Viewport): number {
-  const widthPx = (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / CELLS_PER_AXIS;
-  return widthPx / Math.sqrt(2 * Math.cos(center.lat * RADIANS_PER_DEGREE));
-}
-
-function withMargin({ west, south, east, north }: CellBox): CellBox {
-  const cols = (east - west) * MARGIN_SHARE;
-  const rows = (north - south) * MARGIN_SHARE;
+function withMargin(
+  { west, south, east, north }: CellBox,
+  share: number
+): CellBox {
+  const cols = (east - west) * share;
+  const rows = (north - south) * share;
   return {
     west: west - cols,
     east: east + cols,
     south: south - rows,
     north: north + rows,
   };
+}
+
+/** Loads and names the finest tiles that are within the limits. */
+async function chooseTiles(
+  reader: SqlReader,
+  cache: TileCache,
+  { bounds, center, zoom }: Viewport
+): Promise<{ tiles: Tile[]; roundness: number }> {
+  const cellPx = cellSizePx(center.lat, zoom);
+  const finest = Math.ceil(Math.log2(LEAST_SQUARE_PX / cellPx));
+  for (let level = clamp(finest, 0, TOP_LEVEL); ; level++) {
+    const isTop = level === TOP_LEVEL;
+    const roundness = roundnessFor(cellPx * 2 ** level);
+    for (const share of MARGIN_SHARES) {
+      const box = withMargin(cellBoxOf(bounds), share);
+      const cellCount = (box.east - box.west) * (box.north - box.south);
+      if (!isTop && cellCount / (TILE_SIDE << level) ** 2 > MOST_TILES)
+        continue;
+      await cache.load(reader, tilesIn(box, level, 1).map(keyOfTile));
+      const tiles = tilesIn(box, level);
+      const edgeCount = tiles.reduce(
+        (sum, tile) => sum + (cache.get(keyOfTile(tile))?.edgeCount ?? 0),
+        0
+      );
+      if (isTop || edgeCount * verticesPerEdge(roundness) <= MOST_VERTICES)
+        return { tiles, roundness };
+    }
+  }
 }
 
 /** Draws views from the summary alone, and again only the tiles whose squares changed. */
@@ -65,27 +93,6 @@ export function createFogView(): FogView {
     tiles: [],
     shape: FULL_FOG,
   };
-
-  async function loadLevel(
-    reader: SqlReader,
-    box: CellBox,
-    cellPx: number
-  ): Promise<number> {
-    const finest = Math.max(0, Math.ceil(Math.log2(LEAST_SQUARE_PX / cellPx)));
-    const cellCount = (box.east - box.west) * (box.north - box.south);
-    for (let level = Math.min(finest, TOP_LEVEL); ; level++) {
-      const isTop = level === TOP_LEVEL;
-      if (!isTop && cellCount / (TILE_SIDE << level) ** 2 > MOST_TILES)
-        continue;
-      await cache.load(reader, tilesIn(box, level, 1).map(keyOfTile));
-      let edges = 0;
-      for (const tile of tilesIn(box, level)) {
-        const summary = cache.get(keyOfTile(tile));
-        if (summary) edges += countEdges(summary.mask);
-      }
-      if (isTop || edges <= MOST_EDGES) return level;
-    }
-  }
 
   function drawKnown(tileKey: number, roundness: number): KnownTile[] {
     const tile = tileOfKey(tileKey);
@@ -109,14 +116,12 @@ export function createFogView(): FogView {
 
   return {
     async draw(reader, viewport) {
-      const box = withMargin(cellBoxOf(viewport.bounds));
-      const cellPx = cellSizePx(viewport);
-      const level = await loadLevel(reader, box, cellPx);
-      const roundness = Math.min(
-        MOST_ROUNDNESS,
-        Math.max(0, Math.ceil(Math.log2((cellPx * 2 ** level) / 5) / 1.5))
+      const { tiles: chosen, roundness } = await chooseTiles(
+        reader,
+        cache,
+        viewport
       );
-      const tiles = [...new Set(tilesIn(box, level).map(keyOfTile))]
+      const tiles = [...new Set(chosen.map(keyOfTile))]
         .sort((a, b) => a - b)
         .flatMap((tileKey) => drawKnown(tileKey, roundness));
       if (

@@ -40,3 +40,38 @@ export function thinOut(line: Line, leastArea: number): Line {
   thinned.push(line[last], line[last + 1]);
   return thinned;
 }
+
+/** Points at even gaps of at most `spacing`, as seen on a screen where squares are not square. */
+export function spaceAlong(
+  line: Line,
+  spacing: number,
+  heightOverWidth: number
+): Line {
+  const lengths: number[] = [];
+  let total = 0;
+  for (let at = 2; at < line.length; at += 2) {
+    const dx = line[at] - line[at - 2];
+    const dy = line[at + 1] - line[at - 1];
+    const length = Math.sqrt(
+      (dx * dx) / heightOverWidth + dy * dy * heightOverWidth
+    );
+    lengths.push(length);
+    total += length;
+  }
+  const gap = total / Math.ceil(total / spacing);
+  const points: Line = [];
+  // Half a gap from each end, so that the chain runs on evenly in the next tile.
+  let ahead = gap / 2;
+  lengths.forEach((length, index) => {
+    const at = index * 2;
+    for (; ahead < length; ahead += gap) {
+      const share = ahead / length;
+      points.push(
+        line[at] + (line[at + 2] - line[at]) * share,
+        line[at + 1] + (line[at + 3] - line[at + 1]) * share
+      );
+    }
+    ahead -= length;
+  });
+  return points;
+}

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { MapSource } from '@/shared/map/MapSource';
 import { useViewport } from '@/shared/map/viewport';
 
+import { mistBlockOf, mistShapeOf, NO_MIST } from '../lib/mist';
 import { useFogShape } from '../model/useFogShape';
-import { FOG_LAYERS } from './fogStyle';
+import { FOG_LAYERS, MIST_LAYERS } from './fogStyle';
 
 interface FogLayerProps {
   /** Told the cleared share of the view, from 0 to 1, whenever it changes. */
@@ -13,9 +14,24 @@ interface FogLayerProps {
 
 /** A child of MapView. Put it before whatever should show above the fog. */
 export function FogLayer({ onExplored }: FogLayerProps): ReactNode {
-  const { shape, exploredShare } = useFogShape(useViewport());
+  const viewport = useViewport();
+  const { shape, exploredShare } = useFogShape(viewport);
+  const [zoom, west, north, east, south] = viewport
+    ? mistBlockOf(viewport)
+    : NO_MIST;
+  const mist = useMemo(
+    () => mistShapeOf(zoom, west, north, east, south),
+    [zoom, west, north, east, south]
+  );
+
   useEffect(() => {
     if (exploredShare !== null) onExplored?.(exploredShare);
   }, [exploredShare, onExplored]);
-  return <MapSource id="fog" shape={shape} layers={FOG_LAYERS} />;
+
+  return (
+    <>
+      <MapSource id="fog" shape={shape} layers={FOG_LAYERS} />
+      <MapSource id="mist" shape={mist} layers={MIST_LAYERS} />
+    </>
+  );
 }

@@ -1,70 +1,122 @@
+import { MAX_ZOOM } from '@/shared/map/fitCamera';
 import type { LayerStyle } from '@/shared/map/mapTypes';
 import { colors, FOG_OPACITY } from '@/shared/ui/tokens';
 
 import type { FogPart } from '../lib/fogShape';
 
-/** The colour that the fog has over the ground, at a given opacity. */
-function fogOverGround(opacity: number): string {
+type Expression = unknown[];
+
+function blend(mix: (fog: number, ground: number) => number): string {
   const channels = [1, 3, 5].map((at) => {
-    const [fog, ground] = [colors.fog, colors.ground].map((hex) =>
-      parseInt(hex.slice(at, at + 2), 16)
+    const channelOf = (hex: string): number =>
+      parseInt(hex.slice(at, at + 2), 16);
+    return Math.min(
+      255,
+      Math.round(mix(channelOf(colors.fog), channelOf(colors.ground)))
     );
-    return Math.round(fog * opacity + ground * (1 - opacity));
   });
   return `rgb(${channels.join(', ')})`;
 }
 
-/** How far the edge fades to each side, by zoom. Close in, it keeps its size on the ground. */
-const FEATHER_PX_BY_ZOOM = [
-  [11, 1.6],
-  [13, 3],
-  [16, 17],
-  [19, 120],
+/** What the fill looks like over the ground: unseen on the fog, and fog on the cleared side. */
+const PUFF_COLOR = blend(
+  (fog, ground) => fog * FOG_OPACITY + ground * (1 - FOG_OPACITY)
+);
+/** The fog's hue, as light as the ground: pale on the fog, and unseen on the cleared side. */
+const MIST_COLOR = blend((fog, ground) => fog + ground * 0.72);
+const MIST_OPACITY = 0.13;
+
+const byZoom = (...stops: unknown[]): Expression => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  ...stops,
 ];
 
-function featherTimes(factor: number): unknown[] {
-  return [
-    'interpolate',
-    ['exponential', 2],
-    ['zoom'],
-    ...FEATHER_PX_BY_ZOOM.flatMap(([zoom, px]) => [zoom, px * factor]),
-  ];
-}
+/** A size that doubles with each zoom, as the ground does. */
+const onGround = (pxAtZoom0: Expression): Expression => [
+  'interpolate',
+  ['exponential', 2],
+  ['zoom'],
+  ...[0, MAX_ZOOM].flatMap((zoom) => [zoom, ['*', 2 ** zoom, pxAtZoom0]]),
+];
 
-const only = (part: FogPart): unknown[] => ['==', ['get', 'part'], part];
+const squares = (count: number): Expression =>
+  onGround(['*', count, ['get', 'squarePxAtZoom0']]);
 
-/** A stroke that is `opacity` strong on the edge and fades to nothing at `reach` feathers. */
-function haze(id: string, reach: number, opacity: number): LayerStyle {
+const only = (part: FogPart): Expression => ['==', ['get', 'part'], part];
+
+/** Discs, because a wide blurred stroke shows a nick at each sharp bend. */
+function softDiscs(
+  name: string,
+  part: FogPart,
+  color: string,
+  radiusPx: Expression | number,
+  opacity: Expression | number
+): LayerStyle {
   return {
-    id,
-    type: 'line',
-    filter: only('edge'),
-    layout: { 'line-join': 'miter' },
+    id: `fog-${name}`,
+    type: 'circle',
+    filter: only(part),
     paint: {
-      'line-color': fogOverGround(FOG_OPACITY),
-      'line-opacity': opacity,
-      'line-width': featherTimes(2 * reach),
-      'line-blur': featherTimes(reach),
+      'circle-color': color,
+      'circle-radius': radiusPx,
+      'circle-opacity': opacity,
+      'circle-blur': 1,
+      'circle-pitch-alignment': 'map',
     },
   };
 }
 
-/**
- * The strokes have the colour that the fill ends up with. So they vanish on the fog's side,
- * hide its hard edge, and fade out over the cleared side.
- */
 export const FOG_LAYERS: readonly LayerStyle[] = [
   {
     id: 'fog',
     type: 'fill',
     filter: only('fog'),
-    // Smoothing would outline each tile.
     paint: {
       'fill-color': colors.fog,
       'fill-opacity': FOG_OPACITY,
+      // Smoothing would outline each tile.
       'fill-antialias': false,
     },
   },
-  haze('fog-haze', 1.3, 0.35),
-  haze('fog-edge', 0.8, 1),
+  softDiscs('billows', 'billow', PUFF_COLOR, squares(1.7), 0.3),
+  softDiscs('puffs', 'puff', PUFF_COLOR, squares(0.85), 1),
+  // The halo is what lets a single walk be found on a continent.
+  softDiscs('halo', 'glow', MIST_COLOR, 13, byZoom(4, 0.18, 6, 0.03, 10, 0.01)),
+  softDiscs(
+    'glow',
+    'glow',
+    colors.ground,
+    squares(1.6),
+    byZoom(4, 0.7, 6, 0.25, 10, 0.12)
+  ),
+];
+
+/** Full at a wisp's own zoom, and nothing one zoom to either side. */
+const wispOpacity = byZoom(
+  ...Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => [
+    zoom,
+    [
+      'case',
+      ['==', ['get', 'zoom'], zoom],
+      ['*', MIST_OPACITY, ['get', 'density']],
+      0,
+    ],
+  ]).flat()
+);
+
+export const MIST_LAYERS: readonly LayerStyle[] = [
+  {
+    id: 'fog-mist',
+    // Lines, because a circle vanishes when the map's tile with its centre leaves the screen.
+    type: 'line',
+    layout: { 'line-cap': 'round' },
+    paint: {
+      'line-color': MIST_COLOR,
+      'line-opacity': wispOpacity,
+      'line-width': onGround(['get', 'widthPxAtZoom0']),
+      'line-blur': onGround(['/', ['get', 'widthPxAtZoom0'], 2]),
+    },
+  },
 ];
