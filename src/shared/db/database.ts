@@ -3,6 +3,9 @@ import type { Connection, SqlReader, SqlWriter } from './sql';
 /** What a commit changed: topics such as `trips`, each with the keys that its writer named. */
 export type Changes = ReadonlyMap<string, ReadonlySet<number>>;
 
+/** The topic for when all data was erased or replaced. */
+export const EVERYTHING_TOPIC = 'everything';
+
 export interface Transaction extends SqlWriter {
   /** Tells subscribers after the commit. Queries whose key starts with the topic are read again. */
   changed(topic: string, keys?: Iterable<number>): void;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import type { typeScalePx } from './tokens';
+import { colors, type typeScalePx } from './tokens';
 
 // Tailwind only keeps the class names that it finds written out whole.
 const SIZES: Record<keyof typeof typeScalePx, string> = {
@@ -15,16 +15,16 @@ const SIZES: Record<keyof typeof typeScalePx, string> = {
   micro: 'text-micro',
 };
 
-const TONES = {
-  main: 'text-text-main',
-  soft: 'text-text-soft',
-  faint: 'text-text-faint',
-  accent: 'text-accent-deep',
-  good: 'text-good',
-  inverse: 'text-page',
+export const TONE_COLORS = {
+  main: colors['text-main'],
+  soft: colors['text-soft'],
+  faint: colors['text-faint'],
+  accent: colors['accent-deep'],
+  good: colors.good,
+  inverse: colors.page,
 };
 
-export type TextTone = keyof typeof TONES;
+export type TextTone = keyof typeof TONE_COLORS;
 
 interface Props extends TextProps {
   size?: keyof typeof SIZES;
@@ -47,8 +47,12 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${SIZES[size]} ${TONES[tone]} ${font} ${className}`}
-      style={[figure && { fontVariant: ['tabular-nums'] }, style]}
+      className={`${SIZES[size]} ${font} ${className}`}
+      style={[
+        { color: TONE_COLORS[tone] },
+        figure && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...rest}
     />
   );

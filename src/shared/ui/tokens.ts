@@ -54,6 +54,7 @@ export const spacingPx = {
   'tab-bar': 60,
   emblem: 72,
   cover: 178,
+  column: 480,
 } as const;
 
 export const radiiPx = { card: 12, sheet: 24, full: 999 } as const;

@@ -14,7 +14,8 @@ export interface PathStop extends RoutePoint {
   distanceM: number;
 }
 
-interface Chunk {
+export interface Chunk {
+  index: number;
   pieces: RoutePiece[];
   bounds: Bounds;
 }
@@ -45,7 +46,7 @@ export class RoutePath {
         toPieces(stops.slice(start, start + STEPS_PER_CHUNK + 1)),
         FULL_DETAIL_M
       );
-      chunks.push({ pieces, bounds: boundsOf(pieces)! });
+      chunks.push({ index: chunks.length, pieces, bounds: boundsOf(pieces)! });
     }
   }
 
@@ -55,13 +56,18 @@ export class RoutePath {
   }
 
   /** How many whole chunks lie within the first `stopCount` stops. */
-  settledChunkCount(stopCount: number): number {
+  private settledChunkCount(stopCount: number): number {
     return Math.floor(Math.max(0, stopCount - 1) / STEPS_PER_CHUNK);
   }
 
-  settledPieces(chunkCount: number, within: Bounds): RoutePiece[] {
+  /** It stays the same object for as long as the settled pieces stay the same. */
+  lastSettledChunk(stopCount: number): Chunk | undefined {
+    return this.chunks[this.settledChunkCount(stopCount) - 1];
+  }
+
+  settledPieces(last: Chunk, within: Bounds): RoutePiece[] {
     return this.chunks
-      .slice(0, chunkCount)
+      .slice(0, last.index + 1)
       .filter(({ bounds }) => overlap(bounds, within))
       .flatMap(({ pieces }) => pieces);
   }

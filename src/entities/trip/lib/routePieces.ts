@@ -130,3 +130,10 @@ export function decodeRoute(routePolyline: string): RoutePiece[] {
     coordinates: polyline.toGeoJSON(line).coordinates as LonLat[],
   }));
 }
+
+export function endsOf(pieces: RoutePiece[]): { start?: LonLat; end?: LonLat } {
+  return {
+    start: pieces[0]?.coordinates[0],
+    end: pieces.at(-1)?.coordinates.at(-1),
+  };
+}

@@ -1,4 +1,6 @@
 export const TRIPS_TOPIC = 'trips';
+/** Apart from the rest, so that a fix does not reload the list. */
+export const OPEN_TRIP_TOPIC = 'open-trip';
 
 /** What derives from a trip's accepted points. */
 export interface TripTotals {

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/shared/db/database';
 
-import { TRIPS_TOPIC } from './trip';
+import { OPEN_TRIP_TOPIC } from './trip';
 import { readPauses, updateTrip } from './tripStore';
 
 export async function beginTrip(
@@ -12,7 +12,7 @@ export async function beginTrip(
     `INSERT INTO trips (state, startTs, startUtcOffsetMin) VALUES ('recording', ?, ?)`,
     [startTs, utcOffsetMin]
   );
-  tx.changed(TRIPS_TOPIC);
+  tx.changed(OPEN_TRIP_TOPIC);
   return lastRowId;
 }
 

@@ -2,6 +2,7 @@ import type { Transaction } from '@/shared/db/database';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 
 import {
+  OPEN_TRIP_TOPIC,
   TRIPS_TOPIC,
   type FixTally,
   type Trip,
@@ -63,6 +64,7 @@ export async function updateTrip(
     tripId,
   ]);
   tx.changed(TRIPS_TOPIC);
+  tx.changed(OPEN_TRIP_TOPIC);
 }
 
 export async function addToTrip(
@@ -77,7 +79,7 @@ export async function addToTrip(
     ...Object.values(amounts),
     tripId,
   ]);
-  tx.changed(TRIPS_TOPIC);
+  tx.changed(OPEN_TRIP_TOPIC);
 }
 
 /** A blank title brings the default back. */

@@ -169,7 +169,7 @@ export function createRecordingService({
       foreground = isForeground;
       return align(isForeground);
     },
-    align: () => align(),
+    align: () => align(foreground),
   };
 }
 

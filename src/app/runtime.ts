@@ -1,0 +1,40 @@
+import { AppState } from 'react-native';
+
+import type { Fix } from '@/shared/location/locationSource';
+import { isForeground } from '@/shared/react/whenVisible';
+
+import { location } from './platform';
+import { openServices, type Services } from './services';
+
+let opening: Promise<Services> | null = null;
+/** Fixes that came while the database would not open. */
+const waitingFixes: Fix[] = [];
+
+async function launch(): Promise<Services> {
+  const services = await openServices();
+  const { service } = services.recording;
+  AppState.addEventListener(
+    'change',
+    () => void service.setForeground(isForeground())
+  );
+  void service.setForeground(isForeground());
+  if (waitingFixes.length > 0) void service.receive(waitingFixes.splice(0));
+  return services;
+}
+
+/** Opens once for the screens and the background task. After a failure, the next call tries again. */
+export function getServices(): Promise<Services> {
+  opening ??= launch().catch((error) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
+}
+
+// At import, because the system may start the app for a batch alone, with nothing mounted.
+location.listen((fixes) =>
+  getServices().then(
+    ({ recording }) => recording.service.receive(fixes),
+    () => void waitingFixes.push(...fixes)
+  )
+);

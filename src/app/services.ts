@@ -1,0 +1,36 @@
+import { createStore } from 'zustand';
+
+import {
+  createRecordingService,
+  IDLE_STATUS,
+  type RecordingStatus,
+} from '@/features/recording/lib/recordingService';
+import type { Recording } from '@/features/recording/model/RecordingContext';
+import type { Database } from '@/shared/db/database';
+import { openExpoConnection } from '@/shared/db/expoConnection';
+import { createLockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
+import { whenVisible } from '@/shared/react/whenVisible';
+
+import { clock, location } from './platform';
+import { openStorage } from './storage/openStorage';
+
+const DATABASE_FILE = 'fog-map.db';
+
+export interface Services {
+  db: Database;
+  recording: Recording;
+}
+
+/** All that recording needs, with or without a screen. */
+export async function openServices(): Promise<Services> {
+  const db = await openStorage(await openExpoConnection(DATABASE_FILE));
+  const status = createStore(() => IDLE_STATUS);
+  const service = createRecordingService({
+    db,
+    clock,
+    location,
+    lockScreen: createLockScreenTimer(clock),
+    onStatus: whenVisible<RecordingStatus>(status.setState),
+  });
+  return { db, recording: { service, location, status } };
+}

@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSuspenseQuery } from '@tanstack/react-query';
+import { hide as hideSplash } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { useSettings } from '@/entities/settings/model/useSettings';
+import { readOpenTrip } from '@/entities/trip/lib/tripStore';
+import { ActiveTripPage } from '@/pages/active-trip/ui/ActiveTripPage';
+import { FogMapPage } from '@/pages/fog-map/ui/FogMapPage';
+import { OnboardingPage } from '@/pages/onboarding/ui/OnboardingPage';
+import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
+import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
+import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import type { StackRoutes, TabRoutes } from '@/shared/navigation/routes';
+import { colors } from '@/shared/ui/tokens';
+
+import { Demo } from '../platform';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+const BACK_IN_TRIP = { routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }] };
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      <Tab.Screen name="Map">
+        {() => <FogMapPage demo={Demo && <Demo />} />}
+      </Tab.Screen>
+      <Tab.Screen name="Trips" component={TripListPage} />
+      <Tab.Screen name="Settings" component={SettingsPage} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation(): ReactElement {
+  const db = useDatabase();
+  const { onboarding } = useSettings();
+  const { data: tripAtLaunch } = useSuspenseQuery({
+    queryKey: ['trip-at-launch'],
+    queryFn: () => db.read(readOpenTrip),
+  });
+  return (
+    <NavigationContainer
+      theme={THEME}
+      initialState={tripAtLaunch ? BACK_IN_TRIP : undefined}
+      documentTitle={{ formatter: () => 'Fog Map' }}
+      onReady={hideSplash}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ActiveTrip" component={ActiveTripPage} />
+            <Stack.Screen name="TripCard" component={TripCardPage} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingPage} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

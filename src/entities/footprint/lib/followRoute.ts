@@ -1,0 +1,50 @@
+import { RoutePath } from '@/entities/trip/lib/routePath';
+import type { Database } from '@/shared/db/database';
+
+import { routeTopic } from './footprint';
+import { readRoutePage, ROUTE_PAGE_POINTS } from './pointReader';
+
+/** Loads a trip's points a page at a time, then reads only what each commit changed. */
+export function followRoute(
+  db: Database,
+  tripId: number,
+  listener: { onPath(path: RoutePath): void; onError(error: unknown): void }
+): () => void {
+  const path = new RoutePath();
+  let changedFromTs = Infinity;
+  let reading = false;
+  let stopped = false;
+
+  async function catchUp(): Promise<void> {
+    if (reading) return;
+    reading = true;
+    try {
+      for (let more = true; more && !stopped;) {
+        const page = await db.read((reader) => {
+          path.dropFrom(changedFromTs);
+          changedFromTs = Infinity;
+          return readRoutePage(reader, tripId, path.stops.at(-1) ?? null);
+        });
+        path.append(page);
+        more = page.length === ROUTE_PAGE_POINTS || changedFromTs < Infinity;
+      }
+      if (!stopped) listener.onPath(path);
+    } catch (error) {
+      if (!stopped) listener.onError(error);
+    } finally {
+      reading = false;
+    }
+  }
+
+  const unsubscribe = db.subscribe((changes) => {
+    const times = changes.get(routeTopic(tripId));
+    if (!times) return;
+    changedFromTs = Math.min(changedFromTs, ...times);
+    void catchUp();
+  });
+  void catchUp();
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}

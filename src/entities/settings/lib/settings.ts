@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import type { Transaction } from '@/shared/db/database';
+import type { SqlReader } from '@/shared/db/sql';
+
+export const SETTINGS_TOPIC = 'settings';
+
+const settingsSchema = z.object({
+  /** Null until chosen, which means by the phone's locale. */
+  units: z.enum(['metric', 'imperial']).nullable().catch(null),
+  suggestionsOn: z.boolean().catch(false),
+  storageSaverOn: z.boolean().catch(false),
+  backupProvider: z.string().nullable().catch(null),
+  lastBackupAt: z.number().nullable().catch(null),
+  /** The permission states at the end of onboarding; null before it. */
+  onboarding: z
+    .object({ grant: z.string(), always: z.boolean() })
+    .nullable()
+    .catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export async function readSettings(reader: SqlReader): Promise<Settings> {
+  const rows = await reader.all<{ name: string; value: string }>(
+    'SELECT name, value FROM settings'
+  );
+  return settingsSchema.parse(
+    Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]))
+  );
+}
+
+export async function changeSettings(
+  tx: Transaction,
+  change: Partial<Settings>
+): Promise<void> {
+  for (const [name, value] of Object.entries(change)) {
+    await tx.run('INSERT OR REPLACE INTO settings VALUES (?, ?)', [
+      name,
+      JSON.stringify(value),
+    ]);
+  }
+  tx.changed(SETTINGS_TOPIC);
+}

@@ -1,0 +1,119 @@
+import type { FeatureCollection } from 'geojson';
+import { useMemo, type ReactElement } from 'react';
+
+import type { Bounds } from '@/shared/geo/sphere';
+import { MapSource } from '@/shared/map/MapSource';
+import { useViewport } from '@/shared/map/viewport';
+
+import type { RoutePath } from '../lib/routePath';
+import type { LonLat, RoutePiece } from '../lib/routePieces';
+import type { RoutePoint } from '../lib/routePoint';
+import { MARK_LAYERS, routeLayers } from './routeStyle';
+
+export const NO_PIECES: RoutePiece[] = [];
+const GHOST_OPACITY = 0.3;
+
+export function RouteLines({
+  id,
+  pieces,
+  ghost,
+}: {
+  id: string;
+  pieces: RoutePiece[];
+  ghost?: boolean;
+}): ReactElement {
+  const layers = useMemo(
+    () => routeLayers(id, ghost ? GHOST_OPACITY : 1),
+    [id, ghost]
+  );
+  const shape = useMemo(
+    (): FeatureCollection => ({
+      type: 'FeatureCollection',
+      features: pieces
+        .filter(({ coordinates }) => coordinates.length > 1)
+        .map(({ kind, coordinates }) => ({
+          type: 'Feature',
+          properties: { kind },
+          geometry: { type: 'LineString', coordinates },
+        })),
+    }),
+    [pieces]
+  );
+  return <MapSource id={id} shape={shape} layers={layers} />;
+}
+
+/** The part of a path to draw. A new object means that it changed. */
+export interface DrawnPath {
+  path: RoutePath;
+  stopCount: number;
+  tip?: RoutePoint;
+}
+
+/** A box around the view, on a grid of about its size, so that small pans leave it as it is. */
+function surroundings({ west, south, east, north }: Bounds): Bounds {
+  const step = 2 ** Math.ceil(Math.log2(Math.max(east - west, north - south)));
+  const below = (degrees: number) => (Math.floor(degrees / step) - 1) * step;
+  return {
+    west: below(west),
+    south: below(south),
+    east: -below(-east),
+    north: -below(-north),
+  };
+}
+
+export function PathLines({
+  drawn,
+}: {
+  drawn: DrawnPath | null;
+}): ReactElement {
+  const viewport = useViewport();
+  const path = viewport && drawn?.path;
+  const { west, south, east, north } = surroundings(
+    viewport?.bounds ?? { west: 0, south: 0, east: 1, north: 1 }
+  );
+  const lastChunk = drawn?.path.lastSettledChunk(drawn.stopCount);
+  const settled = useMemo(
+    () =>
+      path && lastChunk
+        ? path.settledPieces(lastChunk, { west, south, east, north })
+        : NO_PIECES,
+    [path, lastChunk, west, south, east, north]
+  );
+  const head = useMemo(
+    () => drawn?.path.headPieces(drawn.stopCount, drawn.tip) ?? NO_PIECES,
+    [drawn]
+  );
+  return (
+    <>
+      <RouteLines id="route-settled" pieces={settled} />
+      <RouteLines id="route-head" pieces={head} />
+    </>
+  );
+}
+
+export function RouteMarks({
+  start,
+  end,
+  position,
+}: {
+  start?: LonLat;
+  end?: LonLat;
+  position?: LonLat;
+}): ReactElement {
+  const shape: FeatureCollection = {
+    type: 'FeatureCollection',
+    features: Object.entries({ start, end, position }).flatMap(
+      ([kind, coordinates]) =>
+        coordinates
+          ? [
+              {
+                type: 'Feature',
+                properties: { kind },
+                geometry: { type: 'Point', coordinates },
+              },
+            ]
+          : []
+    ),
+  };
+  return <MapSource id="route-marks" shape={shape} layers={MARK_LAYERS} />;
+}

@@ -1,0 +1,28 @@
+import type { RecordingStatus } from './recordingService';
+
+export type Trouble =
+  | 'save-failed'
+  | 'unasked'
+  | 'denied'
+  | 'approximate'
+  | 'services-off'
+  | 'updates-failed'
+  | 'only-while-open';
+
+/** What keeps fixes from being recorded, for the user to hear about. */
+export function troublesOf(
+  { access, saveFailed, updatesFailed }: RecordingStatus,
+  wanted: { trip: boolean; everyday: boolean }
+): Trouble[] {
+  const troubles: Trouble[] = saveFailed ? ['save-failed'] : [];
+  const wantsFixes = wanted.trip || wanted.everyday;
+  if (!access) return troubles;
+  if (access.grant !== 'precise') {
+    // Before anything is started, Start Trip itself will ask.
+    if (access.grant !== 'unasked' || wantsFixes) troubles.push(access.grant);
+  } else if (!access.servicesOn) troubles.push('services-off');
+  else if (updatesFailed && wantsFixes) troubles.push('updates-failed');
+  else if (wanted.everyday && !wanted.trip && !access.always)
+    troubles.push('only-while-open');
+  return troubles;
+}

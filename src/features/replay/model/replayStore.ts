@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Clock } from '@/shared/time/clock';
+
+export const REPLAY_SPEEDS = [4, 16] as const;
+export type ReplaySpeed = (typeof REPLAY_SPEEDS)[number];
+
+export interface ReplayState {
+  /** Null while the card shows the whole route. */
+  elapsedMs: number | null;
+  playing: boolean;
+  speed: ReplaySpeed;
+  play(): void;
+  pause(): void;
+  seek(elapsedMs: number): void;
+  setSpeed(speed: ReplaySpeed): void;
+  /** Moves on by the time since the last call, however many frames that took. */
+  tick(): void;
+  /** Leaves out the time since the last tick, such as a wait for points to load. */
+  skipWait(): void;
+}
+
+export type ReplayStore = StoreApi<ReplayState>;
+
+export function createReplayStore(
+  clock: Clock,
+  durationMs: number
+): ReplayStore {
+  let tickedTs = 0;
+  const skipWait = () => void (tickedTs = clock.now());
+
+  return createStore<ReplayState>((set, get) => ({
+    elapsedMs: null,
+    playing: false,
+    speed: 16,
+    skipWait,
+    play() {
+      skipWait();
+      set({ playing: true, elapsedMs: (get().elapsedMs ?? 0) % durationMs });
+    },
+    pause: () => set({ playing: false }),
+    seek(elapsedMs) {
+      skipWait();
+      set({ elapsedMs });
+    },
+    setSpeed: (speed) => set({ speed }),
+    tick() {
+      const { playing, speed, elapsedMs } = get();
+      if (!playing) return;
+      const nowTs = clock.now();
+      const reachedMs =
+        (elapsedMs ?? 0) + Math.max(0, nowTs - tickedTs) * speed;
+      tickedTs = nowTs;
+      set(
+        reachedMs < durationMs
+          ? { elapsedMs: reachedMs }
+          : { elapsedMs: null, playing: false }
+      );
+    },
+  }));
+}

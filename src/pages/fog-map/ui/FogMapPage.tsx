@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { LocateFixed, Play } from 'lucide-react-native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+
+import { formatExploredShare } from '@/entities/fog/lib/exploredShare';
+import { FogLayer } from '@/entities/fog/ui/FogLayer';
+import { useFormats } from '@/entities/settings/model/useSettings';
+import { useOpenTrip } from '@/entities/trip/model/useTrips';
+import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
+import { RouteMarks } from '@/entities/trip/ui/RouteLayers';
+import {
+  useRecording,
+  useRecordingStatus,
+} from '@/features/recording/model/RecordingContext';
+import {
+  cameraOn,
+  useWhereabouts,
+} from '@/features/recording/model/useWhereabouts';
+import { EverydayChip } from '@/features/recording/ui/EverydayChip';
+import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
+import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
+import type { MapHandle } from '@/shared/map/mapTypes';
+import { CAN_DRAW_MAP, MapView } from '@/shared/map/MapView';
+import { Button } from '@/shared/ui/Button';
+import { tell } from '@/shared/ui/dialog';
+import { IconButton } from '@/shared/ui/IconButton';
+import { MapPage } from '@/shared/ui/MapPage';
+import { Text } from '@/shared/ui/Text';
+import { useAction } from '@/shared/ui/useAction';
+
+const NEIGHBOURHOOD_ZOOM = 14.5;
+
+export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const { service } = useRecording();
+  const formats = useFormats();
+  const { data: openTrip } = useOpenTrip();
+  const refused = useRecordingStatus(
+    ({ access }) => access?.grant === 'denied'
+  );
+  const { position, lastPlace, locate } = useWhereabouts();
+  const [exploredShare, setExploredShare] = useState(0);
+  const map = useRef<MapHandle>(null);
+  const following = useRef(true);
+
+  const home = position ?? lastPlace;
+  const [lat, lon] = [home?.lat, home?.lon];
+  const loaded = lastPlace !== undefined;
+  useEffect(() => {
+    if (following.current && lat !== undefined && lon !== undefined)
+      map.current?.moveTo(cameraOn({ lat, lon }, NEIGHBOURHOOD_ZOOM));
+  }, [lat, lon, loaded]);
+
+  const start = useAction('Could not start the trip', async () => {
+    if ((await service.startTrip()) !== null) navigation.navigate('ActiveTrip');
+  });
+  const findUser = useAction('Could not find you', async () => {
+    await service.requestPrecise();
+    const place = (await locate()) ?? lastPlace;
+    if (!place)
+      return tell(
+        'No position yet',
+        'Allow location, or try again under open sky.'
+      );
+    following.current = true;
+    map.current?.moveTo(cameraOn(place, NEIGHBOURHOOD_ZOOM));
+  });
+
+  return (
+    <MapPage
+      renderMap={(coveredPx) =>
+        loaded && (
+          <MapView
+            ref={map}
+            label="Fog map"
+            initialCamera={cameraOn(home, NEIGHBOURHOOD_ZOOM)}
+            coveredPx={coveredPx}
+            onUserMove={() => (following.current = false)}
+          >
+            <FogLayer onExplored={setExploredShare} />
+            <RouteMarks
+              position={position ? [position.lon, position.lat] : undefined}
+            />
+          </MapView>
+        )
+      }
+      lead={<EverydayChip />}
+      mapNotice={<BaseMapNotice />}
+      notices={<RecordingNotices />}
+      controls={
+        CAN_DRAW_MAP && (
+          <IconButton
+            icon={LocateFixed}
+            label="Show my position"
+            onPress={findUser.run}
+          />
+        )
+      }
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {CAN_DRAW_MAP && (
+          <View accessible>
+            <Text testID="explored-share" size="title" figure>
+              {formatExploredShare(exploredShare)}
+            </Text>
+            <Text size="caption" tone="faint">
+              of this view explored
+            </Text>
+          </View>
+        )}
+        {!openTrip && demo}
+      </View>
+      {openTrip ? (
+        <OpenTripBar
+          trip={openTrip}
+          formats={formats}
+          onPress={() => navigation.navigate('ActiveTrip')}
+        />
+      ) : (
+        <Button
+          label="Start Trip"
+          icon={Play}
+          busy={start.busy}
+          disabled={refused}
+          onPress={start.run}
+        />
+      )}
+    </MapPage>
+  );
+}

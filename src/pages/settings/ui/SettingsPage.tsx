@@ -1,0 +1,89 @@
+import { Trash2 } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import {
+  useChangeSettings,
+  useFormats,
+  useSettings,
+} from '@/entities/settings/model/useSettings';
+import { eraseDatabase } from '@/features/erase/lib/eraseDatabase';
+import { useRecording } from '@/features/recording/model/RecordingContext';
+import { useEveryday } from '@/features/recording/model/useEveryday';
+import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import { Button } from '@/shared/ui/Button';
+import { confirm, tell } from '@/shared/ui/dialog';
+import { Page, PageBody } from '@/shared/ui/Page';
+import { Row, RowGroup, SwitchRow } from '@/shared/ui/Rows';
+import { Segmented } from '@/shared/ui/Segmented';
+import { useAction } from '@/shared/ui/useAction';
+
+import { Credits } from './Credits';
+
+const UNITS = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
+
+export function SettingsPage(): ReactElement {
+  const db = useDatabase();
+  const { service } = useRecording();
+  const { suggestionsOn } = useSettings();
+  const { units } = useFormats();
+  const changeSettings = useChangeSettings();
+  const everyday = useEveryday();
+
+  const erase = useAction('Could not delete everything', async () => {
+    const sure = await confirm({
+      title: 'Delete all data?',
+      detail:
+        'Recording stops. Every trip, footprint and attached photo is removed from this app for good. Your photo library and the backups on your drive are not touched.',
+      label: 'Delete everything',
+    });
+    if (!sure) return;
+    await eraseDatabase(db).finally(service.align);
+    void tell('All data deleted', 'Your map is back in fog.');
+  });
+
+  return (
+    <Page title="Settings">
+      <PageBody>
+        <RecordingNotices />
+        <RowGroup>
+          <SwitchRow
+            label="Always-on recording"
+            detail={
+              everyday.mode === 'paused'
+                ? everyday.label
+                : 'Clears fog all day. Uses more battery.'
+            }
+            on={everyday.mode !== 'off'}
+            onChange={(on) => everyday.setMode(on ? 'on' : 'off')}
+          />
+          <SwitchRow
+            label="Suggested Memories"
+            detail="Finds library photos taken along a trip. You choose which to add."
+            on={suggestionsOn}
+            onChange={(on) => changeSettings({ suggestionsOn: on })}
+          />
+          <Row label="Units">
+            <Segmented
+              label="Units"
+              options={UNITS}
+              value={units}
+              onChange={(chosen) => changeSettings({ units: chosen })}
+            />
+          </Row>
+        </RowGroup>
+        <Credits />
+        <Button
+          kind="danger"
+          icon={Trash2}
+          label="Delete all data"
+          busy={erase.busy}
+          onPress={erase.run}
+        />
+      </PageBody>
+    </Page>
+  );
+}

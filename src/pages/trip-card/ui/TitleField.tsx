@@ -1,0 +1,64 @@
+import { Pencil } from 'lucide-react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Text } from '@/shared/ui/Text';
+import { colors, iconPx } from '@/shared/ui/tokens';
+
+const SAVE_AFTER_MS = 400;
+const MAX_LENGTH = 120;
+
+interface Props {
+  title: string | null;
+  defaultTitle: string;
+  onSave(title: string): void;
+}
+
+export function TitleField({
+  title,
+  defaultTitle,
+  onSave,
+}: Props): ReactElement {
+  const [text, setText] = useState(title ?? defaultTitle);
+  const pending = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const input = useRef<TextInput>(null);
+
+  function change(typed: string): void {
+    const oneLine = typed.replace(/[\r\n]+/g, ' ');
+    setText(oneLine);
+    clearTimeout(pending.current);
+    // Left running when the card closes, so that the last letters are saved too.
+    pending.current = setTimeout(() => onSave(oneLine), SAVE_AFTER_MS);
+  }
+
+  return (
+    <View className="justify-center">
+      {/* Unseen, it makes the field as tall as its wrapped text on every platform. */}
+      <Text aria-hidden size="title" bold className="py-2 pr-8 opacity-0">
+        {`${text || defaultTitle} `}
+      </Text>
+      <TextInput
+        ref={input}
+        aria-label="Trip title"
+        multiline
+        scrollEnabled={false}
+        selectTextOnFocus={title === null}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        onSubmitEditing={() => input.current?.blur()}
+        maxLength={MAX_LENGTH}
+        maxFontSizeMultiplier={2}
+        value={text}
+        placeholder={defaultTitle}
+        placeholderTextColor={colors['text-faint']}
+        onChangeText={change}
+        onBlur={() => text.trim() === '' && setText(defaultTitle)}
+        className="absolute inset-0 overflow-hidden py-2 pl-0 pr-8 font-strong text-title text-text-main"
+      />
+      <View pointerEvents="none" className="absolute right-1">
+        <Pencil size={iconPx.small} color={colors['text-faint']} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,182 @@
+import {
+  CloudFog,
+  MapPinOff,
+  Maximize2,
+  Pause,
+  Trash2,
+} from 'lucide-react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { deleteTrip } from '@/entities/footprint/lib/tripFootprint';
+import { useFormats } from '@/entities/settings/model/useSettings';
+import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
+import { renameTrip } from '@/entities/trip/lib/tripStore';
+import { defaultTitle, describeTrip } from '@/entities/trip/lib/tripText';
+import { RouteCover } from '@/entities/trip/ui/RouteCover';
+import { useReplay } from '@/features/replay/model/useReplay';
+import { ReplayControls } from '@/features/replay/ui/ReplayControls';
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import {
+  formatArea,
+  formatDuration,
+  NO_FIGURE,
+} from '@/shared/format/measures';
+import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
+import type { MapHandle } from '@/shared/map/mapTypes';
+import type { PageProps } from '@/shared/navigation/routes';
+import { BackButton } from '@/shared/ui/BackButton';
+import { Button } from '@/shared/ui/Button';
+import { confirm } from '@/shared/ui/dialog';
+import { IconButton } from '@/shared/ui/IconButton';
+import { MapPage } from '@/shared/ui/MapPage';
+import { Page, PageBody } from '@/shared/ui/Page';
+import { Row, RowGroup } from '@/shared/ui/Rows';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { ReadFailed, StateMessage } from '@/shared/ui/StateMessage';
+import { useAction } from '@/shared/ui/useAction';
+
+import {
+  useNewGroundM2,
+  useTripCard,
+  type TripCard,
+} from '../model/useTripCard';
+import { CardMap } from './CardMap';
+import { TitleField } from './TitleField';
+import { TripSummary } from './TripSummary';
+
+const MAP_SHARE = 0.45;
+
+export function TripCardPage({
+  route,
+  navigation,
+}: PageProps<'TripCard'>): ReactElement {
+  const { data: card, isError, refetch } = useTripCard(route.params.tripId);
+  if (card)
+    return <Card key={card.trip.id} {...card} onDeleted={navigation.goBack} />;
+  return (
+    <Page title="" back>
+      <PageBody>
+        {isError ? (
+          <ReadFailed what="the trip" onRetry={refetch} />
+        ) : card === null ? (
+          <StateMessage
+            icon={MapPinOff}
+            title="This trip was deleted"
+            detail="Go back to see your other trips."
+          />
+        ) : (
+          <Skeleton blocks={['h-cover', 'h-8 w-2/3', 'h-emblem']} />
+        )}
+      </PageBody>
+    </Page>
+  );
+}
+
+function Card({
+  trip,
+  pauses,
+  onDeleted,
+}: TripCard & { onDeleted(): void }): ReactElement {
+  const db = useDatabase();
+  const formats = useFormats();
+  const newGroundM2 = useNewGroundM2(trip.id);
+  const overview = useMemo(
+    () => decodeRoute(trip.routePolyline),
+    [trip.routePolyline]
+  );
+  const bounds = useMemo(() => boundsOf(overview), [overview]);
+  const [wantsDetail, setWantsDetail] = useState(false);
+  const [moved, setMoved] = useState(false);
+  const replay = useReplay(trip, pauses, wantsDetail);
+  const map = useRef<MapHandle>(null);
+
+  const rename = useAction('Could not save the title', (title: string) =>
+    db.write((tx) => renameTrip(tx, trip.id, title))
+  );
+  const remove = useAction('Could not delete the trip', async () => {
+    const sure = await confirm({
+      title: 'Delete this trip?',
+      detail:
+        'Fog returns wherever only this trip cleared it. This cannot be undone.',
+      label: 'Delete trip',
+    });
+    if (!sure) return;
+    await db.write((tx) => deleteTrip(tx, trip.id));
+    onDeleted();
+  });
+
+  function fitRoute(): void {
+    if (bounds) map.current?.moveTo({ bounds });
+    setMoved(false);
+  }
+
+  return (
+    <MapPage
+      mapShare={MAP_SHARE}
+      renderMap={(coveredPx) =>
+        bounds ? (
+          <CardMap
+            ref={map}
+            overview={overview}
+            bounds={bounds}
+            replay={replay}
+            coveredPx={coveredPx}
+            onUserMove={() => setMoved(true)}
+            onWantDetail={setWantsDetail}
+          />
+        ) : (
+          <RouteCover pieces={overview} />
+        )
+      }
+      lead={<BackButton />}
+      mapNotice={bounds && <BaseMapNotice />}
+      controls={
+        moved && (
+          <IconButton
+            icon={Maximize2}
+            label="Show the whole route"
+            onPress={fitRoute}
+          />
+        )
+      }
+    >
+      <View>
+        <TitleField
+          title={trip.title}
+          defaultTitle={defaultTitle(trip)}
+          onSave={rename.run}
+        />
+        <TripSummary text={describeTrip(trip, formats)} />
+      </View>
+      {trip.pointCount > 1 && (
+        <ReplayControls replay={replay} formats={formats} />
+      )}
+      <RowGroup>
+        <Row
+          icon={CloudFog}
+          label="New ground"
+          value={
+            newGroundM2 === undefined
+              ? NO_FIGURE
+              : newGroundM2 > 0
+                ? formatArea(newGroundM2, formats)
+                : 'None'
+          }
+        />
+        <Row
+          icon={Pause}
+          label="Time paused"
+          value={trip.pausedMs > 0 ? formatDuration(trip.pausedMs) : 'None'}
+        />
+      </RowGroup>
+      <Button
+        kind="link"
+        icon={Trash2}
+        label="Delete trip"
+        busy={remove.busy}
+        onPress={remove.run}
+      />
+    </MapPage>
+  );
+}
