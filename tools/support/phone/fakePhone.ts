@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import type { Fix } from '@/shared/location/locationSource';
 
 import {
@@ -10,6 +12,8 @@ export interface FakePhone extends SystemState {
   /** Starts a new process, with nothing loaded yet: `require` the code under test next. */
   launch(state: 'active' | 'background'): void;
   moveTo(state: 'active' | 'background'): void;
+  /** By the quick settings, pulled down over the open app. */
+  switchLocation(on: boolean): void;
   /** Resolves when the task reports that it has finished. */
   deliver(fixes: Fix[]): Promise<void>;
   deliverError(message: string): Promise<void>;
@@ -21,7 +25,13 @@ export interface FakePhone extends SystemState {
  */
 export function createFakePhone(os: SystemState['os']): FakePhone {
   let onTaskEvent: ((event: object) => Promise<void>) | null = null;
-  let onAppStateChange: (state: string) => void = () => {};
+  let appState = { currentState: 'unknown' };
+  const appEvents = new EventEmitter();
+
+  function changeAppState(state: string): void {
+    appState.currentState = state;
+    appEvents.emit('change', state);
+  }
 
   async function runTask(data: unknown, error: unknown): Promise<void> {
     if (!phone.task || !phone.isDelivering || !phone.access.servicesOn) return;
@@ -51,15 +61,12 @@ export function createFakePhone(os: SystemState['os']): FakePhone {
 
   function installReactNative(): void {
     const { AppState, Platform } = jest.requireActual('react-native');
-    const listeners = new Set<(state: string) => void>();
     Platform.OS = os;
+    appState = AppState;
+    appEvents.removeAllListeners();
     AppState.addEventListener = (type: string, listener: () => void) => {
-      if (type === 'change') listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    };
-    onAppStateChange = (state) => {
-      AppState.currentState = state;
-      listeners.forEach((listener) => listener(state));
+      appEvents.on(type, listener);
+      return { remove: () => appEvents.off(type, listener) };
     };
   }
 
@@ -80,8 +87,17 @@ export function createFakePhone(os: SystemState['os']): FakePhone {
       phone.moveTo(state);
     },
     moveTo(state) {
+      if (os === 'ios' && phone.isInForeground) changeAppState('inactive');
       phone.isInForeground = state === 'active';
-      onAppStateChange(state);
+      changeAppState(state);
+    },
+    switchLocation(on) {
+      // Android's activity stays resumed under the shade, and only loses focus.
+      if (os === 'ios') changeAppState('inactive');
+      else appEvents.emit('blur');
+      phone.access.servicesOn = on;
+      if (os === 'ios') changeAppState('active');
+      else appEvents.emit('focus');
     },
     deliver: (fixes) =>
       runTask(
