@@ -7,7 +7,7 @@ CREATE TABLE fog_cells (
 ) WITHOUT ROWID;
 
 CREATE TABLE fog_tiles (
-  tileKey INTEGER PRIMARY KEY,
+  tileKey INTEGER PRIMARY KEY ON CONFLICT REPLACE,
   areaDm2 INTEGER NOT NULL,
   mask BLOB NOT NULL
 );
@@ -22,7 +22,7 @@ CREATE TABLE fog_visits (
   firstTs INTEGER NOT NULL,
   lastTs INTEGER NOT NULL,
   mask BLOB NOT NULL,
-  PRIMARY KEY (segmentId, block, tileKey)
+  PRIMARY KEY (segmentId, block, tileKey) ON CONFLICT REPLACE
 ) WITHOUT ROWID;
 CREATE INDEX fog_visits_by_first ON fog_visits (tileKey, firstTs, lastTs);
 CREATE INDEX fog_visits_by_last ON fog_visits (tileKey, lastTs, firstTs);

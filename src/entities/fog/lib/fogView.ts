@@ -40,7 +40,7 @@ const LEAST_SQUARE_PX = 1.6;
 const MARGIN_SHARES = [0.25, 0];
 /** Past either limit the margin goes, and then detail. That bounds the work for any history. */
 const MOST_TILES = 400;
-const MOST_VERTICES = 26_000;
+const MOST_VERTICES = 29_000;
 const MOST_KNOWN_TILES = 600;
 
 function withMargin(

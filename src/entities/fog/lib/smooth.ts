@@ -17,7 +17,7 @@ export function cutCorners(line: Line, isClosed: boolean): Line {
   return cut;
 }
 
-/** Drops vertices, in one pass, while the area that this shaves off stays below `leastArea`. */
+/** Drops vertices while the area shaved off stays below `leastArea`. Turns over 45° stay. */
 export function thinOut(line: Line, leastArea: number): Line {
   const last = line.length - 2;
   let keptX = line[0];
@@ -27,11 +27,15 @@ export function thinOut(line: Line, leastArea: number): Line {
   for (let at = 2; at < last; at += 2) {
     const x = line[at];
     const y = line[at + 1];
-    const twiceArea =
-      (x - keptX) * (line[at + 3] - keptY) -
-      (y - keptY) * (line[at + 2] - keptX);
-    shaved += twiceArea < 0 ? -twiceArea : twiceArea;
-    if (shaved < 2 * leastArea) continue;
+    const inX = x - keptX;
+    const inY = y - keptY;
+    const outX = line[at + 2] - x;
+    const outY = line[at + 3] - y;
+    const turn = inX * outY - inY * outX;
+    const twiceArea = turn < 0 ? -turn : turn;
+    const isSharp = twiceArea > inX * outX + inY * outY;
+    shaved += twiceArea;
+    if (shaved < 2 * leastArea && !isSharp) continue;
     thinned.push(x, y);
     keptX = x;
     keptY = y;

@@ -1,4 +1,5 @@
 import type { Transaction } from '@/shared/db/database';
+import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader } from '@/shared/db/sql';
 
 import { tileKeyOf, tileOfKey } from './grid';
@@ -9,7 +10,6 @@ import {
   maskToBlob,
   shrinkInto,
 } from './mask';
-import { replaceRows } from './replaceRows';
 
 export const FOG_TOPIC = 'fog';
 /** Here the world is 256 squares wide, which is enough for the farthest zoom. */
@@ -94,9 +94,9 @@ export async function updateSummary(
   const rows = [];
   for (const [tileKey, { areaDm2, mask }] of tiles) {
     if (areaDm2 === 0) emptied.push(tileKey);
-    else rows.push([tileKey, areaDm2, maskToBlob(mask)]);
+    else rows.push({ tileKey, areaDm2, mask: maskToBlob(mask) });
   }
-  await replaceRows(tx, 'fog_tiles', rows);
+  await insertRows(tx, 'fog_tiles', ['tileKey', 'areaDm2', 'mask'], rows);
   if (emptied.length > 0) {
     await tx.run(
       'DELETE FROM fog_tiles WHERE tileKey IN (SELECT value FROM json_each(?))',

@@ -23,14 +23,13 @@ export interface TileDrawing {
 /** By roundness: the least area, in squares, that earns a vertex. */
 const LEAST_AREAS = [0.15, 0.06, 0.02];
 const ROUNDER_FROM_PX = [6, 24];
-/** A line of so few coordinates would lose its shape if it were thinned. */
-const SHORT_LINE_LENGTH = 12;
 /** Past the edge of a Mercator map, and short of the pole, which it cannot project. */
 const MOST_LAT = 89;
 const MOST_STRETCHED_LAT = 85;
 /** By roundness: the gap between discs, in squares. */
 const DISC_SPACINGS = [0.7, 0.5, 0.4];
 const FIRST_GLOWING_LEVEL = 3;
+const SPECK_LINE_LENGTH = 32;
 const BILLOW_SHARE = 0.3;
 
 /** The side of a square with the same area on screen as one cell. */
@@ -46,7 +45,7 @@ export function roundnessFor(squarePx: number): number {
 
 /** About how many vertices a drawing has for each side of a square on its outline. */
 export function verticesPerEdge(roundness: number): number {
-  return roundness > 0 ? 3 : 2;
+  return roundness > 0 ? 3 : 1.7;
 }
 
 /** Some of the line's vertices, chosen by their squares so that a redraw picks the same. */
@@ -76,9 +75,7 @@ function soften(line: Line, isClosed: boolean, roundness: number): Line {
   let soft = line;
   for (let pass = 0; pass < roundness; pass++)
     soft = cutCorners(soft, isClosed);
-  return soft.length > SHORT_LINE_LENGTH
-    ? thinOut(soft, LEAST_AREAS[roundness])
-    : soft;
+  return thinOut(soft, LEAST_AREAS[roundness]);
 }
 
 export function drawTile(
@@ -87,7 +84,6 @@ export function drawTile(
   roundness: number
 ): TileDrawing {
   const drawing: TileDrawing = { fog: [], glow: [], puff: [], billow: [] };
-  const discs = level < FIRST_GLOWING_LEVEL ? drawing.puff : drawing.glow;
   const spacing = DISC_SPACINGS[roundness];
   const westCol = col * TILE_SIDE;
   const southRow = row * TILE_SIDE;
@@ -108,7 +104,12 @@ export function drawTile(
     }
   };
 
-  function drawOutline({ isWhole, parts }: Outline): Position[] {
+  function drawOutline({ isWhole, parts }: Outline, index: number): Position[] {
+    // A glow would leave a speck of fog hard, and its puffs can close no path.
+    const isSpeck =
+      isWhole && index === 0 && parts[0].line.length <= SPECK_LINE_LENGTH;
+    const discs =
+      level < FIRST_GLOWING_LEVEL || isSpeck ? drawing.puff : drawing.glow;
     const ring: Position[] = [];
     for (const part of parts) {
       const line = part.isEdge

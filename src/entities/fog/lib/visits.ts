@@ -1,8 +1,8 @@
+import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader, SqlWriter } from '@/shared/db/sql';
 
 import { blockOf, type Visit } from './clearing';
 import { addMask, maskFromBlob, maskToBlob } from './mask';
-import { replaceRows } from './replaceRows';
 
 /** A segment has lost its points from this id on. */
 export interface SegmentCut {
@@ -13,6 +13,18 @@ export interface SegmentCut {
 export type TimeEnd = 'firstTs' | 'lastTs';
 
 type VisitRow = Omit<Visit, 'mask'> & { mask: Uint8Array };
+
+const COLUMNS = [
+  'segmentId',
+  'block',
+  'tileKey',
+  'tripId',
+  'fromPointId',
+  'toPointId',
+  'firstTs',
+  'lastTs',
+  'mask',
+] as const;
 
 async function selectVisits(
   reader: SqlReader,
@@ -55,21 +67,11 @@ export async function saveVisits(
     if (known) widenVisit(known, visit);
     else merged.set(key, visit);
   }
-  await replaceRows(
-    writer,
-    'fog_visits',
-    [...merged.values()].map((visit) => [
-      visit.segmentId,
-      visit.block,
-      visit.tileKey,
-      visit.tripId,
-      visit.fromPointId,
-      visit.toPointId,
-      visit.firstTs,
-      visit.lastTs,
-      maskToBlob(visit.mask),
-    ])
-  );
+  const rows = [...merged.values()].map((visit) => ({
+    ...visit,
+    mask: maskToBlob(visit.mask),
+  }));
+  await insertRows(writer, 'fog_visits', COLUMNS, rows);
 }
 
 /** Removes and returns the visits that the lost points had a part in. */
