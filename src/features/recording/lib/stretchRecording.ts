@@ -65,13 +65,7 @@ async function advance(
   const before: Memory = stretch.memory
     ? JSON.parse(stretch.memory)
     : FRESH_MEMORY;
-  // Memory holds only recent times, so older repeats are looked for among the points.
-  const newestTs = Math.max(...before.recentTimes);
-  const oldTimes = fixes
-    .map(({ ts }) => ts)
-    .filter((ts) => ts < newestTs && !before.recentTimes.includes(ts));
-  const repeated = await readStoredTimes(tx, stretch.id, oldTimes);
-
+  const repeated = await findRepeatedTimes(tx, stretch.id, before, fixes);
   const { memory, steps, tally } = judgeFixes(
     before,
     fixes.filter(({ ts }) => !repeated.has(ts)),
@@ -81,4 +75,21 @@ async function advance(
   await saveStretch(tx, { ...stretch, memory: JSON.stringify(memory) });
   if (stretch.tripId !== null && tally.fixCount > 0)
     await addToTrip(tx, stretch.tripId, tally);
+}
+
+/** Memory holds only recent times, so older repeats are looked for among the points. */
+async function findRepeatedTimes(
+  tx: Transaction,
+  stretchId: number,
+  { recentTimes }: Memory,
+  fixes: Fix[]
+): Promise<Set<number>> {
+  const newestTs = Math.max(...recentTimes);
+  const oldTimes = fixes
+    .map(({ ts }) => ts)
+    .filter((ts) => ts < newestTs && !recentTimes.includes(ts));
+  return new Set([
+    ...recentTimes,
+    ...(await readStoredTimes(tx, stretchId, oldTimes)),
+  ]);
 }

@@ -1,0 +1,81 @@
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { eraseDatabase } from '@/features/erase/lib/eraseDatabase';
+import { NewerDatabaseError } from '@/shared/db/migrate';
+import { fixAt, walkEast } from '@tools/support/fixes';
+import { openJournal } from '@tools/support/testJournal';
+
+let folder, file;
+beforeEach(
+  () =>
+    (file = join(
+      (folder = mkdtempSync(join(tmpdir(), 'fog-map-'))),
+      'journal.db'
+    ))
+);
+afterEach(() => rmSync(folder, { recursive: true }));
+
+test('a file from a newer version is refused and left as it is', async () => {
+  const { db } = await openJournal(file);
+  await db.maintain((writer) => writer.exec('PRAGMA user_version = 999'));
+  await db.close();
+  const before = readFileSync(file);
+  await expect(openJournal(file)).rejects.toThrow(NewerDatabaseError);
+  expect(readFileSync(file).equals(before)).toBe(true);
+});
+
+test('a damaged file is refused and left as it is', async () => {
+  writeFileSync(file, 'years of trips'.repeat(100));
+  await expect(openJournal(file)).rejects.toThrow('not a database');
+  expect(readFileSync(file, 'utf8')).toBe('years of trips'.repeat(100));
+});
+
+test('a failed job is rolled back and tells no one, and urgent jobs go first', async () => {
+  const { db } = await openJournal();
+  const told = [];
+  db.subscribe((changes) => told.push(...changes.keys()));
+  const job = (name) => async (tx) => {
+    await tx.run('INSERT INTO settings VALUES (?, 1)', [name]);
+    tx.changed(name);
+    if (name === 'failing') throw new Error('No');
+  };
+  await Promise.allSettled([
+    db.write(job('failing')),
+    db.write(job('slow')),
+    db.write(job('fix'), { urgent: true }),
+  ]);
+  expect(
+    await db.read((reader) => reader.all('SELECT name FROM settings'))
+  ).toEqual([{ name: 'fix' }, { name: 'slow' }]);
+  expect(told).toEqual(['fix', 'slow']);
+});
+
+test('erasing leaves no coordinate or cell in the file or its log, and records no more', async () => {
+  const journal = await openJournal(file);
+  const fixes = walkEast(0, 400);
+  await journal.at(fixes[0].ts).setEveryday('on');
+  await journal.recordTrip(fixes.slice(0, 200));
+  await journal.recorder.start();
+  await journal.deliver(fixes.slice(200));
+  const latBytes = Buffer.alloc(8);
+  latBytes.writeDoubleBE(fixes[0].lat);
+  const traces = () => {
+    const bytes = Buffer.concat(
+      readdirSync(folder).map((name) => readFileSync(join(folder, name)))
+    );
+    return [latBytes, '48.137', 'u281z'].map((trace) => bytes.includes(trace));
+  };
+  expect(traces()).toEqual([true, true, true]);
+
+  await eraseDatabase(journal.db);
+  await journal.deliver([fixAt(410, 615)]);
+  expect(traces()).toEqual([false, false, false]);
+});

@@ -1,0 +1,253 @@
+import { durationMs, elapsedMs } from '@/entities/trip/lib/trip';
+import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
+import { offsetBy } from '@/shared/geo/sphere';
+import { HOUR_MS } from '@/shared/time/clock';
+import { fixAt, HOME, START_TS, walkEast } from '@tools/support/fixes';
+import { storedAndRebuilt } from '@tools/support/rebuild';
+import { openJournal } from '@tools/support/testJournal';
+
+import { readForgottenSinceTs } from './lastMovement';
+
+let journal;
+const at = (seconds) => journal.at(START_TS + seconds * 1000);
+const query = (sql) => journal.db.read((reader) => reader.all(sql));
+const trip = () => journal.db.read((reader) => readTrip(reader, 1));
+const secondsOf = async (condition) =>
+  (
+    await query(
+      `SELECT ts FROM points p JOIN segments s ON s.id = segmentId WHERE ${condition} ORDER BY ts`
+    )
+  ).map(({ ts }) => (ts - START_TS) / 1000);
+
+beforeEach(async () => {
+  journal = await openJournal();
+});
+
+describe('acceptance', () => {
+  test.each([
+    [
+      'a fix 2 km off after 3 s',
+      [fixAt(0, 0), fixAt(10, 15), fixAt(13, 2000), fixAt(20, 30)],
+      [0, 10, 20],
+      [13],
+    ],
+    [
+      'a jump of 501 m in 10 s',
+      [fixAt(0, 0), fixAt(10, 501), fixAt(11, 502)],
+      [0],
+      [10, 11],
+    ],
+    [
+      'accuracy of 31, 0 and none',
+      [
+        { ...fixAt(0, 0), accuracyM: 30 },
+        ...[31, 0, null].map((accuracyM, index) => ({
+          ...fixAt(index + 9, 40),
+          accuracyM,
+        })),
+      ],
+      [0],
+      [9, 10, 11],
+    ],
+    [
+      'a leap with a witness',
+      [fixAt(0, 0), fixAt(5, 80), fixAt(6, 95)],
+      [0, 5, 6],
+      [],
+    ],
+    [
+      'a leap without one',
+      [fixAt(0, 0), fixAt(5, 80), fixAt(9, 15)],
+      [0, 9],
+      [5],
+    ],
+    ['a slow leap at the end', [fixAt(0, 0), fixAt(40, 80)], [0, 40], []],
+    [
+      'standing still',
+      [fixAt(0, 0), fixAt(30, 4), fixAt(60, -4), fixAt(90, 3)],
+      [0, 90],
+      [],
+    ],
+    [
+      'a wrong first fix',
+      [fixAt(0, 3000), fixAt(1, 0), fixAt(2, 1), fixAt(3, 2)],
+      [3],
+      [0, 1, 2],
+    ],
+    [
+      'a flight',
+      [
+        fixAt(0, 0),
+        fixAt(10, 15),
+        fixAt(700, 9e4),
+        fixAt(730, 9e4),
+        fixAt(760, 9e4),
+      ],
+      [0, 10, 760],
+      [700, 730],
+    ],
+  ])('%s', async (_, fixes, accepted, rejected) => {
+    await journal.recordTrip(fixes);
+    expect([
+      await secondsOf('accepted'),
+      await secondsOf('NOT accepted'),
+    ]).toEqual([accepted, rejected]);
+  });
+
+  test('a batch delivered again long after adds nothing, and an unseen old fix is stored as rejected', async () => {
+    const fixes = Array.from({ length: 100 }, (_, step) =>
+      fixAt(step * 10, step * 15)
+    );
+    await at(0).start();
+    await journal.deliver(fixes);
+    await journal.deliver([
+      ...fixes,
+      fixAt(5, 7),
+      fixAt(-60, 0),
+      { ...fixAt(991, 0), lat: NaN },
+    ]);
+    expect(await secondsOf('accepted')).toHaveLength(100);
+    expect(await secondsOf('NOT accepted')).toEqual([5]);
+  });
+});
+
+describe('taps', () => {
+  test('double taps are harmless, and only one trip opens', async () => {
+    expect(await Promise.all([at(0).start(), at(0).start()])).toEqual([1, 1]);
+    await Promise.all([at(60).resume(), at(600).pause(), at(601).pause()]);
+    await Promise.all([at(900).resume(), at(901).resume()]);
+    expect(await Promise.all([at(1200).finish(), at(1201).finish()])).toEqual([
+      1,
+      null,
+    ]);
+    expect(durationMs(await trip())).toBe(15 * 60_000);
+  });
+
+  test('the UTC offsets at Start and Finish are kept, and do not alter the duration', async () => {
+    journal.clock.offsetMin = 60;
+    await at(0).start();
+    journal.clock.offsetMin = 120;
+    await at(600).finish();
+    expect(await trip()).toMatchObject({
+      startUtcOffsetMin: 60,
+      endUtcOffsetMin: 120,
+    });
+    expect(durationMs(await trip())).toBe(600_000);
+  });
+
+  test('a forgotten trip ends at the last movement, dropping later wander and pauses', async () => {
+    const wander = Array.from({ length: 12 }, (_, step) =>
+      fixAt(600 + step * 300, 300, step % 2 ? 12 : -12)
+    );
+    const forgottenSince = () =>
+      journal.db.read(async (reader) =>
+        readForgottenSinceTs(
+          reader,
+          await readOpenTrip(reader),
+          journal.clock.ts
+        )
+      );
+    await at(0).start();
+    await journal.deliver([...walkEast(0, 200), ...wander.slice(0, 4)]);
+    expect(await forgottenSince()).toBeNull();
+    await journal.deliver(wander.slice(4));
+    await at(4000).pause();
+
+    const restTs = await forgottenSince();
+    expect((restTs - START_TS) / 1000).toBe(196);
+    await at(5000).finish(restTs);
+    await journal.deliver([fixAt(3990, 330)]);
+    expect(await trip()).toMatchObject({
+      endTs: restTs,
+      pausedMs: 0,
+      distanceM: expect.closeTo(294, 0),
+    });
+    const { stored, rebuilt } = await storedAndRebuilt(journal.db);
+    expect(stored).toEqual(rebuilt);
+  });
+});
+
+describe('clocks', () => {
+  test('a fix stamped in the future counts at its arrival, and recording goes on', async () => {
+    await at(0).start();
+    await at(10).deliver([fixAt(0, 0), fixAt(86_400 * 365, 15)]);
+    await journal.deliver([fixAt(20, 30), fixAt(30, 45)]);
+    expect(await secondsOf('accepted')).toEqual([0, 10, 20, 30]);
+  });
+
+  test('when the clock is set back, the trip carries on from where it was', async () => {
+    await at(0).start();
+    await journal.deliver(walkEast(0, 100));
+    journal.restart();
+    await at(100 - 3600).deliver([]);
+    await journal.deliver(
+      walkEast(101 - 3600, 200 - 3600, offsetBy(HOME, 151.5, 0))
+    );
+    expect(elapsedMs(await trip(), journal.clock.ts)).toBe(200_000);
+    await journal.recorder.finish();
+    expect(await trip()).toMatchObject({
+      endTs: START_TS + 200_000,
+      gapM: 0,
+      distanceM: expect.closeTo(300, 0),
+    });
+  });
+
+  test('when the clock is set back, always-on starts afresh and a finished trip takes no fixes', async () => {
+    await at(0).setEveryday('on');
+    await journal.recordTrip(walkEast(0, 100));
+    await journal.deliver([fixAt(3600, 500)]);
+    await at(50.5).deliver([fixAt(50.5, 900)]);
+    expect(await secondsOf("source = 'everyday' AND accepted")).toEqual([
+      50.5, 3600,
+    ]);
+    expect((await trip()).distanceM).toBeCloseTo(150, 0);
+  });
+});
+
+describe('always-on', () => {
+  const everyTenSeconds = (toS) =>
+    Array.from({ length: toS / 10 }, (_, step) =>
+      fixAt(step * 10 + 5, step * 15)
+    );
+
+  test('it records before a trip, in its pause and after it, and nothing twice', async () => {
+    await at(10).setEveryday('on');
+    await at(30).start();
+    await at(50).pause();
+    await at(70).resume();
+    await at(90).finish();
+    await at(110).setEveryday('off');
+    await journal.deliver(everyTenSeconds(130));
+    expect(await secondsOf("source = 'everyday'")).toEqual([
+      15, 25, 55, 65, 95, 105,
+    ]);
+    expect(await secondsOf("source = 'trip'")).toEqual([35, 45, 75, 85]);
+    expect((await trip()).distanceM).toBeCloseTo(30, 1);
+  });
+
+  test('a pause ends by the clock alone, and a fix from within it is never stored', async () => {
+    await at(0).setEveryday('on');
+    await at(20).setEveryday('paused');
+    await at(100).start();
+    await at(101).finish();
+    journal.restart();
+    await journal.deliver(everyTenSeconds(3640));
+    expect(await secondsOf('true')).toEqual([5, 15, 3625, 3635]);
+  });
+
+  test('a day indoors with poor fixes every two seconds adds few rows', async () => {
+    await at(0).setEveryday('on');
+    const day = Array.from({ length: (24 * HOUR_MS) / 2000 }, (_, step) => ({
+      ...fixAt(
+        step * 2,
+        90 * Math.sin(step * 1.7) + (step % 50 === 0 ? 2000 : 0),
+        90 * Math.cos(step * 0.37)
+      ),
+      accuracyM: 35 + (step % 60),
+    }));
+    await journal.deliver(day);
+    const rowCount = (await secondsOf('true')).length;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(2000);
+  });
+});

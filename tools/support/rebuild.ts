@@ -1,0 +1,59 @@
+import { readCells } from '@/entities/fog/lib/fogCells';
+import { readNewGroundM2 } from '@/entities/fog/lib/newGround';
+import { deriveFromPaths } from '@/entities/footprint/lib/derivedData';
+import type { Point, Segment } from '@/entities/footprint/lib/footprint';
+import { readPath } from '@/entities/footprint/lib/pointReader';
+import {
+  insertPoints,
+  insertSegments,
+} from '@/entities/footprint/lib/pointWriter';
+import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
+import type { TripTotals } from '@/entities/trip/lib/trip';
+import type { Database } from '@/shared/db/database';
+import type { SqlReader } from '@/shared/db/sql';
+
+import { openJournal } from './testJournal';
+
+const SELECT_TRIPS =
+  'SELECT id, distanceM, gapM, recordedMs, pointCount FROM trips ORDER BY id';
+
+type TripRow = TripTotals & { id: number };
+
+async function readDerived(reader: SqlReader, trips: TripRow[]) {
+  return {
+    trips,
+    cells: await readCells(reader),
+    newGroundM2: await Promise.all(
+      trips.map(({ id }) => readNewGroundM2(reader, id))
+    ),
+  };
+}
+
+/** All that derives from points: as stored, and as built afresh from the points alone. */
+export async function storedAndRebuilt(
+  db: Database
+): Promise<{ stored: object; rebuilt: object }> {
+  const { db: fresh } = await openJournal();
+  return db.read(async (reader) => {
+    const trips = await reader.all<TripRow>(SELECT_TRIPS);
+    const segments = await reader.all<Segment>('SELECT * FROM segments');
+    const points = await reader.all<Point>('SELECT * FROM points');
+    await fresh.maintain((writer) => writer.exec('PRAGMA foreign_keys = OFF'));
+    const rebuilt = await fresh.write(async (tx) => {
+      await insertSegments(tx, segments);
+      await insertPoints(tx, points);
+      for (const { id, tripId } of segments) {
+        const path = await readPath(tx, id);
+        if (path.length > 0)
+          await deriveFromPaths(tx, [{ segmentId: id, tripId, points: path }]);
+      }
+      const measured = trips.map(async ({ id }) => ({
+        id,
+        ...(await measureTrip(tx, id)).totals,
+      }));
+      return readDerived(tx, await Promise.all(measured));
+    });
+    await fresh.close();
+    return { stored: await readDerived(reader, trips), rebuilt };
+  });
+}
