@@ -6,6 +6,7 @@ import { offsetBy, unwrapLon } from '@/shared/geo/sphere';
 import { viewportOf } from '@/shared/map/projection';
 import { openNodeConnection } from '@tools/support/nodeConnection';
 
+import { traceFog } from './contour';
 import { formatExploredShare } from './exploredShare';
 import { beginEdits, readCells, saveEdits } from './fogCells';
 import { FULL_FOG } from './fogShape';
@@ -84,14 +85,13 @@ function isInRing(ring, lon, lat) {
   return inside;
 }
 
+const isInPolygon = ([outer, ...holes], x, y) =>
+  isInRing(outer, x, y) && !holes.some((hole) => isInRing(hole, x, y));
+
 /** How many layers of fog lie on a place, in any copy of the world. */
 const fogLayersAt = (shape, { lat, lon }) =>
   [lon - 360, lon, lon + 360].flatMap((copyLon) =>
-    partOf(shape, 'fog').filter(
-      ([outer, ...holes]) =>
-        isInRing(outer, copyLon, lat) &&
-        !holes.some((hole) => isInRing(hole, copyLon, lat))
-    )
+    partOf(shape, 'fog').filter((polygon) => isInPolygon(polygon, copyLon, lat))
   ).length;
 
 const anywhere = fc.record({
@@ -113,6 +113,7 @@ test('fog lies on the fogged cells and off the cleared ones, never twice, across
         );
         const { shape } = await draw(db, viewAt(center, 13));
         const middle = cellAt(center);
+        const isCleared = (col, row) => cleared.has(cellIdOf({ col, row }));
         const wrong = [];
         for (let row = middle.row - 24; row <= middle.row + 24; row++) {
           for (let col = middle.col - 24; col <= middle.col + 24; col++) {
@@ -121,21 +122,57 @@ test('fog lies on the fogged cells and off the cleared ones, never twice, across
               lat: lat + 1e-10,
               lon: unwrapLon(lon, 0) + 1e-10,
             });
-            if (
-              layers > 1 ||
-              (layers === 0) !== cleared.has(cellIdOf({ col, row }))
-            )
-              wrong.push(layers);
+            // Smoothing may carry the edge past the centre of a cell that it borders.
+            const allowed = [
+              [0, 0],
+              [1, 0],
+              [-1, 0],
+              [0, 1],
+              [0, -1],
+            ].map(([east, north]) =>
+              isCleared(col + east, row + north) ? 0 : 1
+            );
+            if (!allowed.includes(layers)) wrong.push({ col, row, layers });
           }
         }
-        expect(wrong.filter((layers) => layers > 1)).toEqual([]);
-        // Smoothing may carry the edge just past the centre of a cell at a sharp tip.
-        expect(wrong.length / 49 ** 2).toBeLessThan(0.01);
+        expect(wrong).toEqual([]);
         await db.close();
       }
     ),
     { numRuns: 10 }
   ));
+
+test('before smoothing, the outlines part the cleared squares from the fogged ones exactly', () => {
+  const words = fc.int32Array({ minLength: 120, maxLength: 120 });
+  fc.assert(
+    fc.property(words, (bits) => {
+      const patch = bits.map(
+        (word, index) => word & [0xf0000000, -1, 0xf][index % 3]
+      );
+      const shapes = traceFog(patch).map((outlines) =>
+        outlines.map(({ parts }) => {
+          const line = parts.flatMap((part) => part.line);
+          const ring = line.flatMap((x, at) =>
+            at % 2 ? [] : [[x, line[at + 1]]]
+          );
+          return [...ring, ring[0]];
+        })
+      );
+      const wrong = [];
+      for (let y = 0; y < 32; y++) {
+        for (let x = 0; x < 32; x++) {
+          const layers = shapes.filter((shape) =>
+            isInPolygon(shape, x + 1e-4, y + 1e-4)
+          ).length;
+          if (layers + ((patch[(y + 4) * 3 + 1] >>> x) & 1) !== 1)
+            wrong.push([x, y]);
+        }
+      }
+      expect(wrong).toEqual([]);
+    }),
+    { numRuns: 30 }
+  );
+});
 
 test('at any zoom the rest of the world stays under one layer of fog', async () => {
   const db = await openDb();

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import type { Viewport } from '@/shared/map/mapTypes';
+import { isForeground } from '@/shared/react/whenVisible';
 
 import { createFogWatch } from '../lib/fogWatch';
 import { FULL_FOG } from '../lib/fogShape';
@@ -14,15 +15,13 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-const isOnScreen = (): boolean => AppState.currentState !== 'background';
-
 /** The fog of a view, kept up to date. The share is null until the first read. */
 export function useFogShape(viewport: Viewport | null): {
   shape: FeatureCollection;
   exploredShare: number | null;
 } {
   const db = useDatabase();
-  const isShown = useSyncExternalStore(subscribeToAppState, isOnScreen);
+  const isShown = useSyncExternalStore(subscribeToAppState, isForeground);
   const [picture, setPicture] = useState<FogPicture | null>(null);
   const watch = useMemo(
     () =>
