@@ -1,8 +1,10 @@
-nodeLinker: hoisted
-verifyDepsBeforeRun: install
 allowBuilds:
   '@ast-grep/lang-kotlin': true
   '@ast-grep/lang-swift': true
   better-sqlite3: true
   esbuild: true
   unrs-resolver: true
+nodeLinker: hoisted
+patchedDependencies:
+  expo-sqlite: patches/expo-sqlite.patch
+verifyDepsBeforeRun: install
