@@ -24,7 +24,7 @@ export default defineConfig({
   use: {
     baseURL: ORIGIN,
     viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
+    locale: 'en-IE',
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Fix } from '@/shared/location/locationSource';
 import { isForeground } from '@/shared/react/whenVisible';
@@ -13,10 +13,13 @@ const waitingFixes: Fix[] = [];
 async function launch(): Promise<Services> {
   const services = await openServices();
   const { service } = services.recording;
-  AppState.addEventListener(
-    'change',
-    () => void service.setForeground(isForeground())
-  );
+  AppState.addEventListener('change', (state) => {
+    // iOS passes through `inactive` on its way out, which is not coming forward.
+    if (state !== 'inactive') void service.setForeground(isForeground());
+  });
+  // Android's quick settings can switch location off with no change of state.
+  if (Platform.OS === 'android')
+    AppState.addEventListener('focus', () => void service.align());
   void service.setForeground(isForeground());
   if (waitingFixes.length > 0) void service.receive(waitingFixes.splice(0));
   return services;

@@ -17,11 +17,12 @@ export function troublesOf(
   const troubles: Trouble[] = saveFailed ? ['save-failed'] : [];
   const wantsFixes = wanted.trip || wanted.everyday;
   if (!access) return troubles;
-  if (access.grant !== 'precise') {
+  // First, because iOS reports the permission as denied while location is switched off.
+  if (!access.servicesOn) troubles.push('services-off');
+  else if (access.grant !== 'precise') {
     // Before anything is started, Start Trip itself will ask.
     if (access.grant !== 'unasked' || wantsFixes) troubles.push(access.grant);
-  } else if (!access.servicesOn) troubles.push('services-off');
-  else if (updatesFailed && wantsFixes) troubles.push('updates-failed');
+  } else if (updatesFailed && wantsFixes) troubles.push('updates-failed');
   else if (wanted.everyday && !wanted.trip && !access.always)
     troubles.push('only-while-open');
   return troubles;

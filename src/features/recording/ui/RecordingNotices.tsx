@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
+import { confirm } from '@/shared/ui/dialog';
 import { Notice } from '@/shared/ui/Notice';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -33,7 +34,14 @@ export function RecordingNotices(): ReactNode {
   async function allowAlways(): Promise<void> {
     await service.requestAlways();
     // The system asks only once; after that the choice is in its settings.
-    if (!(await location.readAccess()).always) await location.openSettings?.();
+    if ((await location.readAccess()).always) return;
+    const agreed = await confirm({
+      title: 'Record with the app closed?',
+      detail:
+        'Set this app’s location access to “Always”. It uses more battery.',
+      label: 'Open Settings',
+    });
+    if (agreed) await location.openSettings?.();
   }
 
   const notices: Record<

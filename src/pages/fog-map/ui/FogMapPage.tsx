@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LocateFixed, Play } from 'lucide-react-native';
 import {
   useEffect,
@@ -49,14 +49,15 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
   const [exploredShare, setExploredShare] = useState(0);
   const map = useRef<MapHandle>(null);
   const following = useRef(true);
+  const focused = useIsFocused();
 
   const home = position ?? lastPlace;
   const [lat, lon] = [home?.lat, home?.lon];
   const loaded = lastPlace !== undefined;
   useEffect(() => {
-    if (following.current && lat !== undefined && lon !== undefined)
+    if (focused && following.current && lat !== undefined && lon !== undefined)
       map.current?.moveTo(cameraOn({ lat, lon }, NEIGHBOURHOOD_ZOOM));
-  }, [lat, lon, loaded]);
+  }, [lat, lon, loaded, focused]);
 
   const start = useAction('Could not start the trip', async () => {
     if ((await service.startTrip()) !== null) navigation.navigate('ActiveTrip');

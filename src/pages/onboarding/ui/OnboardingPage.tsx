@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useChangeSettings } from '@/entities/settings/model/useSettings';
-import type { LonLat, RoutePiece } from '@/entities/trip/lib/routePieces';
+import type { RoutePiece } from '@/entities/trip/lib/routePieces';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
 import { useRecording } from '@/features/recording/model/RecordingContext';
 import { Button } from '@/shared/ui/Button';
@@ -23,13 +23,20 @@ import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 import { useBottomEdgePx } from '@/shared/ui/useBottomClearancePx';
 
-const WINDING_PATH: RoutePiece[] = [
+/** A stroll through city blocks, as a picture. */
+const STROLL: RoutePiece[] = [
   {
     kind: 'line',
-    coordinates: Array.from({ length: 80 }, (_, step): LonLat => [
-      step + 9 * Math.sin(step / 6.3),
-      step / 4 + 13 * Math.sin(step / 8.2),
-    ]),
+    coordinates: [
+      [0, 0],
+      [5, 1],
+      [4.2, 5],
+      [9, 6],
+      [9.9, 1.6],
+      [15, 2.6],
+      [14.4, 5.6],
+      [19, 8.4],
+    ],
   },
 ];
 
@@ -114,7 +121,7 @@ export function OnboardingPage(): ReactElement {
     >
       <PageBody>
         <View className="mt-2 min-h-cover grow overflow-hidden rounded-sheet">
-          <RouteCover pieces={WINDING_PATH} />
+          <RouteCover pieces={STROLL} />
         </View>
         <View className="gap-2">
           <Text role="heading" size="display" bold>
