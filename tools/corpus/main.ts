@@ -1,10 +1,13 @@
 import { resolve } from 'node:path';
 
 import { cases } from './cases';
+import { media } from './media';
+import { places } from './places';
 import type { Suite } from './suite';
+import { tracks } from './tracks';
 import { trips } from './trips';
 
-const SUITES: Suite[] = [cases, trips];
+const SUITES: Suite[] = [cases, trips, places, tracks, media];
 
 async function main(): Promise<void> {
   const [given, only = ''] = process.argv.slice(2);

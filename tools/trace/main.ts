@@ -4,7 +4,8 @@ import { parseArgs } from 'node:util';
 import { durationMs } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 
-import { traceFile, type Trace } from './traceFile';
+import type { Trace } from './readTrace';
+import { traceFile } from './traceFile';
 
 const USAGE = 'Usage: pnpm trace [--json] FILE...';
 

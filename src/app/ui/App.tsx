@@ -15,12 +15,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RecordingContext } from '@/features/recording/model/RecordingContext';
 import { DatabaseContext } from '@/shared/db/DatabaseContext';
 import { ClockContext } from '@/shared/time/useClock';
+import { tell } from '@/shared/ui/dialog';
 import { DialogHost } from '@/shared/ui/DialogHost';
+import { explainError } from '@/shared/ui/useAction';
 
 import { clock } from '../platform';
 import { createQueryClient } from '../queryClient';
 import { getServices } from '../runtime';
 import type { Services } from '../services';
+import { WIRINGS } from '../wiring';
 import { Failure } from './Failure';
 import { Navigation } from './Navigation';
 
@@ -32,6 +35,10 @@ async function launch(): Promise<Launched> {
     getServices().finally(() => fonts),
     excludeFromSystemBackup(),
   ]);
+  for (const { onLaunch } of WIRINGS)
+    onLaunch?.(services).catch((error) =>
+      tell('Could not finish earlier work', explainError(error))
+    );
   return { ...services, queryClient: createQueryClient(services.db) };
 }
 
@@ -46,7 +53,11 @@ function Screens({
       <DatabaseContext value={db}>
         <ClockContext value={clock}>
           <RecordingContext value={recording}>
-            <Navigation />
+            {WIRINGS.reduce(
+              (inner, { Provider }) =>
+                Provider ? <Provider>{inner}</Provider> : inner,
+              <Navigation />
+            )}
           </RecordingContext>
         </ClockContext>
       </DatabaseContext>

@@ -1,26 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { useSettings } from '@/entities/settings/model/useSettings';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { ActiveTripPage } from '@/pages/active-trip/ui/ActiveTripPage';
 import { FogMapPage } from '@/pages/fog-map/ui/FogMapPage';
+import { FootprintMapPage } from '@/pages/footprint-map/ui/FootprintMapPage';
 import { OnboardingPage } from '@/pages/onboarding/ui/OnboardingPage';
 import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import type { StackRoutes, TabRoutes } from '@/shared/navigation/routes';
+import type { TabRoutes } from '@/shared/navigation/routes';
 import { colors } from '@/shared/ui/tokens';
 
 import { Demo } from '../platform';
+import { getServices } from '../runtime';
+import { WIRINGS } from '../wiring';
+import { Stack } from './stack';
 import { TabBar } from './TabBar';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const THEME = {
@@ -28,6 +30,11 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 const BACK_IN_TRIP = { routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }] };
+
+async function eraseFiles(): Promise<void> {
+  const services = await getServices();
+  await Promise.all(WIRINGS.map(({ onErase }) => onErase?.(services)));
+}
 
 function Tabs(): ReactElement {
   return (
@@ -39,7 +46,10 @@ function Tabs(): ReactElement {
         {() => <FogMapPage demo={Demo && <Demo />} />}
       </Tab.Screen>
       <Tab.Screen name="Trips" component={TripListPage} />
-      <Tab.Screen name="Settings" component={SettingsPage} />
+      <Tab.Screen name="Footprints" component={FootprintMapPage} />
+      <Tab.Screen name="Settings">
+        {() => <SettingsPage eraseFiles={eraseFiles} />}
+      </Tab.Screen>
     </Tab.Navigator>
   );
 }
@@ -64,6 +74,9 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ActiveTrip" component={ActiveTripPage} />
             <Stack.Screen name="TripCard" component={TripCardPage} />
+            {WIRINGS.map(({ screens }, index) => (
+              <Fragment key={index}>{screens}</Fragment>
+            ))}
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />

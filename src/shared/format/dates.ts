@@ -31,11 +31,11 @@ export function formatMoment(
   const key = `${locale} ${hour12} ${style}`;
   // With `hour12: false` alone, some locales call midnight 24:00.
   const hours =
-    hour12 === undefined
+    style !== 'time' || hour12 === undefined
       ? {}
       : hour12
         ? { hour12 }
-        : { hourCycle: 'h23' as const };
+        : ({ hourCycle: 'h23', hour: '2-digit' } as const);
   const format =
     dateFormats.get(key) ??
     new Intl.DateTimeFormat(locale, {

@@ -9,6 +9,13 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  Region: { regionId: string };
+  Island: { regionId: string };
+  Import: undefined;
+  EditFootprints: undefined;
+  MediaPicker: { tripId: number };
+  MediaViewer: { tripId: number; itemId: number };
+  Backup: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ActiveTrip: undefined;

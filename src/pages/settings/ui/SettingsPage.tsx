@@ -1,4 +1,5 @@
-import { Trash2 } from 'lucide-react-native';
+import { useNavigation } from '@react-navigation/native';
+import { CloudUpload, FileUp, Lasso, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import {
@@ -14,7 +15,7 @@ import { useDatabase } from '@/shared/db/DatabaseContext';
 import { Button } from '@/shared/ui/Button';
 import { confirm, tell } from '@/shared/ui/dialog';
 import { Page, PageBody } from '@/shared/ui/Page';
-import { Row, RowGroup, SwitchRow } from '@/shared/ui/Rows';
+import { LinkRow, Row, RowGroup, SwitchRow } from '@/shared/ui/Rows';
 import { Segmented } from '@/shared/ui/Segmented';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -25,7 +26,12 @@ const UNITS = [
   { value: 'imperial', label: 'Imperial' },
 ] as const;
 
-export function SettingsPage(): ReactElement {
+export function SettingsPage({
+  eraseFiles,
+}: {
+  eraseFiles(): Promise<void>;
+}): ReactElement {
+  const navigation = useNavigation();
   const db = useDatabase();
   const { service } = useRecording();
   const { suggestionsOn } = useSettings();
@@ -42,6 +48,7 @@ export function SettingsPage(): ReactElement {
     });
     if (!sure) return;
     await eraseDatabase(db).finally(service.align);
+    await eraseFiles();
     void tell('All data deleted', 'Your map is back in fog.');
   });
 
@@ -74,6 +81,23 @@ export function SettingsPage(): ReactElement {
               onChange={(chosen) => changeSettings({ units: chosen })}
             />
           </Row>
+        </RowGroup>
+        <RowGroup title="Your data">
+          <LinkRow
+            icon={FileUp}
+            label="Import Footprints"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <LinkRow
+            icon={Lasso}
+            label="Edit Footprints"
+            onPress={() => navigation.navigate('EditFootprints')}
+          />
+          <LinkRow
+            icon={CloudUpload}
+            label="Backup & Storage"
+            onPress={() => navigation.navigate('Backup')}
+          />
         </RowGroup>
         <Credits />
         <Button

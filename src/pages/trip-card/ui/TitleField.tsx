@@ -32,9 +32,9 @@ export function TitleField({
   }
 
   return (
-    <View className="justify-center">
+    <View className="-mx-2 mb-1 justify-center">
       {/* Unseen, it makes the field as tall as its wrapped text on every platform. */}
-      <Text aria-hidden size="title" bold className="py-2 pr-8 opacity-0">
+      <Text aria-hidden size="title" bold className="py-2 pl-2 pr-8 opacity-0">
         {`${text || defaultTitle} `}
       </Text>
       <TextInput
@@ -42,7 +42,6 @@ export function TitleField({
         aria-label="Trip title"
         multiline
         scrollEnabled={false}
-        selectTextOnFocus={title === null}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         blurOnSubmit
@@ -54,9 +53,9 @@ export function TitleField({
         placeholderTextColor={colors['text-faint']}
         onChangeText={change}
         onBlur={() => text.trim() === '' && setText(defaultTitle)}
-        className="absolute inset-0 overflow-hidden py-2 pl-0 pr-8 font-strong text-title text-text-main"
+        className="absolute inset-0 overflow-hidden rounded-card py-2 pl-2 pr-8 outline-none focus:bg-panel font-strong text-title text-text-main"
       />
-      <View pointerEvents="none" className="absolute right-1">
+      <View pointerEvents="none" className="absolute right-3">
         <Pencil size={iconPx.small} color={colors['text-faint']} />
       </View>
     </View>

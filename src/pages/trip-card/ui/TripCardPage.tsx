@@ -147,7 +147,7 @@ function Card({
           defaultTitle={defaultTitle(trip)}
           onSave={rename.run}
         />
-        <TripSummary text={describeTrip(trip, formats)} />
+        <TripSummary tripId={trip.id} text={describeTrip(trip, formats)} />
       </View>
       {trip.pointCount > 1 && (
         <ReplayControls replay={replay} formats={formats} />

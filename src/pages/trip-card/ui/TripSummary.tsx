@@ -8,11 +8,20 @@ import { FigureStrip } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
 import { colors, iconPx } from '@/shared/ui/tokens';
 
-export function TripSummary({ text }: { text: TripText }): ReactElement {
+import { TripPlaces } from './TripPlaces';
+
+export function TripSummary({
+  tripId,
+  text,
+}: {
+  tripId: number;
+  text: TripText;
+}): ReactElement {
   return (
     <View className="gap-3">
       <View className="gap-1">
         <Text tone="soft">{text.dates}</Text>
+        <TripPlaces tripId={tripId} />
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
           <Moment
             label="Start"

@@ -1,0 +1,3 @@
+export function FootprintMapPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripPlaces(_: { tripId: number }): null {
+  return null;
+}

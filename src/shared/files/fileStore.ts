@@ -1,0 +1,18 @@
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The app's private files. Paths are relative, because iOS moves the app's folder. */
+export interface FileStore {
+  /** Null when there is no such file. */
+  sizeBytes(path: string): Promise<number | null>;
+  read(path: string, offset: number, lengthBytes: number): Promise<Uint8Array>;
+  /** Makes its folders, and replaces any file there. */
+  create(path: string): Promise<FileWriter>;
+  move(fromPath: string, toPath: string): Promise<void>;
+  /** A file or a whole folder. It need not exist. */
+  remove(path: string): Promise<void>;
+  /** The paths of all files below a folder. */
+  list(folder: string): Promise<string[]>;
+}

@@ -1,0 +1,29 @@
+import { readCells } from '@/entities/fog/lib/fogCells';
+import type { Point } from '@/entities/footprint/lib/footprint';
+import type { Trip } from '@/entities/trip/lib/trip';
+import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
+import type { SqlReader } from '@/shared/db/sql';
+
+export interface Trace {
+  trip?: Trip;
+  points: (Pick<Point, 'ts' | 'lat' | 'lon' | 'segmentId'> & {
+    accepted: boolean;
+  })[];
+  cells: string[];
+}
+
+export async function readTrace(reader: SqlReader): Promise<Trace> {
+  const trips = await readFinishedTrips(reader);
+  if (trips.length > 1) throw new Error('The log holds more than one trip');
+  const points = await reader.all<Point>(
+    'SELECT ts, lat, lon, accepted, segmentId FROM points ORDER BY ts, id'
+  );
+  return {
+    trip: trips[0],
+    points: points.map((point) => ({
+      ...point,
+      accepted: point.accepted === 1,
+    })),
+    cells: (await readCells(reader)).map(({ cellId }) => cellId),
+  };
+}
