@@ -1,3 +1,6 @@
+/** For temporary files. It is emptied at launch and by Delete all data. */
+export const CACHE_FOLDER = 'cache';
+
 export interface FileWriter {
   write(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
@@ -7,6 +10,7 @@ export interface FileWriter {
 export interface FileStore {
   /** Null when there is no such file. */
   sizeBytes(path: string): Promise<number | null>;
+  /** Fewer bytes come back at the file's end. */
   read(path: string, offset: number, lengthBytes: number): Promise<Uint8Array>;
   /** Makes its folders, and replaces any file there. */
   create(path: string): Promise<FileWriter>;

@@ -10,7 +10,11 @@ CREATE TABLE media_items (
   lon REAL,
   offloaded INTEGER NOT NULL DEFAULT 0,
   remoteKey TEXT,
-  sizeBytes INTEGER NOT NULL
+  sizeBytes INTEGER NOT NULL,
+  sha256 TEXT,
+  libraryId TEXT,
+  durationMs INTEGER
 );
 CREATE INDEX media_by_trip ON media_items (tripId, captureTs);
+CREATE UNIQUE INDEX media_once_per_trip ON media_items (tripId, sha256);
 `;
