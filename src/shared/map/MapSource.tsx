@@ -34,6 +34,7 @@ export const MapSource = memo(function MapSource({
   id,
   shape,
   layers,
+  tiling,
   onPressFeature,
 }: MapSourceProps): ReactNode {
   const layerElements = useMemo(() => layers.map(toLayerElement), [layers]);
@@ -41,6 +42,8 @@ export const MapSource = memo(function MapSource({
     <ShapeSource
       id={id}
       shape={shape}
+      tolerance={tiling?.tolerance}
+      maxZoomLevel={tiling?.maxzoom}
       hitbox={HITBOX_PX}
       onPress={
         onPressFeature &&

@@ -9,6 +9,7 @@ export const MapSource = memo(function MapSource({
   id,
   shape,
   layers,
+  tiling,
   onPressFeature,
 }: MapSourceProps): ReactNode {
   const map = useContext(LibreMapContext);
@@ -28,8 +29,8 @@ export const MapSource = memo(function MapSource({
   useEffect(() => {
     const source = map?.getSource<GeoJSONSource>(id);
     if (source) source.setData(shape);
-    else map?.addSource(id, { type: 'geojson', data: shape });
-  }, [map, id, shape]);
+    else map?.addSource(id, { type: 'geojson', data: shape, ...tiling });
+  }, [map, id, shape, tiling]);
 
   useEffect(() => {
     if (!map) return;

@@ -174,7 +174,8 @@ describe('the camera', () => {
       bounds: { west: 179, south: -18, east: 183, north: -17 },
     });
     const [lon, lat] = callsTo('setCamera').at(-1).centerCoordinate;
-    expect([lon, lat]).toEqual([expect.closeTo(-179), expect.closeTo(-17.5)]);
+    // A little south of the middle, which lifts the bounds clear of the credits.
+    expect([lon, lat]).toEqual([expect.closeTo(-179), expect.closeTo(-17.62)]);
 
     await emit('onMapIdle', cameraAt([179.99, -17]));
     const { west, south, east, north } = viewport().bounds;

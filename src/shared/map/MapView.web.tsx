@@ -20,9 +20,19 @@ import { MapCredit } from './web/MapCredit';
 
 export const CAN_DRAW_MAP = true;
 
-const containerStyle: CSSProperties = {
+/** Drawn past the frame, so that a tile of fog is cut before a pan brings it into view. */
+const OVERSCAN_PX = 64;
+
+// Not `hidden`, which the browser would scroll to show the focused canvas.
+const frameStyle: CSSProperties = {
   position: 'absolute',
   inset: 0,
+  overflow: 'clip',
+};
+
+const containerStyle: CSSProperties = {
+  position: 'absolute',
+  inset: -OVERSCAN_PX,
   isolation: 'isolate',
 };
 
@@ -55,7 +65,9 @@ function BrowserMap({ rig, layout, label, locked, children }: RendererProps) {
 
   return (
     <>
-      <div ref={container} style={containerStyle} />
+      <div style={frameStyle}>
+        <div ref={container} style={containerStyle} />
+      </div>
       <LibreMapContext value={map}>{map && children}</LibreMapContext>
       <MapCredit coveredPx={layout.coveredPx} />
     </>

@@ -8,6 +8,8 @@ import { placeAt, type Pose, viewportOf, wrapPlace } from './projection';
 
 export const VIEWPORT_INTERVAL_MS = 150;
 const GLIDE_MS = 500;
+/** The credits lie along the bottom edge, and must not cover a fitted route. */
+const CREDITS_PX = 20;
 
 type MoveCamera = (pose: Pose, durationMs: number) => void;
 
@@ -89,9 +91,14 @@ export class CameraRig {
   }
 
   private targetPose(): Pose | undefined {
-    return this.target && this.layout
-      ? fitCamera(this.target, this.layout)
-      : undefined;
+    const { target, layout } = this;
+    if (!target || !layout) return undefined;
+    const bottom =
+      layout.coveredPx.bottom + ('bounds' in target ? CREDITS_PX : 0);
+    return fitCamera(target, {
+      ...layout,
+      coveredPx: { ...layout.coveredPx, bottom },
+    });
   }
 
   private refit(): void {

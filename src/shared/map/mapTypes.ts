@@ -48,6 +48,8 @@ export interface MapSourceProps {
   id: string;
   shape: FeatureCollection;
   layers: readonly LayerStyle[];
+  /** How the renderer cuts the shape into tiles. Pass a constant: it is read once. */
+  tiling?: { tolerance: number; maxzoom: number };
   onPressFeature?(properties: GeoJsonProperties): void;
 }
 

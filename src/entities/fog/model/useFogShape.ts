@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import type { Viewport } from '@/shared/map/mapTypes';
+import { tell } from '@/shared/ui/dialog';
+import { explainError } from '@/shared/ui/useAction';
 import { isForeground } from '@/shared/react/whenVisible';
 
 import { createFogWatch } from '../lib/fogWatch';
@@ -25,8 +27,10 @@ export function useFogShape(viewport: Viewport | null): {
   const [picture, setPicture] = useState<FogPicture | null>(null);
   const watch = useMemo(
     () =>
-      createFogWatch(db, setPicture, (error) =>
-        console.error('The fog could not be read.', error)
+      createFogWatch(
+        db,
+        setPicture,
+        (error) => void tell('Could not load the fog', explainError(error))
       ),
     [db]
   );

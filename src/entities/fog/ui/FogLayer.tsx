@@ -10,12 +10,17 @@ import { FOG_LAYERS, MIST_LAYERS } from './fogStyle';
 interface FogLayerProps {
   /** Told the cleared share of the view, from 0 to 1, whenever it changes. */
   onExplored?(share: number): void;
+  /** For a map that another screen covers. It keeps its picture and reads nothing. */
+  resting?: boolean;
 }
 
+/** Simplifying would open seams, and each new tile is a frame late, so there are few. */
+const FOG_TILING = { tolerance: 0, maxzoom: 12 };
+
 /** A child of MapView. Put it before whatever should show above the fog. */
-export function FogLayer({ onExplored }: FogLayerProps): ReactNode {
+export function FogLayer({ onExplored, resting }: FogLayerProps): ReactNode {
   const viewport = useViewport();
-  const { shape, exploredShare } = useFogShape(viewport);
+  const { shape, exploredShare } = useFogShape(resting ? null : viewport);
   const [zoom, west, north, east, south] = viewport
     ? mistBlockOf(viewport)
     : NO_MIST;
@@ -30,7 +35,12 @@ export function FogLayer({ onExplored }: FogLayerProps): ReactNode {
 
   return (
     <>
-      <MapSource id="fog" shape={shape} layers={FOG_LAYERS} />
+      <MapSource
+        id="fog"
+        shape={shape}
+        layers={FOG_LAYERS}
+        tiling={FOG_TILING}
+      />
       <MapSource id="mist" shape={mist} layers={MIST_LAYERS} />
     </>
   );

@@ -85,7 +85,7 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
             coveredPx={coveredPx}
             onUserMove={() => (following.current = false)}
           >
-            <FogLayer onExplored={setExploredShare} />
+            <FogLayer onExplored={setExploredShare} resting={!focused} />
             <RouteMarks
               position={position ? [position.lon, position.lat] : undefined}
             />
