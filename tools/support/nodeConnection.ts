@@ -1,11 +1,41 @@
+import { mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
 import Sqlite from 'better-sqlite3';
 
-import type { Connection, SqlValue } from '@/shared/db/sql';
+import type { DatabaseCopies } from '@/shared/db/databaseCopies';
+import type { Connection, SqlReader, SqlValue } from '@/shared/db/sql';
 
 /** Real SQLite for tools and tests. Like the phone's, it prepares each statement afresh. */
 export function openNodeConnection(path = ':memory:'): Connection {
-  const file = new Sqlite(path);
+  return connect(new Sqlite(path));
+}
 
+async function pathOf(reader: SqlReader): Promise<string> {
+  return (await reader.all<{ file: string }>('PRAGMA database_list'))[0].file;
+}
+
+/** As on the phone, for a database on disk and a file store in this folder. */
+export function createNodeCopies(folder: string): DatabaseCopies {
+  return {
+    async snapshot(db, toPath) {
+      mkdirSync(dirname(join(folder, toPath)), { recursive: true });
+      const second = openNodeConnection(await db.read(pathOf));
+      await second
+        .run('VACUUM INTO ?', [join(folder, toPath)])
+        .finally(second.close);
+    },
+    async open(path) {
+      const file = new Sqlite(join(folder, path));
+      return {
+        ...connect(file),
+        overwrite: async (live) => void (await file.backup(await pathOf(live))),
+      };
+    },
+  };
+}
+
+function connect(file: Sqlite.Database): Connection {
   async function attempt<T>(call: () => T): Promise<T> {
     try {
       return call();

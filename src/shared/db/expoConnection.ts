@@ -1,12 +1,16 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
-import type { Connection } from './sql';
+import type { DatabaseCopy } from './databaseCopies';
+import type { Connection, SqlReader } from './sql';
 
-export async function openExpoConnection(
-  fileName: string
-): Promise<Connection> {
-  const file = await openDatabaseAsync(fileName);
-  return {
+const handles = new WeakMap<SqlReader, SQLiteDatabase>();
+
+function connect(file: SQLiteDatabase): Connection {
+  const connection: Connection = {
     all: (sql, params = []) => file.getAllAsync(sql, params),
     async run(sql, params = []) {
       const { lastInsertRowId, changes } = await file.runAsync(sql, params);
@@ -14,5 +18,31 @@ export async function openExpoConnection(
     },
     exec: (sql) => file.execAsync(sql),
     close: () => file.closeAsync(),
+  };
+  handles.set(connection, file);
+  return connection;
+}
+
+export async function openExpoConnection(
+  fileName: string
+): Promise<Connection> {
+  return connect(await openDatabaseAsync(fileName));
+}
+
+/** The library's own object behind what `read` and `maintain` hand to a job. */
+export function handleOf(connection: SqlReader): SQLiteDatabase {
+  const file = handles.get(connection);
+  if (!file) throw new Error('Not an expo-sqlite connection.');
+  return file;
+}
+
+export function connectToCopy(file: SQLiteDatabase): DatabaseCopy {
+  return {
+    ...connect(file),
+    overwrite: (live) =>
+      backupDatabaseAsync({
+        sourceDatabase: file,
+        destDatabase: handleOf(live),
+      }),
   };
 }

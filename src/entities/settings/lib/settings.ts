@@ -12,6 +12,10 @@ const settingsSchema = z.object({
   storageSaverOn: z.boolean().catch(false),
   backupProvider: z.string().nullable().catch(null),
   lastBackupAt: z.number().nullable().catch(null),
+  /** Names the passphrase's key among the secrets. It is the key's salt, which is public. */
+  backupKeyId: z.string().nullable().catch(null),
+  /** Marks this install's backups. It is not a secret, because iOS keeps those through a reinstall. */
+  backupInstallId: z.string().nullable().catch(null),
   /** The permission states at the end of onboarding; null before it. */
   onboarding: z
     .object({ grant: z.string(), always: z.boolean() })

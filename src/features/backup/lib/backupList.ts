@@ -1,0 +1,62 @@
+import { readSettings } from '@/entities/settings/lib/settings';
+import type { DriveFile } from '@/shared/drive/driveProvider';
+
+import { totalBytes } from './fileChunks';
+import type { Job } from './parts';
+import { deleteStream, headKey } from './sealedStream';
+
+const BACKUP_FILE = /^(backup-(\d+)-([0-9a-f]+)-[0-9a-f]+)\.(?:head|\d+)$/;
+
+export interface Backup {
+  name: string;
+  createdAt: number;
+  installId: string;
+  sizeBytes: number;
+  /** Whether its head arrived. */
+  complete: boolean;
+}
+
+export function backupName(
+  createdAt: number,
+  installId: string,
+  randomId: string
+): string {
+  return `backup-${createdAt}-${installId}-${randomId}`;
+}
+
+/** Newest first. */
+export function findBackups(listing: DriveFile[]): Backup[] {
+  const found = new Map<string, { match: string[]; files: DriveFile[] }>();
+  for (const file of listing) {
+    const match = BACKUP_FILE.exec(file.key);
+    if (!match) continue;
+    const backup = found.get(match[1]) ?? { match, files: [] };
+    backup.files.push(file);
+    found.set(match[1], backup);
+  }
+  return Array.from(
+    found.values(),
+    ({ match: [, name, createdAt, installId], files }) => ({
+      name,
+      createdAt: Number(createdAt),
+      installId,
+      sizeBytes: totalBytes(files),
+      complete: files.some(({ key }) => key === headKey(name)),
+    })
+  ).sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** Removes this install's unfinished backups and all but this many of its earlier ones. The last one confirmed always stays. */
+export async function pruneBackups(
+  { db, drive, signal }: Job,
+  keptCount: number
+): Promise<void> {
+  const { backupInstallId, lastBackupAt } = await db.read(readSettings);
+  const others = findBackups(await drive.list(signal)).filter(
+    ({ installId, createdAt }) =>
+      installId === backupInstallId && createdAt !== lastBackupAt
+  );
+  const kept = others.filter(({ complete }) => complete).slice(0, keptCount);
+  for (const backup of others)
+    if (!kept.includes(backup)) await deleteStream(drive, backup.name, signal);
+}

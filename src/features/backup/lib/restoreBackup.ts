@@ -1,0 +1,172 @@
+import { FOG_TOPIC } from '@/entities/fog/lib/summary';
+import {
+  holdingMediaFiles,
+  MEDIA_FOLDER,
+} from '@/entities/media/lib/mediaFiles';
+import type { MediaItem } from '@/entities/media/lib/mediaItem';
+import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
+import { readOpenTrip } from '@/entities/trip/lib/tripStore';
+import { EVERYTHING_TOPIC, type Database } from '@/shared/db/database';
+import type { DatabaseCopy } from '@/shared/db/databaseCopies';
+import { insertRows } from '@/shared/db/insertRows';
+import { NewerDatabaseError } from '@/shared/db/migrate';
+import type { SqlReader, SqlValue } from '@/shared/db/sql';
+import { stopIfCancelled } from '@/shared/drive/driveProvider';
+
+import type { Backup } from './backupList';
+import { DamagedError, NewerFormatError, TripOpenError } from './errors';
+import { meter, writeChunks } from './fileChunks';
+import { deriveKey } from './head';
+import { downloadKeyLinks, saveKey } from './keyring';
+import { pathLike, readNeededKeyIds } from './originals';
+import {
+  DATABASE_ENTRY,
+  STAGED_DATABASE,
+  STAGING_FOLDER,
+  type Job,
+} from './parts';
+import { downloadHead, downloadSealed } from './sealedStream';
+import { readZip } from './zipStream';
+
+/** From an entry's name to where it was staged. A name is only ever looked up, never used as a path. */
+type StagedFiles = Map<string, string>;
+
+export async function refuseOpenTrip(reader: SqlReader): Promise<void> {
+  if (await readOpenTrip(reader)) throw new TripOpenError();
+}
+
+async function unpack(
+  { files }: Job,
+  zip: AsyncIterator<Uint8Array>
+): Promise<StagedFiles> {
+  const staged: StagedFiles = new Map();
+  for await (const { name, content } of readZip(zip)) {
+    const isDatabase = name === DATABASE_ENTRY;
+    if (
+      staged.has(name) ||
+      !(isDatabase || name.startsWith(`${MEDIA_FOLDER}/`))
+    )
+      throw new DamagedError();
+    const path = isDatabase
+      ? STAGED_DATABASE
+      : `${STAGING_FOLDER}/${staged.size}`;
+    await writeChunks(files, path, content);
+    staged.set(name, path);
+  }
+  if (!staged.has(DATABASE_ENTRY)) throw new DamagedError();
+  return staged;
+}
+
+async function checkDatabase(copy: SqlReader): Promise<void> {
+  const [{ sound }] = await copy
+    .all<{ sound: number }>(
+      `SELECT quick_check = 'ok' AND user_version > 0 AS sound FROM pragma_quick_check, pragma_user_version`
+    )
+    .catch((error) => Promise.reject(new DamagedError(error)));
+  if (!sound) throw new DamagedError();
+}
+
+/** Gives every media row fresh paths, so that no file of the present journal is touched. Returns the moves to make. */
+function renameMedia(
+  next: Database,
+  staged: StagedFiles
+): Promise<[from: string, to: string][]> {
+  return next.write(async (tx) => {
+    const moves: [string, string][] = [];
+    for (const item of await tx.all<MediaItem>('SELECT * FROM media_items')) {
+      const paths = [item.localUri, item.thumbUri].map((name) => {
+        const [from, to] = [staged.get(name), pathLike(name)];
+        if (from && name !== DATABASE_ENTRY) moves.push([from, to]);
+        return to;
+      });
+      await tx.run(
+        'UPDATE media_items SET localUri = ?, thumbUri = ? WHERE id = ?',
+        [...paths, item.id]
+      );
+    }
+    return moves;
+  });
+}
+
+/** In one turn of the live queue, so that no fix or tap falls between the check and the swap. */
+function swap(
+  job: Job,
+  copy: DatabaseCopy,
+  next: Database,
+  backup: Backup,
+  keyId: string
+): Promise<void> {
+  return job.db.maintain(async (live) => {
+    await refuseOpenTrip(live);
+    const { onboarding, backupProvider, backupInstallId, backupKeyId } =
+      await readSettings(live);
+    await next.write(async (tx) => {
+      await changeSettings(tx, {
+        onboarding,
+        backupProvider,
+        backupInstallId,
+        backupKeyId: backupKeyId ?? keyId,
+        lastBackupAt: backup.createdAt,
+      });
+      for (const table of job.deviceTables) {
+        const rows = await live.all<Record<string, SqlValue>>(
+          `SELECT * FROM ${table}`
+        );
+        await tx.exec(`DELETE FROM ${table}`);
+        await insertRows(tx, table, Object.keys(rows[0] ?? {}), rows);
+      }
+    });
+    stopIfCancelled(job.signal);
+    await copy.overwrite(live);
+  });
+}
+
+export async function restoreBackup(
+  job: Job,
+  backup: Backup,
+  passphrase: string
+): Promise<void> {
+  const { db, files, copies } = job;
+  await db.read(refuseOpenTrip);
+  const head = await downloadHead(job, backup.name);
+  const key = await deriveKey(job.crypto, passphrase, head.keyId);
+  const metered = meter(head.sizeBytes, job.onProgress);
+  const staged = await unpack(
+    job,
+    metered(downloadSealed(job, backup.name, head, key))
+  );
+
+  const copy = await copies.open(STAGED_DATABASE);
+  let closing: Promise<void> | undefined;
+  const close = () => (closing ??= copy.close());
+  try {
+    await checkDatabase(copy);
+    const next = await job.adopt({ ...copy, close }).catch((error) => {
+      throw error instanceof NewerDatabaseError
+        ? new NewerFormatError()
+        : error;
+    });
+    const moves = await renameMedia(next, staged);
+    // Keys are only added, so saving them early takes nothing from the present journal.
+    await saveKey(job.secrets, key);
+    await downloadKeyLinks(job, await next.read(readNeededKeyIds), key);
+    await holdingMediaFiles(async () => {
+      try {
+        for (const [from, to] of moves) await files.move(from, to);
+        await swap(job, copy, next, backup, key.id);
+      } catch (error) {
+        for (const [, to] of moves) await files.remove(to);
+        throw error;
+      }
+    });
+    await db.write(async (tx) => {
+      tx.changed(EVERYTHING_TOPIC);
+      tx.changed(FOG_TOPIC);
+    });
+    await job.afterRestore();
+    // The log is now as large as the database.
+    await db.maintain((live) => live.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+  } finally {
+    await close();
+  }
+}

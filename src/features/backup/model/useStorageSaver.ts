@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+
+import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
+import { SETTINGS_TOPIC } from '@/entities/settings/lib/settings';
+import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
+import { EVERYTHING_TOPIC, type Database } from '@/shared/db/database';
+import { isForeground } from '@/shared/react/whenVisible';
+
+import type { BackupService } from '../lib/backupService';
+
+const TOPICS = [MEDIA_TOPIC, TRIPS_TOPIC, SETTINGS_TOPIC, EVERYTHING_TOPIC];
+
+/** Runs the saver whenever there may be work for it, but never unasked on mobile data. */
+export function useStorageSaver(db: Database, service: BackupService): void {
+  useEffect(() => {
+    let unmetered = false;
+    const run = () => void (unmetered && isForeground() && service.runSaver());
+    const stops = [
+      NetInfo.addEventListener(({ isConnected, details }) => {
+        const wasUnmetered = unmetered;
+        unmetered = isConnected !== false && !details?.isConnectionExpensive;
+        if (unmetered) run();
+        else if (wasUnmetered) service.cancel('offload');
+      }),
+      db.subscribe(
+        (changes) => TOPICS.some((topic) => changes.has(topic)) && run()
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [db, service]);
+}

@@ -1,0 +1,91 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import type { Backup } from '@/features/backup/lib/backupList';
+import { WrongPassphraseError } from '@/features/backup/lib/errors';
+import { useBackups } from '@/features/backup/model/BackupContext';
+import { JobProgress } from '@/features/backup/ui/JobProgress';
+import { PassphraseField } from '@/features/backup/ui/PassphraseField';
+import { Button } from '@/shared/ui/Button';
+import { confirm, tell } from '@/shared/ui/dialog';
+import { Page, PageBody } from '@/shared/ui/Page';
+import { Text } from '@/shared/ui/Text';
+import { useAction } from '@/shared/ui/useAction';
+
+import { useBackupText } from '../model/useBackupText';
+import { BackupChoices } from './BackupChoices';
+
+export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
+  const { service, job } = useBackups();
+  const { when } = useBackupText();
+  const [chosen, setChosen] = useState<Backup | null>(null);
+  const [passphrase, setPassphrase] = useState('');
+  const [fault, setFault] = useState<string>();
+
+  const restore = useAction('Could not restore', async (backup: Backup) => {
+    setFault(passphrase ? undefined : 'Enter the passphrase.');
+    const question = {
+      title: 'Replace everything on this phone?',
+      detail: `All trips, footprints and media here will be replaced by the backup of ${when(backup.createdAt)}. This cannot be undone.`,
+      label: 'Replace and restore',
+    };
+    if (!passphrase || !(await confirm(question))) return;
+    try {
+      if (!(await service.restore(backup, passphrase))) return;
+    } catch (error) {
+      if (error instanceof WrongPassphraseError) return setFault(error.message);
+      throw error;
+    }
+    onClose();
+    void tell('Backup restored', 'Your trips, fog and media are back.');
+  });
+
+  // Staying here keeps other screens from writing to a journal that is about to be replaced.
+  usePreventRemove(true, async () => {
+    if (!restore.busy) return chosen ? setChosen(null) : onClose();
+    const question = {
+      title: 'Stop restoring?',
+      detail: 'Nothing has been replaced yet.',
+      label: 'Stop',
+    };
+    if (await confirm(question)) service.cancel('restore');
+  });
+
+  return (
+    <Page
+      back
+      title="Restore"
+      footer={job && <JobProgress job={job} onCancel={service.cancel} />}
+    >
+      <PageBody>
+        {chosen ? (
+          <>
+            <Text tone="soft">{`Enter the passphrase that you had on ${when(chosen.createdAt)}, when this backup was made.`}</Text>
+            <PassphraseField
+              label="Passphrase"
+              autoComplete="current-password"
+              returnKeyType="done"
+              readOnly={restore.busy}
+              value={passphrase}
+              onChangeText={setPassphrase}
+              onSubmitEditing={() => restore.run(chosen)}
+              error={fault}
+            />
+            <Button
+              label="Restore this backup"
+              busy={restore.busy}
+              onPress={() => restore.run(chosen)}
+            />
+          </>
+        ) : (
+          <BackupChoices
+            onChoose={(backup) => {
+              setFault(undefined);
+              setChosen(backup);
+            }}
+          />
+        )}
+      </PageBody>
+    </Page>
+  );
+}

@@ -1,0 +1,126 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { DriveError, type DriveProvider } from '@/shared/drive/driveProvider';
+import { createStandInDrive } from '@/shared/drive/standInDrive';
+
+import {
+  choiceOf,
+  openBackupPhone,
+  sha256,
+  type BackupPhone,
+} from './backupPhone';
+import { folderShelf, testCrypto } from './drives/folderDrive';
+import { walkEast } from './fixes';
+
+export const PASSPHRASE = 'crème brûlée 東京';
+
+/** A folder drive that asks `before` ahead of each call. */
+export interface WatchedDrive extends DriveProvider {
+  folder: string;
+  before(call: string, key?: string): unknown;
+}
+
+/** Two drives, and any number of phones that can reach them. */
+export interface BackupWorld {
+  drives: WatchedDrive[];
+  /** A fresh install, connected to that drive. */
+  newPhone(driveIndex?: number): Promise<BackupPhone>;
+  /** With a passphrase, and a trip that has these originals. */
+  usedPhone(originals?: Uint8Array[]): Promise<BackupPhone>;
+  close(): Promise<void>;
+}
+
+export function goOffline(): never {
+  throw new DriveError('unreachable');
+}
+
+function watchedDrive(folder: string): WatchedDrive {
+  const inner = createStandInDrive(folderShelf(folder), testCrypto);
+  const drive: WatchedDrive = {
+    folder,
+    before: () => undefined,
+    upload: async (key, ...rest) => (
+      await drive.before('upload', key),
+      inner.upload(key, ...rest)
+    ),
+    download: async (key, signal) => (
+      await drive.before('download', key),
+      inner.download(key, signal)
+    ),
+    list: async (signal) => (await drive.before('list'), inner.list(signal)),
+    delete: async (key, signal) => (
+      await drive.before('delete', key),
+      inner.delete(key, signal)
+    ),
+  };
+  return drive;
+}
+
+export function createBackupWorld(): BackupWorld {
+  const root = mkdtempSync(join(tmpdir(), 'backup-'));
+  const drives = ['first', 'second'].map((name) =>
+    watchedDrive(join(root, name))
+  );
+  const choices = drives.map((drive, index) =>
+    choiceOf(`drive${index}`, drive)
+  );
+  const phones: BackupPhone[] = [];
+
+  async function newPhone(driveIndex = 0): Promise<BackupPhone> {
+    const phone = await openBackupPhone(
+      join(root, `phone${phones.length}`),
+      choices
+    );
+    phones.push(phone);
+    await phone.service.connect(choices[driveIndex], async () => false);
+    return phone;
+  }
+
+  return {
+    drives,
+    newPhone,
+    async usedPhone(originals = [randomBytes(3000)]) {
+      const phone = await newPhone();
+      await phone.service.setPassphrase(PASSPHRASE);
+      const tripId = await phone.journal.recordTrip(walkEast(0, 100));
+      for (const original of originals) await phone.attach(tripId, original);
+      return phone;
+    },
+    async close() {
+      for (const { journal } of phones) await journal.db.close();
+      rmSync(root, { recursive: true, force: true });
+    },
+  };
+}
+
+export async function restoreNewest(
+  { service }: BackupPhone,
+  passphrase = PASSPHRASE
+): Promise<boolean> {
+  return service.restore((await service.listBackups())[0], passphrase);
+}
+
+/** Every row of the journal, with each media file's hash in place of its path. */
+export async function journalOf(
+  phone: BackupPhone
+): Promise<Record<string, unknown>> {
+  const hashAt = (path: string) =>
+    sha256(readFileSync(join(phone.folder, path)));
+  const rows: Record<string, unknown> = {};
+  await phone.journal.db.read(async (reader) => {
+    const tables = await reader.all<{ name: string }>(
+      `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT IN ('settings', 'stretches', 'recorder_clock')`
+    );
+    for (const { name } of tables)
+      rows[name] = await reader.all(`SELECT * FROM ${name}`);
+  });
+  rows.media_items = (await phone.items()).map((item) => ({
+    ...item,
+    localUri: item.offloaded ? null : hashAt(item.localUri),
+    thumbUri: hashAt(item.thumbUri),
+  }));
+  return rows;
+}
