@@ -45,8 +45,9 @@ export function createJobRunner(
       pending.set(controller, kind);
       let shownPercent = -1;
       const onProgress: OnProgress = (share) => {
-        const percent = Math.floor(share * 100);
-        if (percent !== shownPercent) onChange({ kind, share });
+        // The last bytes still have to be confirmed or swapped in.
+        const percent = Math.min(99, Math.floor(share * 100));
+        if (percent !== shownPercent) onChange({ kind, share: percent / 100 });
         shownPercent = percent;
       };
       const result = last.then(async () => {

@@ -30,7 +30,7 @@ export function JobProgress({
         <Text size="lead" className="flex-1">
           {LABELS[kind]}
         </Text>
-        <Text size="lead" figure>{`${Math.floor(share * 100)}%`}</Text>
+        <Text size="lead" figure>{`${Math.round(share * 100)}%`}</Text>
       </View>
       <ProgressBar label={LABELS[kind]} share={share} />
       <Button

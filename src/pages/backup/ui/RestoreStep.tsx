@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import type { Backup } from '@/features/backup/lib/backupList';
@@ -17,12 +18,16 @@ import { BackupChoices } from './BackupChoices';
 
 export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
   const { service, job } = useBackups();
+  const queryClient = useQueryClient();
   const { when } = useBackupText();
   const [chosen, setChosen] = useState<Backup | null>(null);
   const [passphrase, setPassphrase] = useState('');
   const [fault, setFault] = useState<string>();
 
   const restore = useAction('Could not restore', async (backup: Backup) => {
+    // Work begun on another screen, such as adding videos, would write into the restored journal.
+    if (queryClient.isMutating() > 1)
+      throw new Error('Other work is still under way. Try again when it ends.');
     setFault(passphrase ? undefined : 'Enter the passphrase.');
     const question = {
       title: 'Replace everything on this phone?',
