@@ -33,7 +33,7 @@ export async function measureTrip(
   let last: RoutePoint | null = null;
   for (;;) {
     const page: RoutePoint[] = await readRoutePage(reader, tripId, last);
-    if (page.length === 0) return { totals, pieces };
+    if (page.length === 0) break;
     const lastLon = pieces.at(-1)?.coordinates.at(-1)?.[0];
     pieces.push(
       ...simplifyPieces(
@@ -46,6 +46,21 @@ export async function measureTrip(
       last = point;
     }
   }
+  totals.recordedMs -= await readJoinedPausesMs(reader, tripId);
+  return { totals, pieces };
+}
+
+/** A join can put a pause inside a segment, where it must not slow the trip's pace. */
+async function readJoinedPausesMs(
+  reader: SqlReader,
+  tripId: number
+): Promise<number> {
+  const [{ pausedMs }] = await reader.all<{ pausedMs: number }>(
+    `SELECT total(toTs - fromTs) AS pausedMs FROM trip_pauses p WHERE tripId = ? AND EXISTS (
+       SELECT 1 FROM segments WHERE tripId = p.tripId AND edited AND startTs <= p.fromTs AND endTs >= p.toTs)`,
+    [tripId]
+  );
+  return pausedMs;
 }
 
 /** Rewrites a finished trip's totals and stored route after its points changed. */

@@ -1,0 +1,22 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+import type { TrackFile } from '../lib/fileSlices';
+
+export function openPickedFile({
+  uri,
+  name,
+  file,
+}: DocumentPickerAsset): TrackFile & { release(): void } {
+  return {
+    name,
+    sizeBytes: file!.size,
+    read: async (offset, lengthBytes) =>
+      new Uint8Array(
+        await file!.slice(offset, offset + lengthBytes).arrayBuffer()
+      ),
+    release: () => URL.revokeObjectURL(uri),
+  };
+}
+
+/** The browser reads the user's own file, and makes no copy. */
+export function clearPickedFiles(): void {}
