@@ -1,3 +1,27 @@
+import { discardStagedImports } from '@/entities/footprint/lib/importStore';
+import { settleImports } from '@/features/import/lib/importTracks';
+import { clearPickedFiles } from '@/features/import/model/pickedFile';
+import { EditFootprintsPage } from '@/pages/edit-footprints/ui/EditFootprintsPage';
+import { ImportPage } from '@/pages/import/ui/ImportPage';
+
+import { Stack } from '../ui/stack';
 import type { Wiring } from './wiring';
 
-export const imports: Wiring = {};
+export const imports: Wiring = {
+  screens: (
+    <>
+      <Stack.Screen name="Import" component={ImportPage} />
+      <Stack.Screen
+        name="EditFootprints"
+        component={EditFootprintsPage}
+        // The swipe back would take strokes of the lasso.
+        options={{ gestureEnabled: false }}
+      />
+    </>
+  ),
+  async onLaunch({ db }) {
+    clearPickedFiles();
+    await db.write(discardStagedImports);
+    await settleImports(db);
+  },
+};
