@@ -15,7 +15,7 @@ import { summariseTrip } from './tripFootprint';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
 export interface Piece {
-  /** The stored segment that its first point came from, and whose owner it keeps. */
+  /** The stored segment that it was made from, whose trip or import it keeps. */
   origin: DaySegment;
   points: readonly Point[];
 }
@@ -109,7 +109,7 @@ async function replacePieces(
     let keptCount = 0;
     while (keptCount < stored.length && stored[keptCount] === wanted[keptCount])
       keptCount++;
-    const segmentId = keptCount > 0 ? origin.id : newSegmentId++;
+    const segmentId = keptCount > 0 ? wanted[0].segmentId : newSegmentId++;
     if (keptCount > 0) lastKeptIds.set(segmentId, wanted[keptCount - 1].id);
     else segments.push({ ...origin, id: segmentId, edited: 1 });
     if (keptCount === wanted.length) continue;
