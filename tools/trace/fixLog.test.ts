@@ -53,3 +53,9 @@ test('a row dated after Finish does not stall the rest', async () => {
     distanceM: expect.closeTo(22.2, 1),
   });
 });
+
+test('refuses times in seconds', () => {
+  expect(() => parse('ts,lat,lon,accuracyM\n1780000000,48.1,11.5,8')).toThrow(
+    'Line 2: ts "1780000000" is in seconds'
+  );
+});

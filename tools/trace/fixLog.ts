@@ -59,6 +59,12 @@ export function parseFixLog(bytes: Buffer): LogRow[] {
     columns: readHeader,
   });
   if (records.length === 0) throw new Error('The log has no rows');
+  // Read as milliseconds, these would give a trip in 1970 that is over in a blink.
+  const [{ record: first, info }] = records;
+  if (/^\d{10}(\.|$)/.test(first.ts))
+    throw new Error(
+      `Line ${info.lines}: ts "${first.ts}" is in seconds. Multiply the column by 1000`
+    );
 
   return records.map(({ record, info }) => {
     const { data, error } = (record.event ? eventRow : fixRow).safeParse({

@@ -18,12 +18,13 @@ export function selectWithin(
   const lats = loop.map(({ lat }) => lat);
   const lons = loop.map(({ lon }) => lon);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  const middleLon = (Math.min(...lons) + Math.max(...lons)) / 2;
+  const [west, east] = [Math.min(...lons), Math.max(...lons)];
 
   // By winding, so that a finger that goes round twice still encloses what it circled.
   function encloses({ lat, lon }: LatLon): boolean {
     if (lat < south || lat > north) return false;
-    const nearLon = unwrapLon(lon, middleLon);
+    const nearLon = unwrapLon(lon, (west + east) / 2);
+    if (nearLon < west || nearLon > east) return false;
     let windings = 0;
     let from = loop[loop.length - 1];
     for (const to of loop) {

@@ -12,7 +12,7 @@ import type { Selection } from '../lib/lasso';
 import { dotsOf, linesOf } from '../lib/shapes';
 
 const LOCKED_OPACITY = 0.3;
-const POINT_PX = 1.25;
+const POINT_PX = 3.5;
 const RING_PX = 1.5;
 
 function dots(
@@ -37,7 +37,7 @@ function dots(
 const LOCKED_LAYERS = routeLayers('locked', LOCKED_OPACITY);
 const LINE_LAYERS = routeLayers('draft');
 const DOT_LAYERS = [
-  dots('point', colors.page, POINT_PX, 0),
+  dots('point', colors['accent-deep'], POINT_PX, 0),
   dots('end', colors['accent-deep'], ROUTE_PX.mark, RING_PX),
   dots('selected', colors['text-main'], ROUTE_PX.line, RING_PX),
 ];

@@ -57,10 +57,13 @@ export function TrackPreview({
       )}
       <FigureStrip
         figures={Object.entries({
-          Tracks: trackCount,
-          Points: points.count,
-          Gaps: gapCount,
-        }).map(([label, value]) => ({ label, value: number(value) }))}
+          Track: trackCount,
+          Point: points.count,
+          Gap: gapCount,
+        }).map(([noun, value]) => ({
+          label: value === 1 ? noun : `${noun}s`,
+          value: number(value),
+        }))}
       />
       {gapCount + points.skippedCount + untimedCount > 0 && (
         <RowGroup>
