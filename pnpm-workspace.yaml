@@ -3,6 +3,7 @@ allowBuilds:
   '@ast-grep/lang-swift': true
   better-sqlite3: true
   esbuild: true
+  exifreader: false
   unrs-resolver: true
 nodeLinker: hoisted
 patchedDependencies:

@@ -75,3 +75,8 @@ export const deviceFiles: FileStore = {
       .catch(whenMissing(undefined)),
   list: (folder) => listBelow(folder).catch(whenMissing([])),
 };
+
+export async function storeBlob(path: string, blob: Blob): Promise<void> {
+  const stream = await (await fileHandle(path, true)).createWritable();
+  await blob.stream().pipeTo(stream);
+}

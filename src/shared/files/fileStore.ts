@@ -20,3 +20,8 @@ export interface FileStore {
   /** The paths of all files below a folder. */
   list(folder: string): Promise<string[]>;
 }
+
+/** In lower case and safe in a path. Empty when the name has none. */
+export function extensionOf(name: string): string {
+  return /\.([a-z\d]{1,5})$/i.exec(name)?.[1].toLowerCase() ?? '';
+}

@@ -1,9 +1,11 @@
+import type { MediaKind } from '@/shared/photos/photoTypes';
+
 export const MEDIA_TOPIC = 'media';
 
 export interface MediaItem {
   id: number;
   tripId: number;
-  kind: 'photo' | 'video';
+  kind: MediaKind;
   /** The original's path in the file store. No file is there while it is offloaded. */
   localUri: string;
   /** The path of a JPEG of at most 1024 px. */

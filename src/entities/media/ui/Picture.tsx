@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFileUri } from '@/shared/files/useFileUri';
+
+interface Props {
+  fit?: 'cover' | 'contain';
+  /** Without one it is decoration. */
+  label?: string;
+  onError?(): void;
+}
+
+/** It fills its parent. */
+export function Picture({
+  uri,
+  fit = 'cover',
+  label = '',
+  onError,
+}: Props & { uri: string | undefined }): ReactElement {
+  return (
+    <Image
+      source={uri ? { uri } : null}
+      contentFit={fit}
+      accessibilityLabel={label}
+      // A copy cached on disk would outlive the item's deletion.
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+      onError={onError}
+    />
+  );
+}
+
+export function StoredPicture({
+  path,
+  ...rest
+}: Props & { path: string }): ReactElement {
+  return <Picture uri={useFileUri(path)} {...rest} />;
+}
