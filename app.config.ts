@@ -30,10 +30,48 @@ const lockScreenTimer: Plugins = hasLockScreenTimer
   ? [['@bacons/apple-targets', { root: './modules/trip-session/ios' }]]
   : [['./plugins/withoutModule', { name: 'trip-session' }]];
 
+const photosPermission =
+  'Fog Map shows the photos and videos from the days of a trip, and copies the ones you choose to its card.';
+
+const media: Plugins = [
+  [
+    'expo-media-library',
+    {
+      photosPermission,
+      savePhotosPermission:
+        'Fog Map saves the photos and videos that you take on a trip to your library.',
+      // Without it, Android removes the location from originals as they are read.
+      isAccessMediaLocationEnabled: true,
+      preventAutomaticLimitedAccessAlert: true,
+      granularPermissions: ['photo', 'video'],
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      photosPermission,
+      cameraPermission:
+        'Fog Map uses the camera to take photos and videos for the trip that you are on.',
+      microphonePermission:
+        'Fog Map uses the microphone for the sound of the videos that you take.',
+    },
+  ],
+];
+
+const backup: Plugins = [
+  [
+    'expo-secure-store',
+    { faceIDPermission: false, configureAndroidBackup: false },
+  ],
+  'expo-web-browser',
+  'react-native-quick-crypto',
+];
+
 const config: ExpoConfig = {
   name: 'Fog Map',
   slug: 'fog-map',
-  scheme: 'fogmap',
+  // A drive's sign-in returns to the app through its id.
+  scheme: ['fogmap', appId],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
@@ -58,17 +96,19 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_AUDIO',
+      // The system's camera app records the sound.
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ...location,
     ...lockScreenTimer,
+    ...media,
+    ...backup,
     '@rnmapbox/maps',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160 }],
   ],

@@ -3,10 +3,14 @@
 export const IOS_BACKGROUND_MODES = ['location'];
 
 export const IOS_USAGE_TEXTS = [
+  'NSCameraUsageDescription',
   // expo-dev-client's, which a build phase strips from release builds.
   'NSLocalNetworkUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 export const IOS_ENTITLEMENTS: string[] = [];
@@ -16,13 +20,21 @@ export const ANDROID_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'ACCESS_MEDIA_LOCATION',
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'POST_NOTIFICATIONS',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
   'RECEIVE_BOOT_COMPLETED',
+  // For the library on Android 12 and earlier.
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
 ].map((name) => `android.permission.${name}`);
 
 export const TIMER_MODULE = 'trip-session';
@@ -33,6 +45,7 @@ export const OTHER_LOCAL_MODULES = { apple: ['backup-exclusion'], android: [] };
 export const NEEDED_IN_BUNDLES = ['/src/shared/location/deviceLocation.ts'];
 export const BANNED_FROM_BUNDLES = [
   /^\/node_modules\/@?maplibre/,
+  /^\/node_modules\/exifreader\//,
   /^\/src\/features\/demo\//,
   /^\/src\/shared\/location\/scriptedLocation\./,
   /^\/(tools|e2e)\//,

@@ -6,6 +6,7 @@ import { useFormats } from '@/entities/settings/model/useSettings';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { useTimerText } from '@/entities/trip/model/useTimerText';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
+import { CameraButton } from '@/features/media/ui/CameraButton';
 import { useRecording } from '@/features/recording/model/RecordingContext';
 import { GpsBadge, GpsSilenceNotice } from '@/features/recording/ui/GpsSignal';
 import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
@@ -84,13 +85,16 @@ function OpenTrip({ trip }: { trip: Trip }): ReactElement {
         </>
       }
       controls={
-        !following && (
-          <IconButton
-            icon={LocateFixed}
-            label="Follow my position"
-            onPress={() => setFollowing(true)}
-          />
-        )
+        <>
+          {!following && (
+            <IconButton
+              icon={LocateFixed}
+              label="Follow my position"
+              onPress={() => setFollowing(true)}
+            />
+          )}
+          <CameraButton trip={trip} />
+        </>
       }
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -14,6 +14,8 @@ import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { defaultTitle, describeTrip } from '@/entities/trip/lib/tripText';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
+import { useTripMediaRemoval } from '@/features/media/model/useRemoval';
+import { TripMedia } from '@/features/media/ui/TripMedia';
 import { useReplay } from '@/features/replay/model/useReplay';
 import { ReplayControls } from '@/features/replay/ui/ReplayControls';
 import { useDatabase } from '@/shared/db/DatabaseContext';
@@ -90,6 +92,7 @@ function Card({
   const [moved, setMoved] = useState(false);
   const replay = useReplay(trip, pauses, wantsDetail);
   const map = useRef<MapHandle>(null);
+  const media = useTripMediaRemoval(trip.id);
 
   const rename = useAction('Could not save the title', (title: string) =>
     db.write((tx) => renameTrip(tx, trip.id, title))
@@ -97,12 +100,17 @@ function Card({
   const remove = useAction('Could not delete the trip', async () => {
     const sure = await confirm({
       title: 'Delete this trip?',
-      detail:
-        'Fog returns wherever only this trip cleared it. This cannot be undone.',
+      detail: [
+        'Fog returns wherever only this trip cleared it.',
+        await media.describe(),
+        'This cannot be undone.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       label: 'Delete trip',
     });
     if (!sure) return;
-    await db.write((tx) => deleteTrip(tx, trip.id));
+    await media.deleteWith((tx) => deleteTrip(tx, trip.id));
     onDeleted();
   });
 
@@ -170,6 +178,7 @@ function Card({
           value={trip.pausedMs > 0 ? formatDuration(trip.pausedMs) : 'None'}
         />
       </RowGroup>
+      <TripMedia trip={trip} />
       <Button
         kind="link"
         icon={Trash2}

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { FirstPhoto } from '@/entities/media/ui/FirstPhoto';
 import { decodeRoute } from '@/entities/trip/lib/routePieces';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
@@ -35,6 +36,7 @@ export const TripListCard = memo(function TripListCard({
         <View className="flex-1">
           <RouteCover pieces={pieces} />
         </View>
+        <FirstPhoto tripId={trip.id} />
       </View>
       <View className="gap-1 px-4 py-3">
         <Text size="heading" bold numberOfLines={2}>

@@ -1,0 +1,31 @@
+import type { Trip } from '@/entities/trip/lib/trip';
+import { formatMoment } from '@/shared/format/dates';
+import type { Formats } from '@/shared/format/measures';
+import type { Shot } from '@/shared/photos/photoTypes';
+
+/** Such as "3 photos and 1 video". */
+export function countShots(shots: Pick<Shot, 'kind'>[]): string {
+  return (['photo', 'video'] as const)
+    .flatMap((wanted) => {
+      const count = shots.filter(({ kind }) => kind === wanted).length;
+      return count === 0 ? [] : `${count} ${wanted}${count === 1 ? '' : 's'}`;
+    })
+    .join(' and ');
+}
+
+/** By the trip's own clock, as the rest of its card is. */
+export function whenTaken(
+  { captureTs: ts }: Shot,
+  { startTs, endTs, startUtcOffsetMin, endUtcOffsetMin }: Trip,
+  formats: Formats
+): string {
+  const isNearerEnd = endTs !== null && endTs - ts < ts - startTs;
+  const utcOffsetMin =
+    (isNearerEnd ? endUtcOffsetMin : null) ?? startUtcOffsetMin;
+  const moment = { ts, utcOffsetMin };
+  return `${formatMoment(moment, 'shortDate', formats)}, ${formatMoment(moment, 'time', formats)}`;
+}
+
+export function shotLabel(shot: Shot, trip: Trip, formats: Formats): string {
+  return `${shot.kind === 'video' ? 'Video' : 'Photo'}, ${whenTaken(shot, trip, formats)}`;
+}

@@ -1,0 +1,92 @@
+import { ChevronLeft, ChevronRight } from 'lucide-react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { FlatList, View, type LayoutRectangle } from 'react-native';
+
+import type { MediaItem } from '@/entities/media/lib/mediaItem';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Text } from '@/shared/ui/Text';
+
+interface Props {
+  items: MediaItem[];
+  index: number;
+  onTurn(index: number): void;
+  renderPage(item: MediaItem): ReactElement;
+}
+
+/** One item at a time, turned by a swipe or by the arrows. */
+export function Pager({
+  items,
+  index,
+  onTurn,
+  renderPage,
+}: Props): ReactElement {
+  const list = useRef<FlatList<MediaItem>>(null);
+  const [{ width, height }, setSize] = useState<
+    Pick<LayoutRectangle, 'width' | 'height'>
+  >({ width: 0, height: 0 });
+
+  function turnTo(to: number): void {
+    list.current?.scrollToIndex({ index: to, animated: false });
+    onTurn(to);
+  }
+
+  return (
+    <>
+      <View
+        className="flex-1 overflow-hidden bg-scrim"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        {width > 0 && (
+          <FlatList
+            // Either change moves every page, so the list starts again at the shown one.
+            key={`${width} ${items.length}`}
+            ref={list}
+            data={items}
+            horizontal
+            pagingEnabled
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            style={{ width }}
+            initialScrollIndex={index}
+            initialNumToRender={1}
+            windowSize={3}
+            keyExtractor={({ id }) => String(id)}
+            getItemLayout={(_, at) => ({
+              index: at,
+              length: width,
+              offset: at * width,
+            })}
+            onScroll={({ nativeEvent }) => {
+              const to = Math.round(nativeEvent.contentOffset.x / width);
+              if (to !== index && items[to]) onTurn(to);
+            }}
+            renderItem={({ item }) => (
+              <View style={{ width, height }}>{renderPage(item)}</View>
+            )}
+          />
+        )}
+      </View>
+      {items.length > 1 && (
+        <View className="flex-row items-center justify-between px-1">
+          <IconButton
+            kind="plain"
+            icon={ChevronLeft}
+            label="Previous"
+            disabled={index === 0}
+            onPress={() => turnTo(index - 1)}
+          />
+          <Text size="label" tone="soft" figure>
+            {`${index + 1} of ${items.length}`}
+          </Text>
+          <IconButton
+            kind="plain"
+            icon={ChevronRight}
+            label="Next"
+            disabled={index === items.length - 1}
+            onPress={() => turnTo(index + 1)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
