@@ -129,9 +129,8 @@ export function openedSize(
         const shown = document.createElement(tag) as HTMLVideoElement;
         Object.assign(shown, {
           muted: true,
-          autoplay: true,
-          defaultPlaybackRate: 4,
           onload: () => resolve([shown.width, shown.height]),
+          oncanplay: () => shown.play(),
           onended: () => resolve([shown.videoWidth, shown.videoHeight]),
           onerror: () => resolve(null),
           src: URL.createObjectURL(new Blob([bytes])),
