@@ -7,6 +7,8 @@ import type { LatLon } from '@/shared/geo/sphere';
 import { writeTags } from '@tools/support/media/exiftool';
 import { box } from '@tools/support/media/makeVideo';
 
+const XMP_UUID = Buffer.from('be7acfcb97a942e89c71999491e3afac', 'hex');
+
 export const sha256Of = (path: string): string =>
   createHash('sha256').update(readFileSync(path)).digest('hex');
 
@@ -54,12 +56,12 @@ function tagVideo(video: Buffer, at: string, { lat, lon }: LatLon): Buffer {
   const header = video.indexOf('mvhd') + 4;
   const seconds = (Date.parse(at) - Date.UTC(1904, 0, 1)) / 1000;
   video.writeUInt32BE(seconds, header + (video[header] === 1 ? 8 : 4));
-  const place = box(
-    '©xyz',
-    '\0\x12\x15\xc7',
-    `+${lat.toFixed(4)}+0${lon.toFixed(4)}/`
-  );
-  return Buffer.concat([video, box('udta', place)]);
+  const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/">
+    <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+      <rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/"
+        exif:GPSLatitude="${lat}" exif:GPSLongitude="${lon}"/>
+    </rdf:RDF></x:xmpmeta>`;
+  return Buffer.concat([video, box('uuid', XMP_UUID, xmp)]);
 }
 
 /** Makes a geotagged photo, or by its name a video, and gives its path. */

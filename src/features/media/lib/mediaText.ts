@@ -1,7 +1,8 @@
 import type { Trip } from '@/entities/trip/lib/trip';
 import { formatMoment } from '@/shared/format/dates';
-import type { Formats } from '@/shared/format/measures';
+import { formatTimer, type Formats } from '@/shared/format/measures';
 import type { Shot } from '@/shared/photos/photoTypes';
+import { SECOND_MS } from '@/shared/time/clock';
 
 /** Such as "3 photos and 1 video". */
 export function countShots(shots: Pick<Shot, 'kind'>[]): string {
@@ -26,6 +27,13 @@ export function whenTaken(
   return `${formatMoment(moment, 'shortDate', formats)}, ${formatMoment(moment, 'time', formats)}`;
 }
 
+/** Never 0:00, which would read as an empty video. */
+export function clipLength(durationMs: number): string {
+  return formatTimer(Math.max(durationMs, SECOND_MS));
+}
+
 export function shotLabel(shot: Shot, trip: Trip, formats: Formats): string {
-  return `${shot.kind === 'video' ? 'Video' : 'Photo'}, ${whenTaken(shot, trip, formats)}`;
+  const length =
+    shot.durationMs === null ? '' : `${clipLength(shot.durationMs)} `;
+  return `${shot.kind === 'video' ? `${length}Video` : 'Photo'}, ${whenTaken(shot, trip, formats)}`;
 }

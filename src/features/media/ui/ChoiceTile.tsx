@@ -30,7 +30,7 @@ export const ChoiceTile = memo(function ChoiceTile({
   return (
     <Pressable
       role="checkbox"
-      aria-label={isAdded ? `${label}, already added` : label}
+      aria-label={isAdded ? `Added ${label}` : label}
       aria-checked={isAdded || isTicked}
       disabled={isAdded || locked}
       onPress={() => onToggle(asset.id)}

@@ -2,10 +2,11 @@ import { Play } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatTimer } from '@/shared/format/measures';
 import type { Shot } from '@/shared/photos/photoTypes';
 import { Text } from '@/shared/ui/Text';
 import { colors, typeScalePx } from '@/shared/ui/tokens';
+
+import { clipLength } from '../lib/mediaText';
 
 /** In the corner of a video's tile. */
 export function VideoMark({ shot }: { shot: Shot }): ReactNode {
@@ -19,7 +20,7 @@ export function VideoMark({ shot }: { shot: Shot }): ReactNode {
         />
         {shot.durationMs !== null && (
           <Text size="micro" tone="inverse" figure>
-            {formatTimer(shot.durationMs)}
+            {clipLength(shot.durationMs)}
           </Text>
         )}
       </View>
