@@ -6,7 +6,7 @@ import { ROUTE_PX, routeLayers } from '@/entities/trip/ui/routeStyle';
 import { MapSource } from '@/shared/map/MapSource';
 import type { LayerStyle } from '@/shared/map/mapTypes';
 import { useViewport } from '@/shared/map/viewport';
-import { colors } from '@/shared/ui/tokens';
+import { colors, type ColorToken } from '@/shared/ui/tokens';
 
 import type { Selection } from '../lib/lasso';
 import { dotsOf, linesOf } from '../lib/shapes';
@@ -15,31 +15,24 @@ const LOCKED_OPACITY = 0.3;
 const POINT_PX = 3.5;
 const RING_PX = 1.5;
 
-function dots(
-  kind: string,
-  color: string,
-  radiusPx: number,
-  ringPx: number
-): LayerStyle {
+function dots(kind: string, color: ColorToken, radiusPx: number): LayerStyle {
   return {
-    id: `draft-${kind}`,
+    id: `draft-${kind}-${color}`,
     type: 'circle',
     filter: ['==', ['get', 'kind'], kind],
-    paint: {
-      'circle-color': color,
-      'circle-radius': radiusPx,
-      'circle-stroke-color': colors.page,
-      'circle-stroke-width': ringPx,
-    },
+    paint: { 'circle-color': colors[color], 'circle-radius': radiusPx },
   };
 }
 
 const LOCKED_LAYERS = routeLayers('locked', LOCKED_OPACITY);
 const LINE_LAYERS = routeLayers('draft');
+// Rings are layers of their own: as strokes, those of close points would cover each other's dots.
 const DOT_LAYERS = [
-  dots('point', colors['accent-deep'], POINT_PX, 0),
-  dots('end', colors['accent-deep'], ROUTE_PX.mark, RING_PX),
-  dots('selected', colors['text-main'], ROUTE_PX.line, RING_PX),
+  dots('point', 'accent-deep', POINT_PX),
+  dots('end', 'page', ROUTE_PX.mark + RING_PX),
+  dots('end', 'accent-deep', ROUTE_PX.mark),
+  dots('selected', 'page', ROUTE_PX.line + RING_PX),
+  dots('selected', 'text-main', ROUTE_PX.line),
 ];
 
 /** A child of MapView: the day's lines, their points and ends, and the selection. */
