@@ -14,6 +14,8 @@ const chromiumOnPath = (process.env.PATH ?? '')
 
 export default defineConfig({
   testDir: 'e2e',
+  // These print timings, which no check depends on.
+  testIgnore: process.env.MEASURE ? [] : '**/measure/**',
   outputDir: join(RUN_FOLDER, 'results'),
   fullyParallel: true,
   workers: 2,
