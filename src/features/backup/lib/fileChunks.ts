@@ -1,6 +1,5 @@
+import { CHUNK_BYTES } from '@/shared/files/chunks';
 import type { FileStore } from '@/shared/files/fileStore';
-
-const CHUNK_BYTES = 2 ** 20;
 
 export async function* readChunks(
   files: FileStore,
