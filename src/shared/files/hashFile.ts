@@ -1,4 +1,6 @@
-import { CHUNK_BYTES, letOthersRun } from './chunks';
+import { createPace } from '@/shared/time/pace';
+
+import { CHUNK_BYTES } from './chunks';
 import type { FileStore } from './fileStore';
 
 /** The part of Node's hash that every platform has. */
@@ -12,11 +14,12 @@ export async function hashFile(
   path: string,
   hash: Hash
 ): Promise<{ hex: string; sizeBytes: number }> {
+  const pace = createPace();
   for (let sizeBytes = 0; ;) {
     const chunk = await files.read(path, sizeBytes, CHUNK_BYTES);
     if (chunk.length === 0) return { hex: hash.digest('hex'), sizeBytes };
     hash.update(chunk);
     sizeBytes += chunk.length;
-    await letOthersRun();
+    await pace();
   }
 }

@@ -1,5 +1,6 @@
-import { CHUNK_BYTES, letOthersRun } from '@/shared/files/chunks';
+import { CHUNK_BYTES } from '@/shared/files/chunks';
 import type { FileWriter } from '@/shared/files/fileStore';
+import { createPace } from '@/shared/time/pace';
 
 import {
   buffered,
@@ -15,6 +16,7 @@ const FREE_TYPE = Uint8Array.from('free', (letter) => letter.charCodeAt(0));
 
 /** Takes bytes at rising offsets, and writes zeros between them. */
 function sparseWriter(writer: FileWriter, onWritten: (bytes: number) => void) {
+  const pace = createPace();
   let chunk = new Uint8Array(CHUNK_BYTES);
   let chunkStart = 0;
 
@@ -22,7 +24,7 @@ function sparseWriter(writer: FileWriter, onWritten: (bytes: number) => void) {
     await writer.write(chunk.subarray(0, lengthBytes));
     chunk = new Uint8Array(CHUNK_BYTES);
     onWritten((chunkStart += lengthBytes));
-    await letOthersRun();
+    await pace();
   }
 
   return {

@@ -5,10 +5,10 @@ import {
 import { toPieces } from '@/entities/trip/lib/routePieces';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import type { Trip } from '@/entities/trip/lib/trip';
-import { letOthersRun } from '@/shared/files/chunks';
 import type { LatLon } from '@/shared/geo/sphere';
 import type { LibraryAsset } from '@/shared/photos/photoTypes';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
+import { createPace } from '@/shared/time/pace';
 
 import type { MediaKit } from './mediaKit';
 import { placesNearLine } from './nearLine';
@@ -71,6 +71,7 @@ export async function suggestPhotos(
   const photos = assets.filter(({ kind }) => kind === 'photo');
   let waiting = await locate(finder, photos, (share) => onProgress(share / 2));
 
+  const pace = createPace();
   const near = new Set<LibraryAsset>();
   let last: RoutePoint | null = null;
   for (let done = 0; waiting.length > 0; done += ROUTE_PAGE_POINTS) {
@@ -86,7 +87,7 @@ export async function suggestPhotos(
       near.add(asset);
     waiting = waiting.filter(({ asset }) => !near.has(asset));
     last = page[page.length - 1];
-    await letOthersRun();
+    await pace();
   }
   return photos.filter((photo) => near.has(photo));
 }
