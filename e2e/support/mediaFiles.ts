@@ -12,7 +12,7 @@ const XMP_UUID = Buffer.from('be7acfcb97a942e89c71999491e3afac', 'hex');
 export const sha256Of = (path: string): string =>
   createHash('sha256').update(readFileSync(path)).digest('hex');
 
-/** Runs in the page: hills under a sky of this hue, as a JPEG or a one-second MP4. */
+/** Runs in the page: hills under a sky of this hue, as a JPEG or a short MP4. */
 async function paint([hue, isVideo]: [number, boolean]): Promise<number[]> {
   const canvas = document.createElement('canvas');
   const [width, height] = isVideo ? [320, 240] : [1600, 1200];
@@ -36,17 +36,19 @@ async function paint([hue, isVideo]: [number, boolean]): Promise<number[]> {
     if (!isVideo) return canvas.toBlob(resolve, 'image/jpeg');
     const recorder = new MediaRecorder(canvas.captureStream(), {
       mimeType: 'video/mp4',
+      videoKeyFrameIntervalCount: 5,
     });
-    let frameCount = 0;
-    const ticker = setInterval(() => {
-      draw();
-      if (++frameCount === 20) recorder.stop();
-    }, 50);
+    const ticker = setInterval(draw, 50);
+    const parts: Blob[] = [];
+    // By what was encoded and not by time, since a busy machine may encode nothing for a while.
     recorder.ondataavailable = ({ data }) => {
-      clearInterval(ticker);
-      resolve(data);
+      if (data.size > 0 && parts.push(data) === 3) recorder.stop();
     };
-    recorder.start();
+    recorder.onstop = () => {
+      clearInterval(ticker);
+      resolve(new Blob(parts));
+    };
+    recorder.start(200);
   });
   return [...new Uint8Array(await file!.arrayBuffer())];
 }
