@@ -8,7 +8,13 @@ import { colors, FOG_OPACITY, iconPx, spacingPx } from '@/shared/ui/tokens';
 
 import { endsOf, type LonLat, type RoutePiece } from '../lib/routePieces';
 import { sketchRoute } from '../lib/routeSketch';
-import { GAP_OPACITY, MARK_COLORS, ROUTE_PX } from './routeStyle';
+import {
+  GAP_OPACITY,
+  MARK_COLORS,
+  MARK_KINDS,
+  MARK_RADII_PX,
+  ROUTE_PX,
+} from './routeStyle';
 
 const BOX = { width: 356, height: spacingPx.cover, margin: spacingPx[8] };
 /** Ever narrower strokes, which add up to a soft edge of parted fog. */
@@ -65,7 +71,7 @@ export function RouteCover({
                 strokeWidth={ROUTE_PX.line}
               />
             </G>
-            {(['start', 'end', 'position'] as const).map((kind) => {
+            {MARK_KINDS.map((kind) => {
               const at = marks[kind] && sketch.place(marks[kind]);
               return (
                 at && (
@@ -73,10 +79,10 @@ export function RouteCover({
                     key={kind}
                     cx={at.x}
                     cy={at.y}
-                    r={ROUTE_PX.mark + (kind === 'start' ? 1 : 0)}
+                    r={MARK_RADII_PX[kind] + ROUTE_PX.markRing / 2}
                     fill={MARK_COLORS[kind]}
                     stroke={colors.page}
-                    strokeWidth={ROUTE_PX.gap}
+                    strokeWidth={ROUTE_PX.markRing}
                   />
                 )
               );

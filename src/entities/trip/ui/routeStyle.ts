@@ -1,8 +1,11 @@
 import type { LayerStyle } from '@/shared/map/mapTypes';
 import { colors } from '@/shared/ui/tokens';
 
-export const ROUTE_PX = { line: 4, casing: 7, gap: 2, mark: 6, markRing: 3 };
+export const ROUTE_PX = { line: 4, casing: 7, gap: 2, markRing: 2 };
+/** The end is smaller, so that the start still shows around it after a round trip. */
+export const MARK_RADII_PX = { start: 8, end: 4, position: 7 };
 export const GAP_OPACITY = 0.75;
+export const MARK_KINDS = ['start', 'end', 'position'] as const;
 export const MARK_COLORS = {
   start: colors.good,
   end: colors['text-main'],
@@ -66,19 +69,18 @@ export const MARK_LAYERS: LayerStyle[] = [
     paint: {
       'circle-color': colors.accent,
       'circle-opacity': 0.2,
-      'circle-radius': 3 * ROUTE_PX.mark,
+      'circle-radius': 2.5 * MARK_RADII_PX.position,
     },
   },
-  ...Object.entries(MARK_COLORS).map(([kind, color]): LayerStyle => ({
+  ...MARK_KINDS.map((kind): LayerStyle => ({
     id: `${kind}-mark`,
     type: 'circle',
     filter: ofKind(kind),
     paint: {
-      'circle-color': color,
-      // The start is a little larger, so that it still shows under the end of a round trip.
-      'circle-radius': ROUTE_PX.mark + (kind === 'end' ? -1 : 1),
+      'circle-color': MARK_COLORS[kind],
+      'circle-radius': MARK_RADII_PX[kind],
       'circle-stroke-color': colors.page,
-      'circle-stroke-width': ROUTE_PX.markRing - (kind === 'end' ? 1 : 0),
+      'circle-stroke-width': ROUTE_PX.markRing,
     },
   })),
 ];
