@@ -7,10 +7,9 @@ import { fog } from './migrations/002-fog';
 import { regions } from './migrations/003-regions';
 import { imports } from './migrations/004-imports';
 import { media } from './migrations/005-media';
-import { backup } from './migrations/006-backup';
 
 /** Append only: a released migration never changes. */
-export const MIGRATIONS = [journal, fog, regions, imports, media, backup];
+export const MIGRATIONS = [journal, fog, regions, imports, media];
 
 export async function openStorage(connection: Connection): Promise<Database> {
   const db = createDatabase(connection);
