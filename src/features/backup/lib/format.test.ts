@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { crc32 as referenceCrc32 } from 'node:zlib';
 
+import unzip from 'extract-zip';
 import * as fc from 'fast-check';
 
 import { changeSettings } from '@/entities/settings/lib/settings';
@@ -30,7 +31,7 @@ async function collect(chunks) {
   return Buffer.concat(pieces);
 }
 
-test('the script in the docs and a stock unzip open a backup and an offloaded original', async () => {
+test('the script in the docs and another zip library open a backup and an offloaded original', async () => {
   const [moved, kept] = [randomBytes(PART_BYTES), randomBytes(PART_BYTES + 3)];
   const phone = await world.usedPhone([moved]);
   await phone.journal.db.write((tx) =>
@@ -58,7 +59,7 @@ test('the script in the docs and a stock unzip open a backup and an offloaded or
   const read = (path) => readFileSync(join(cwd, path));
 
   decrypt(streamOf('backup-'), 'out.zip', { PASSPHRASE: 'später' });
-  execFileSync('unzip', ['-q', 'out.zip'], { cwd });
+  await unzip(join(cwd, 'out.zip'), { dir: cwd });
   const database = openNodeConnection(join(cwd, 'journal.sqlite'));
   const items = await database.all('SELECT * FROM media_items ORDER BY id');
   await database.close();
