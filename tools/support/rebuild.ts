@@ -8,6 +8,7 @@ import {
   insertSegments,
 } from '@/entities/footprint/lib/pointWriter';
 import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
+import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import type { TripTotals } from '@/entities/trip/lib/trip';
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
@@ -23,6 +24,11 @@ async function readDerived(reader: SqlReader, trips: TripRow[]) {
   return {
     trips,
     cells: await readCells(reader),
+    regions: await readVisits(reader),
+    regionCells: await reader.all('SELECT * FROM region_cells'),
+    tripPlaces: await Promise.all(
+      trips.map(({ id }) => readTripPlaces(reader, id))
+    ),
     newGroundM2: await Promise.all(
       trips.map(({ id }) => readNewGroundM2(reader, id))
     ),

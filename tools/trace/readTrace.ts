@@ -1,5 +1,7 @@
 import { readCells } from '@/entities/fog/lib/fogCells';
 import type { Point } from '@/entities/footprint/lib/footprint';
+import type { Region } from '@/entities/region/lib/region';
+import { readVisits } from '@/entities/region/lib/visitStore';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import type { SqlReader } from '@/shared/db/sql';
@@ -10,6 +12,7 @@ export interface Trace {
     accepted: boolean;
   })[];
   cells: string[];
+  regions: Pick<Region, 'id' | 'level' | 'name'>[];
 }
 
 export async function readTrace(reader: SqlReader): Promise<Trace> {
@@ -25,5 +28,10 @@ export async function readTrace(reader: SqlReader): Promise<Trace> {
       accepted: point.accepted === 1,
     })),
     cells: (await readCells(reader)).map(({ cellId }) => cellId),
+    regions: (await readVisits(reader)).map(({ id, level, name }) => ({
+      id,
+      level,
+      name,
+    })),
   };
 }

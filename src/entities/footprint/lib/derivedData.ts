@@ -7,6 +7,7 @@ import type { Transaction } from '@/shared/db/database';
 
 import { FOOTPRINTS_TOPIC } from './footprint';
 import { readPath } from './pointReader';
+import { cutRegions, extendRegions } from './regionWriter';
 
 /** Accepted points in order. When a segment grows, the first is its previous last point. */
 export interface Path {
@@ -27,6 +28,7 @@ export async function deriveFromPaths(
 ): Promise<void> {
   if (paths.length === 0) return;
   await extendFog(tx, paths);
+  await extendRegions(tx, paths);
   tx.changed(FOOTPRINTS_TOPIC);
 }
 
@@ -39,5 +41,6 @@ export async function deriveFromCuts(
   await restoreFog(tx, cuts, (segmentId, fromId, toId) =>
     readPath(tx, segmentId, fromId, toId)
   );
+  await cutRegions(tx, cuts);
   tx.changed(FOOTPRINTS_TOPIC);
 }

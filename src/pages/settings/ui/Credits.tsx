@@ -12,8 +12,24 @@ const CREDITS = [
   },
   {
     label: '© OpenStreetMap contributors',
-    detail: 'Map data, under the Open Database Licence',
+    detail: 'Map data and country borders, under the Open Database Licence',
     url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    label: 'Natural Earth',
+    detail: 'Coasts, states and provinces, in the public domain',
+    url: 'https://www.naturalearthdata.com/about/terms-of-use/',
+  },
+  {
+    label: 'US Census Bureau',
+    detail: 'County borders, in the public domain',
+    url: 'https://www.census.gov/geographies/mapping-files/time-series/geo/tiger-line-file.html',
+  },
+  {
+    label: 'Statistics Bureau of Japan',
+    detail:
+      '出典：「市区町村別メッシュ・コード一覧」（総務省統計局）, modified, under CC BY 4.0. Municipal borders are approximate.',
+    url: 'https://www.stat.go.jp/data/mesh/m_itiran.html',
   },
 ];
 

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+
+import { MapSource } from '@/shared/map/MapSource';
+import type { LayerStyle } from '@/shared/map/mapTypes';
+import { MapView } from '@/shared/map/MapView';
+
+import type { Ink, ShapeMapProps } from './shapeMapTypes';
+import { ShapeSketch } from './ShapeSketch';
+
+function toLayer(
+  { kind, color, opacity = 1, widthPx, downPx = 0 }: Ink,
+  index: number
+): LayerStyle {
+  const type = widthPx ? 'line' : 'fill';
+  return {
+    id: `region-${index}`,
+    type,
+    filter: ['==', ['get', 'kind'], kind],
+    layout: widthPx ? { 'line-cap': 'round', 'line-join': 'round' } : {},
+    paint: {
+      [`${type}-color`]: color,
+      [`${type}-opacity`]: opacity,
+      [`${type}-translate`]: [0, downPx],
+      ...(widthPx && { 'line-width': widthPx }),
+    },
+  };
+}
+
+/** Shapes on the map, or in SVG where there can be no map. */
+export function ShapeMap(props: ShapeMapProps): ReactElement {
+  const { label, shape, inks, bounds, coveredPx, pitchDeg } = props;
+  const layers = useMemo(() => inks.map(toLayer), [inks]);
+  const focused = useIsFocused();
+  return (
+    <>
+      {/* No fog lies under the status bar here. */}
+      {focused && <StatusBar style="dark" />}
+      <MapView
+        label={label}
+        initialCamera={{ bounds, pitchDeg }}
+        coveredPx={coveredPx}
+        fallback={<ShapeSketch {...props} />}
+      >
+        <MapSource
+          id="regions"
+          shape={shape}
+          layers={layers}
+          onPressFeature={props.onPressFeature}
+        />
+      </MapView>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type {
+  FeatureCollection,
+  GeoJsonProperties,
+  MultiLineString,
+  MultiPolygon,
+} from 'geojson';
+
+import type { Bounds } from '@/shared/geo/sphere';
+import type { EdgesPx } from '@/shared/map/mapTypes';
+
+export interface ShapeMapProps {
+  label: string;
+  /** Each feature's `kind` chooses its inks. */
+  shape: FeatureCollection<MultiPolygon | MultiLineString>;
+  inks: readonly Ink[];
+  bounds: Bounds;
+  coveredPx: Partial<EdgesPx>;
+  pitchDeg?: number;
+  onPressFeature?(properties: GeoJsonProperties): void;
+}
+
+/** How features of one kind are drawn, in terms that both the map and SVG have. */
+export interface Ink {
+  kind: string;
+  color: string;
+  opacity?: number;
+  /** Makes it a line. Otherwise it is a fill. */
+  widthPx?: number;
+  downPx?: number;
+}

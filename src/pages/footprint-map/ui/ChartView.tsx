@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+
+import { isIsland, type Region } from '@/entities/region/lib/region';
+import { useVisits } from '@/entities/region/model/useRegions';
+import { useFormats } from '@/entities/settings/model/useSettings';
+import type { StackRoutes } from '@/shared/navigation/routes';
+import { MapPage } from '@/shared/ui/MapPage';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { ReadFailed } from '@/shared/ui/StateMessage';
+
+import type { Chart } from '../lib/chart';
+import { BacklogNotice } from './BacklogNotice';
+import { ChartSheet } from './ChartSheet';
+import { Choropleth } from './Choropleth';
+
+const MAP_SHARE = 0.46;
+
+/** A choropleth above the list of the same regions. */
+export function ChartView({
+  chart,
+  lead,
+}: {
+  chart: UseQueryResult<Chart>;
+  lead?: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const { locale } = useFormats();
+  const visits = useVisits();
+  const open = useCallback(
+    (region: Region) =>
+      navigation.push(isIsland(region) ? 'Island' : 'Region', {
+        regionId: region.id,
+      }),
+    [navigation]
+  );
+  const loaded = chart.data &&
+    visits.data && { chart: chart.data, visits: visits.data, onOpen: open };
+
+  return (
+    <MapPage
+      mapShare={MAP_SHARE}
+      lead={lead}
+      notices={<BacklogNotice />}
+      renderMap={(coveredPx) =>
+        loaded && <Choropleth {...loaded} coveredPx={coveredPx} />
+      }
+    >
+      {chart.isError || visits.isError ? (
+        <ReadFailed
+          what="your regions"
+          onRetry={() => Promise.all([chart.refetch(), visits.refetch()])}
+        />
+      ) : loaded ? (
+        <ChartSheet {...loaded} locale={locale} />
+      ) : (
+        <Skeleton blocks={['h-8 w-1/2', 'h-5', 'h-cover']} />
+      )}
+    </MapPage>
+  );
+}

@@ -1,0 +1,77 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { Street } from '@/entities/footprint/lib/regionStreets';
+import { boundsOf, cornersOf } from '@/entities/region/lib/drawing';
+import { ShapeMap } from '@/entities/region/ui/ShapeMap';
+import type { Ink, ShapeMapProps } from '@/entities/region/ui/shapeMapTypes';
+import { ROUTE_PX } from '@/entities/trip/ui/routeStyle';
+import { unwrapLon } from '@/shared/geo/sphere';
+import { colors, spacingPx } from '@/shared/ui/tokens';
+
+import type { Island } from '../lib/island';
+
+const PITCH_DEG = 35;
+const CLIFF_PX = spacingPx[3];
+const CLIFF_STEP_PX = 2;
+
+// A map's lines cannot climb onto an extrusion, so the top stays on the ground and the cliff hangs below it.
+const INKS: Ink[] = [
+  {
+    kind: 'land',
+    color: colors.scrim,
+    opacity: 0.12,
+    downPx: CLIFF_PX + spacingPx[2],
+  },
+  ...Array.from({ length: CLIFF_PX / CLIFF_STEP_PX }, (_, step) => ({
+    kind: 'land',
+    color: colors.fog,
+    downPx: CLIFF_PX - step * CLIFF_STEP_PX,
+  })),
+  { kind: 'land', color: colors.page },
+  { kind: 'land', color: colors.fog, widthPx: spacingPx.px },
+  {
+    kind: 'street',
+    color: colors.accent,
+    widthPx: ROUTE_PX.gap + spacingPx.px,
+  },
+];
+
+interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
+  island: Island;
+  streets: Street[];
+}
+
+export function IslandMap({ island, streets, coveredPx }: Props): ReactElement {
+  const drawing = useMemo((): Pick<ShapeMapProps, 'shape' | 'bounds'> => {
+    const lines = streets.map((street) =>
+      street.map(([lon, lat]) => [unwrapLon(lon, island.bounds.west), lat])
+    );
+    return {
+      bounds: boundsOf(cornersOf(island.bounds).concat(lines.flat())),
+      shape: {
+        type: 'FeatureCollection',
+        features: [
+          {
+            type: 'Feature',
+            properties: { kind: 'land' },
+            geometry: { type: 'MultiPolygon', coordinates: island.outline },
+          },
+          {
+            type: 'Feature',
+            properties: { kind: 'street' },
+            geometry: { type: 'MultiLineString', coordinates: lines },
+          },
+        ],
+      },
+    };
+  }, [island, streets]);
+  return (
+    <ShapeMap
+      {...drawing}
+      label={`${island.place[0].name} as an island, with the streets that you took`}
+      inks={INKS}
+      pitchDeg={PITCH_DEG}
+      coveredPx={coveredPx}
+    />
+  );
+}
