@@ -74,10 +74,10 @@ export async function readTripPlaces(
     `WITH RECURSIVE
        passed (id) AS (
          SELECT '' UNION ALL
-         SELECT (SELECT min(regionId) FROM region_passes WHERE tripId = ? AND regionId > id)
+         SELECT (SELECT min(regionId) FROM region_passes WHERE tripId = ? AND regionId > passed.id)
          FROM passed WHERE id IS NOT NULL),
        chain (step, id, depth, reachedTs) AS (
-         SELECT id, id, 0, (SELECT min(firstTs) FROM region_passes WHERE tripId = ? AND regionId = id)
+         SELECT id, id, 0, (SELECT min(firstTs) FROM region_passes WHERE tripId = ? AND regionId = passed.id)
          FROM passed UNION ALL
          SELECT step, parentId, depth + 1, reachedTs FROM chain JOIN region_visits USING (id))
      SELECT step, region_visits.* FROM chain CROSS JOIN region_visits USING (id)
