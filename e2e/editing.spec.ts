@@ -54,7 +54,7 @@ async function lasso(page, corner, opposite) {
   await page.mouse.up();
 }
 
-// The map's own canvas takes the place of the lasso, so that its pixels can be read.
+// The map's pixels cannot be read while the lasso covers it.
 const putLassoAway = (page) =>
   page.getByRole('radio', { name: 'Move' }).click();
 
@@ -102,6 +102,41 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   await button(page, 'Back').click();
   await openTab(page, 'Trips');
   await expect(shown(page, /^2[34]\d m/)).toBeVisible();
+});
+
+test('check 8: deleting a stray loop in another state lowers the count of regions', async ({
+  page,
+}) => {
+  const stateLine = { lat: 39.05, lon: -94.607 };
+  const inMissouri = routeThrough(stateLine, [
+    [2000, 0],
+    [3000, 0],
+  ]);
+  const inKansas = routeThrough(stateLine, [
+    [-2000, 0],
+    [-2200, 200],
+    [-2400, 0],
+    [-2000, 0],
+  ]);
+  await install(page, stateLine);
+  await openFromSettings(page, 'Import Footprints');
+  await chooseFile(page, 'day.gpx', gpxOf(inMissouri, inKansas));
+  await finishImport(page);
+  await openTab(page, 'Footprints');
+  await expect(button(page, /^United States.*2 of 50 states/)).toBeVisible();
+
+  await openFromSettings(page, 'Edit Footprints');
+  await expect(shown(page, /^2 segments\./)).toBeVisible();
+  await lasso(
+    page,
+    offsetBy(stateLine, -2600, 800),
+    offsetBy(stateLine, 0, -800)
+  );
+  await button(page, 'Delete').click();
+  await save(page);
+  await button(page, 'Back').click();
+  await openTab(page, 'Footprints');
+  await expect(button(page, /^United States.*1 of 50 states/)).toBeVisible();
 });
 
 test('an old day is found, joined and split, and leaving discards only when told to', async ({

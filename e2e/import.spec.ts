@@ -42,7 +42,11 @@ test('check 6: a GPX track clears fog, and its county and state are visited', as
   for (const place of [route[3], route[10], route[16]])
     await expect.poll(() => isFoggedAt(page, place)).toBe(false);
   expect(await isFoggedAt(page, offsetBy(route[10], 0, 90))).toBe(true);
-  //REGIONS
+
+  await openTab(page, 'Footprints');
+  await button(page, /^United States.*1 of 50 states/).click();
+  await button(page, /^Colorado.*1 of 64 counties/).click();
+  await expect(button(page, 'Boulder County')).toBeVisible();
 });
 
 test('check 7: a KML of placemarks has no tracks, and changes nothing', async ({

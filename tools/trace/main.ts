@@ -20,7 +20,7 @@ function asJson(file: string, { trip, ...rest }: Trace): string {
   return JSON.stringify({ file, trip: card, ...rest });
 }
 
-function asCard(file: string, { trip, points, cells }: Trace): string {
+function asCard(file: string, { trip, points, cells, regions }: Trace): string {
   const acceptedCount = points.filter(({ accepted }) => accepted).length;
   const text = trip && describeTrip(trip, { units: 'metric', locale: 'en-GB' });
   const lines = [
@@ -29,6 +29,7 @@ function asCard(file: string, { trip, points, cells }: Trace): string {
     text && `${text.distance} · ${text.duration} · ${text.speed}`,
     text?.caveat,
     `${acceptedCount} points accepted, ${points.length - acceptedCount} rejected, ${cells.length} cells cleared`,
+    regions.map(({ name }) => name).join(', '),
   ];
   return [file, ...lines.filter(Boolean)].join('\n  ');
 }
