@@ -18,6 +18,8 @@ module.exports = {
       transform: {
         '\\.[mt]?[jt]s$': '<rootDir>/tools/support/jestTransform.js',
       },
+      // This library ships only as ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes/)'],
       setupFiles: [seedProperties],
     },
     {
