@@ -46,7 +46,7 @@ test('a trip lights its county, state and country, down to its island', async ({
   await expect(shown(page, '1 of 3,141 counties')).toBeVisible();
   await reviewScreen(page, 'footprints-country');
   await button(page, /^New York.*1 of 62 counties/).click();
-  await expect(button(page, 'Show 61 not visited')).toBeVisible();
+  await expect(button(page, 'Show those not visited')).toBeVisible();
   await reviewScreen(page, 'footprints-state');
   await button(page, 'New York County').click();
   await expect(shown(page, 'New York, United States')).toBeVisible();

@@ -8,7 +8,8 @@ import type {
   Part,
   Rings,
 } from '@/entities/region/lib/boundaryFormat';
-import { boundsOf, joinArcs } from '@/entities/region/lib/drawing';
+import { joinArcs } from '@/entities/region/lib/drawing';
+import { boundsAround } from '@/shared/geo/bounds';
 
 import {
   byId,
@@ -43,7 +44,7 @@ export function encodeLand(area: Area): Rings[] {
   const geometry = area.geometry!;
   const polygons =
     geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  const { south, north } = boundsOf(polygons.flat(2));
+  const { south, north } = boundsAround(polygons.flat(2));
   const decimals = north - south > 2 ? 2 : north - south > 0.05 ? 3 : 4;
   return polygons.map((rings) =>
     rings.map((ring) => encodeLine(ring, decimals))
@@ -51,7 +52,7 @@ export function encodeLand(area: Area): Rings[] {
 }
 
 function toPart(rings: ArcRings, arcs: Line[]): Part {
-  const { west, south, east, north } = boundsOf(joinArcs(rings, arcs)[0]);
+  const { west, south, east, north } = boundsAround(joinArcs(rings, arcs)[0]);
   const down = (degrees: number) => Math.floor(degrees * 100) / 100;
   return [down(west), down(south), -down(-east), -down(-north), rings];
 }

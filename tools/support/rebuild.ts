@@ -9,8 +9,9 @@ import {
 } from '@/entities/footprint/lib/pointWriter';
 import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
-import type { TripTotals } from '@/entities/trip/lib/trip';
+import type { TripPause, TripTotals } from '@/entities/trip/lib/trip';
 import type { Database } from '@/shared/db/database';
+import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader } from '@/shared/db/sql';
 
 import { openJournal } from './testJournal';
@@ -44,8 +45,12 @@ export async function storedAndRebuilt(
     const trips = await reader.all<TripRow>(SELECT_TRIPS);
     const segments = await reader.all<Segment>('SELECT * FROM segments');
     const points = await reader.all<Point>('SELECT * FROM points');
+    const pauses = await reader.all<TripPause & { tripId: number }>(
+      'SELECT * FROM trip_pauses'
+    );
     await fresh.maintain((writer) => writer.exec('PRAGMA foreign_keys = OFF'));
     const rebuilt = await fresh.write(async (tx) => {
+      await insertRows(tx, 'trip_pauses', ['tripId', 'fromTs', 'toTs'], pauses);
       await insertSegments(tx, segments);
       await insertPoints(tx, points);
       for (const { id, tripId } of segments) {

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { boundsAround } from '@/shared/geo/bounds';
 import { unwrapLon, type Bounds } from '@/shared/geo/sphere';
 
 import type { ArcRings, Line, Rings } from './boundaryFormat';
@@ -7,24 +8,8 @@ import { decodeLine } from './polygon';
 
 export type Polygons = Position[][][];
 
-/** Far-flung specks are left out of the frame, or Tokyo would be a dot among its islands. */
-const FRAMED_SHARE = 0.9;
-
-export function boundsOf(positions: readonly Position[]): Bounds {
-  const bounds = {
-    west: Infinity,
-    south: Infinity,
-    east: -Infinity,
-    north: -Infinity,
-  };
-  for (const [lon, lat] of positions) {
-    if (lon < bounds.west) bounds.west = lon;
-    if (lon > bounds.east) bounds.east = lon;
-    if (lat < bounds.south) bounds.south = lat;
-    if (lat > bounds.north) bounds.north = lat;
-  }
-  return bounds;
-}
+/** What lies twice as far out as this share of the land is left out, or Tokyo would be a dot among its islands. */
+const FRAMED_SHARE = 0.67;
 
 export const cornersOf = ({ west, south, east, north }: Bounds): Position[] => [
   [west, south],
@@ -53,22 +38,48 @@ export const joinArcs = (
 const sizeOf = ({ west, south, east, north }: Bounds): number =>
   (east - west) * (north - south);
 
+const middleOf = ({ west, south, east, north }: Bounds): Position => [
+  (west + east) / 2,
+  (south + north) / 2,
+];
+
+/** The smallest value of `measure` that has this share of the boxes' size at or below it. */
+function quantile(
+  boxes: Bounds[],
+  share: number,
+  measure: (box: Bounds) => number
+): number {
+  let remaining = share * boxes.reduce((sum, box) => sum + sizeOf(box), 0);
+  const ordered = [...boxes].sort((a, b) => measure(a) - measure(b));
+  return measure(
+    ordered.find((box) => (remaining -= sizeOf(box)) <= 0) ?? ordered[0]
+  );
+}
+
 /** Moves polygons in place to the same side of 180° as the largest, and frames the bulk of them. */
 export function gatherAndFrame(polygons: Polygons): Bounds {
-  const bySize = polygons
-    .map((rings) => ({ rings, box: boundsOf(rings[0]) }))
-    .sort((a, b) => sizeOf(b.box) - sizeOf(a.box));
-  const middleLon = ({ west, east }: Bounds) => (west + east) / 2;
-  const homeLon = middleLon(bySize[0].box);
-  let unframed =
-    FRAMED_SHARE * bySize.reduce((sum, { box }) => sum + sizeOf(box), 0);
-  const corners: Position[] = [];
-  for (const { rings, box } of bySize) {
-    const shift = unwrapLon(middleLon(box), homeLon) - middleLon(box);
+  const outlineBoxes = () => polygons.map(([outline]) => boundsAround(outline));
+  const apart = outlineBoxes();
+  const [homeLon] = middleOf(
+    apart.reduce((a, b) => (sizeOf(a) >= sizeOf(b) ? a : b))
+  );
+  polygons.forEach((rings, index) => {
+    const [lon] = middleOf(apart[index]);
+    const shift = unwrapLon(lon, homeLon) - lon;
     if (shift !== 0) for (const position of rings.flat()) position[0] += shift;
-    if (unframed >= 0)
-      corners.push(...cornersOf(box).map(([lon, lat]) => [lon + shift, lat]));
-    unframed -= sizeOf(box);
-  }
-  return boundsOf(corners);
+  });
+
+  const boxes = outlineBoxes();
+  const [lon, lat] = [0, 1].map((axis) =>
+    quantile(boxes, 0.5, (box) => middleOf(box)[axis])
+  );
+  const reachOf = ({ west, south, east, north }: Bounds) =>
+    Math.hypot(
+      Math.max(lon - west, east - lon),
+      Math.max(lat - south, north - lat)
+    );
+  const framedReach = 2 * quantile(boxes, FRAMED_SHARE, reachOf);
+  return boundsAround(
+    boxes.filter((box) => reachOf(box) <= framedReach).flatMap(cornersOf)
+  );
 }

@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
+import { boundsAround } from '@/shared/geo/bounds';
 import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
@@ -59,22 +60,9 @@ export function simplifyPieces(
 }
 
 export function boundsOf(pieces: RoutePiece[]): Bounds | null {
-  if (pieces.length === 0) return null;
-  const bounds = {
-    west: Infinity,
-    south: Infinity,
-    east: -Infinity,
-    north: -Infinity,
-  };
-  for (const { coordinates } of pieces) {
-    for (const [lon, lat] of coordinates) {
-      if (lon < bounds.west) bounds.west = lon;
-      if (lon > bounds.east) bounds.east = lon;
-      if (lat < bounds.south) bounds.south = lat;
-      if (lat > bounds.north) bounds.north = lat;
-    }
-  }
-  return bounds;
+  return pieces.length > 0
+    ? boundsAround(pieces.flatMap(({ coordinates }) => coordinates))
+    : null;
 }
 
 /** Joins touching pieces of one kind. A piece too small to see takes the kind before it. */
@@ -85,7 +73,7 @@ function mergePieces(pieces: RoutePiece[], invisibleM: number): RoutePiece[] {
     const [lon, lat] = piece.coordinates[0];
     const end = last?.coordinates.at(-1);
     const touches = end?.[0] === lon && end[1] === lat;
-    const { west, south, east, north } = boundsOf([piece])!;
+    const { west, south, east, north } = boundsAround(piece.coordinates);
     const invisible =
       Math.max(east - west, north - south) * METRES_PER_DEGREE <= invisibleM;
     if (last && touches && (last.kind === piece.kind || invisible)) {

@@ -52,13 +52,7 @@ async function edit(journal, change, loop, meanwhile = async () => {}) {
 }
 
 async function expectRebuildable({ db }: Journal) {
-  // The rebuild has no pauses to take out of the time recorded.
-  const [stored, rebuilt] = Object.values(await storedAndRebuilt(db)).map(
-    (derived: any) => ({
-      ...derived,
-      trips: derived.trips.map(({ recordedMs, ...rest }) => rest),
-    })
-  );
+  const { stored, rebuilt } = await storedAndRebuilt(db);
   expect(stored).toEqual(rebuilt);
 }
 

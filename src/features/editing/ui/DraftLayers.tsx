@@ -2,7 +2,11 @@ import type { FeatureCollection } from 'geojson';
 import { useMemo, type ReactElement } from 'react';
 
 import type { Piece } from '@/entities/footprint/lib/editWriter';
-import { ROUTE_PX, routeLayers } from '@/entities/trip/ui/routeStyle';
+import {
+  MARK_RADII_PX,
+  ROUTE_PX,
+  routeLayers,
+} from '@/entities/trip/ui/routeStyle';
 import { MapSource } from '@/shared/map/MapSource';
 import type { LayerStyle } from '@/shared/map/mapTypes';
 import { useViewport } from '@/shared/map/viewport';
@@ -29,8 +33,8 @@ const LINE_LAYERS = routeLayers('draft');
 // Rings are layers of their own: as strokes, those of close points would cover each other's dots.
 const DOT_LAYERS = [
   dots('point', 'accent-deep', POINT_PX),
-  dots('end', 'page', ROUTE_PX.mark + RING_PX),
-  dots('end', 'accent-deep', ROUTE_PX.mark),
+  dots('end', 'page', MARK_RADII_PX.position + RING_PX),
+  dots('end', 'accent-deep', MARK_RADII_PX.position),
   dots('selected', 'page', ROUTE_PX.line + RING_PX),
   dots('selected', 'text-main', ROUTE_PX.line),
 ];

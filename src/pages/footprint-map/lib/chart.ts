@@ -13,6 +13,7 @@ import {
   type RegionVisit,
 } from '@/entities/region/lib/region';
 import { LEVEL_PLURALS } from '@/entities/region/lib/regionText';
+import { boundsAround } from '@/shared/geo/bounds';
 import type { Bounds } from '@/shared/geo/sphere';
 
 /** How many regions of one level there are within another. */
@@ -105,6 +106,23 @@ export async function chartRegion(atlas: Atlas, id: string): Promise<Chart> {
     children: children.sort(byName),
     bounds: gatherAndFrame(children.flatMap(({ land }) => land)),
   };
+}
+
+/** The world is wider than a phone at the map's lowest zoom, so it opens on the most explored country. */
+export function frameOf(
+  { place, children, bounds }: Chart,
+  visits: readonly RegionVisit[]
+): Bounds {
+  const [home] = visits
+    .filter(({ level }) => level === 'country')
+    .sort((a, b) => b.cellCount - a.cellCount);
+  const land = children.find(({ region }) => region.id === home?.id)?.land;
+  if (place.length > 0 || !land?.length) return bounds;
+  const { west, east } = boundsAround(
+    land.reduce((a, b) => (a[0].length >= b[0].length ? a : b))[0]
+  );
+  const lon = (west + east) / 2;
+  return { ...bounds, west: lon - 180, east: lon + 180 };
 }
 
 export function countVisited(

@@ -79,7 +79,7 @@ export function ChartSheet({
         ) : (
           <Button
             kind="outline"
-            label={`Show ${others.length} not visited`}
+            label="Show those not visited"
             onPress={() => setShowsAll(true)}
           />
         ))}

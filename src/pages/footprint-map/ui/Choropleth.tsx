@@ -6,15 +6,17 @@ import { ShapeMap } from '@/entities/region/ui/ShapeMap';
 import type { Ink, ShapeMapProps } from '@/entities/region/ui/shapeMapTypes';
 import { colors, FOG_OPACITY, spacingPx } from '@/shared/ui/tokens';
 
-import type { Chart } from '../lib/chart';
+import { frameOf, type Chart } from '../lib/chart';
 
 const BORDER_PX = spacingPx.px / 2;
 
 const INKS: Ink[] = [
   { kind: 'unvisited', color: colors.fog, opacity: FOG_OPACITY },
   { kind: 'unvisited', color: colors.ground, widthPx: BORDER_PX, opacity: 0.7 },
+  // The stroke lets an area smaller than a pixel show.
+  { kind: 'visited', color: colors.accent, widthPx: 3 * spacingPx.px },
   { kind: 'visited', color: colors.accent },
-  { kind: 'visited', color: colors.page, widthPx: BORDER_PX },
+  { kind: 'visited', color: colors['accent-deep'], widthPx: BORDER_PX },
 ];
 
 interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
@@ -45,6 +47,7 @@ export function Choropleth({
       })),
     };
   }, [chart, visitedText]);
+  const bounds = useMemo(() => frameOf(chart, visits), [chart, visits]);
   const openFeature = useCallback(
     (properties: GeoJsonProperties) =>
       onOpen(chart.children[properties?.index].region),
@@ -55,7 +58,7 @@ export function Choropleth({
       label={`Map of visited regions in ${chart.place[0]?.name ?? 'the world'}`}
       shape={shape}
       inks={INKS}
-      bounds={chart.bounds}
+      bounds={bounds}
       coveredPx={coveredPx}
       onPressFeature={openFeature}
     />

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { Street } from '@/entities/footprint/lib/regionStreets';
-import { boundsOf, cornersOf } from '@/entities/region/lib/drawing';
+import { cornersOf } from '@/entities/region/lib/drawing';
+import { boundsAround } from '@/shared/geo/bounds';
 import { ShapeMap } from '@/entities/region/ui/ShapeMap';
 import type { Ink, ShapeMapProps } from '@/entities/region/ui/shapeMapTypes';
 import { ROUTE_PX } from '@/entities/trip/ui/routeStyle';
@@ -47,7 +48,7 @@ export function IslandMap({ island, streets, coveredPx }: Props): ReactElement {
       street.map(([lon, lat]) => [unwrapLon(lon, island.bounds.west), lat])
     );
     return {
-      bounds: boundsOf(cornersOf(island.bounds).concat(lines.flat())),
+      bounds: boundsAround(cornersOf(island.bounds).concat(lines.flat())),
       shape: {
         type: 'FeatureCollection',
         features: [
