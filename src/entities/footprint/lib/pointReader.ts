@@ -3,6 +3,8 @@ import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import type { LatLon } from '@/shared/geo/sphere';
 
+import type { Point } from './footprint';
+
 export const ROUTE_PAGE_POINTS = 2000;
 
 // CROSS JOIN keeps segments as the outer loop, which gives the points in order without a sort.
@@ -49,6 +51,19 @@ export function readRouteEnd(
     `${SELECT_ROUTE} WHERE s.tripId = ?
      ORDER BY s.startTs DESC, s.id DESC, p.id DESC LIMIT ${ROUTE_PAGE_POINTS}`,
     [tripId]
+  );
+}
+
+/** A trip's newest rejected points. */
+export function readLastRejected(
+  reader: SqlReader,
+  tripId: number,
+  count: number
+): Promise<Point[]> {
+  return reader.all(
+    `SELECT p.* FROM segments s CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 0
+     WHERE s.tripId = ? ORDER BY s.startTs DESC, s.id DESC, p.id DESC LIMIT ?`,
+    [tripId, count]
   );
 }
 

@@ -171,7 +171,9 @@ function reject({ memory, steps, thinsRejects }: Draft, fix: Fix): boolean {
     const isNear = (other: Fix) =>
       haversineM(other, fix) <
       Math.max(NEAR_REJECT_M, (other.accuracyM ?? 0) + (fix.accuracyM ?? 0));
-    if (memory.recentRejects.some(isNear)) return false;
+    const lastStoredTs = memory.recentRejects.at(-1)?.ts ?? -Infinity;
+    if (fix.ts - lastStoredTs < MINUTE_MS || memory.recentRejects.some(isNear))
+      return false;
     memory.recentRejects = [...memory.recentRejects, fix].slice(
       -REMEMBERED_REJECTS
     );

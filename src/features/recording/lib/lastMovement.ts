@@ -1,4 +1,7 @@
-import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
+import {
+  readLastRejected,
+  readRouteEnd,
+} from '@/entities/footprint/lib/pointReader';
 import type { Trip } from '@/entities/trip/lib/trip';
 import type { SqlReader } from '@/shared/db/sql';
 import { haversineM } from '@/shared/geo/sphere';
@@ -7,6 +10,7 @@ import { MINUTE_MS } from '@/shared/time/clock';
 const FORGOTTEN_MS = 30 * MINUTE_MS;
 /** A phone lying still wanders about this far. */
 const RESTING_RADIUS_M = 50;
+const WITNESS_COUNT = 15;
 const LAST_STEPS_MS = 2 * MINUTE_MS;
 
 /** When the user came to rest, if that was half an hour ago or more. */
@@ -24,7 +28,16 @@ export async function readForgottenSinceTs(
   if (!arrival) return null;
   const { ts } =
     resting.find((point) => point.ts - arrival.ts <= LAST_STEPS_MS) ?? arrival;
-  return ts > trip.startTs && phoneTs + trip.clockShiftMs - ts >= FORGOTTEN_MS
-    ? ts
-    : null;
+  if (ts <= trip.startTs || phoneTs + trip.clockShiftMs - ts < FORGOTTEN_MS)
+    return null;
+
+  // Fixes too poor or too fast for the route can still show that the user went on.
+  const since = (await readLastRejected(reader, trip.id, WITNESS_COUNT)).filter(
+    (fix) => fix.ts > newestFirst[0].ts
+  );
+  const elsewhere = since.filter(
+    (fix) =>
+      haversineM(fix, arrival) > 2 * RESTING_RADIUS_M + (fix.accuracyM ?? 0)
+  );
+  return elsewhere.length > since.length / 2 ? null : ts;
 }

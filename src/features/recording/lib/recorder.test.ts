@@ -167,7 +167,46 @@ describe('taps', () => {
   });
 });
 
+test.each([
+  ['too poor', (s) => ({ ...fixAt(s, s * 1.5), accuracyM: 45 })],
+  ['too fast', (s) => fixAt(s, 300 + (s - 200) * 80)],
+])(
+  'someone who went on with fixes %s to use has not stopped',
+  async (_, fixOf) => {
+    await at(0).start();
+    await journal.deliver([
+      ...walkEast(0, 200),
+      ...Array.from({ length: 50 }, (_, step) => fixOf(210 + step * 10)),
+    ]);
+    expect(
+      await journal.db.read(async (reader) =>
+        readForgottenSinceTs(
+          reader,
+          await readOpenTrip(reader),
+          START_TS + HOUR_MS
+        )
+      )
+    ).toBeNull();
+  }
+);
+
 describe('clocks', () => {
+  test('a step back behind a batch that is still queued loses nothing', async () => {
+    await at(0).start();
+    await Promise.all([
+      journal.deliver(walkEast(0, 100)),
+      at(100 - 3600).deliver([]),
+      journal.deliver(
+        walkEast(101 - 3600, 200 - 3600, offsetBy(HOME, 151.5, 0))
+      ),
+    ]);
+    await journal.recorder.finish();
+    expect(await trip()).toMatchObject({
+      endTs: START_TS + 200_000,
+      distanceM: expect.closeTo(300, 0),
+    });
+  });
+
   test('a fix stamped in the future counts at its arrival, and recording goes on', async () => {
     await at(0).start();
     await at(10).deliver([fixAt(0, 0), fixAt(86_400 * 365, 15)]);
@@ -240,8 +279,8 @@ describe('always-on', () => {
     const day = Array.from({ length: (24 * HOUR_MS) / 2000 }, (_, step) => ({
       ...fixAt(
         step * 2,
-        90 * Math.sin(step * 1.7) + (step % 50 === 0 ? 2000 : 0),
-        90 * Math.cos(step * 0.37)
+        600 * Math.sin(step * 1.7) + (step % 50 === 0 ? 2000 : 0),
+        600 * Math.cos(step * 0.37)
       ),
       accuracyM: 35 + (step % 60),
     }));

@@ -15,7 +15,7 @@ import {
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Database, Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
-import { DAY_MS, HOUR_MS, type Clock } from '@/shared/time/clock';
+import { DAY_MS, HOUR_MS, SECOND_MS, type Clock } from '@/shared/time/clock';
 
 import { watchClock } from './clockWatch';
 import {
@@ -24,9 +24,11 @@ import {
   readEveryday,
   type EverydayMode,
 } from './everyday';
-import { endStretch, recordFixes } from './stretchRecording';
+import { recordBatches, toBatch, type Batch } from './inbox';
+import { endStretch } from './stretchRecording';
 
 const LATEST_BATCH_MS = DAY_MS;
+export const RETRY_MS = 5 * SECOND_MS;
 
 /** Each call is one transaction, and a tap that does not apply is harmless. */
 export interface Recorder {
@@ -44,34 +46,39 @@ export interface Recorder {
 }
 
 export function createRecorder(db: Database, clock: Clock): Recorder {
-  let unsavedBatches: Fix[][] = [];
+  let unsaved: Batch[] = [];
+  let failure: { ts: number; error: unknown } | null = null;
 
   async function transact<T>(
-    work: (tx: Transaction, calledTs: number) => Promise<T>
+    work: (tx: Transaction) => Promise<T>
   ): Promise<T> {
-    const calledTs = clock.now();
-    const due = new Set(unsavedBatches);
-    return db
-      .write(
+    const due = new Set(unsaved);
+    try {
+      const result = await db.write(
         async (tx) => {
-          const nowTs = clock.now();
-          await watchClock(tx, nowTs);
-          for (const batch of unsavedBatches)
-            if (due.has(batch)) await recordFixes(tx, batch);
-          return work(tx, Math.min(calledTs, nowTs));
+          await recordBatches(
+            tx,
+            unsaved.filter((batch) => due.has(batch))
+          );
+          return work(tx);
         },
         { urgent: true }
-      )
-      .then((result) => {
-        unsavedBatches = unsavedBatches.filter((batch) => !due.has(batch));
-        return result;
-      });
+      );
+      unsaved = unsaved.filter((batch) => !due.has(batch));
+      failure = null;
+      return result;
+    } catch (error) {
+      failure = { ts: clock.now(), error };
+      throw error;
+    }
   }
 
   function tap<T>(
     work: (tx: Transaction, tapTs: number) => Promise<T>
   ): Promise<T> {
-    return transact(async (tx, tapTs) => {
+    const tapTs = clock.now();
+    return transact(async (tx) => {
+      await watchClock(tx, tapTs);
       const result = await work(tx, tapTs);
       await alignEverydayStretch(tx, tapTs);
       await sealStretches(tx, tapTs - LATEST_BATCH_MS);
@@ -137,16 +144,13 @@ export function createRecorder(db: Database, clock: Clock): Recorder {
           await changeEveryday(tx, { permitted });
       }),
 
-    deliver(fixes) {
+    async deliver(fixes) {
       const arrivalTs = clock.now();
-      const batch = fixes
-        .filter(({ ts, lat, lon }) => Number.isFinite(ts + lat + lon))
-        .map((fix) => ({
-          ...fix,
-          ts: Math.min(Math.floor(fix.ts), arrivalTs),
-        }));
-      if (batch.length > 0) unsavedBatches.push(batch);
-      return transact(async () => undefined);
+      unsaved.push(toBatch(fixes, arrivalTs));
+      // Trying with every fix would keep the queue from the screens, where space can be freed.
+      if (failure && Math.abs(arrivalTs - failure.ts) < RETRY_MS)
+        throw failure.error;
+      await transact(async () => undefined);
     },
   };
 }

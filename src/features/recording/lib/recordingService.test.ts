@@ -157,3 +157,18 @@ test('on a full disk the failure is shown, and the batch is saved once there is 
     0
   );
 });
+
+test('while writes fail, they are not tried with every fix, and the backlog is saved whole', async () => {
+  jest.useFakeTimers();
+  const app = await launch();
+  await app.service.startTrip();
+  const write = jest
+    .spyOn(app.db, 'write')
+    .mockRejectedValue(new Error('disk is full'));
+  for (let seconds = 1; seconds <= 70; seconds += 1) await app.playTo(seconds);
+  expect(write).toHaveBeenCalledTimes(14);
+
+  write.mockRestore();
+  await app.service.align();
+  expect((await app.db.read(readOpenTrip)).distanceM).toBeCloseTo(105, 0);
+});

@@ -8,13 +8,11 @@ import type {
   UpdateMode,
 } from '@/shared/location/locationSource';
 import type { LockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
-import { SECOND_MS, type Clock } from '@/shared/time/clock';
+import type { Clock } from '@/shared/time/clock';
 
 import { readEveryday, type EverydayMode } from './everyday';
 import { isGoodFix } from './fixTests';
-import { createRecorder } from './recorder';
-
-const RETRY_MS = 5 * SECOND_MS;
+import { createRecorder, RETRY_MS } from './recorder';
 
 /** What is true of this process and is not in the database. */
 export interface RecordingStatus {
@@ -118,7 +116,8 @@ export function createRecordingService({
       everydayPermitted && everyday.mode !== 'off' ? 'everyday' : null;
     const mode = precise && trip?.state === 'recording' ? 'trip' : everydayMode;
     if (mode === null) await location.stop();
-    else if (renew || mode !== status.mode) await location.start(mode);
+    else if (renew || status.updatesFailed || mode !== status.mode)
+      await location.start(mode);
     report({
       updatesFailed: false,
       ...(mode !== status.mode && { mode, modeSinceTs: clock.now() }),
@@ -169,7 +168,7 @@ export function createRecordingService({
       foreground = isForeground;
       return align(isForeground);
     },
-    align: () => align(foreground),
+    align: () => align(),
   };
 }
 
