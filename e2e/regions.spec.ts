@@ -87,6 +87,7 @@ test('points wait for boundaries that cannot be read, and a deleted trip puts it
 
   await page.unrouteAll();
   await button(page, 'Try again').click();
+  await expect(shown(page, /of 249 countries/)).toBeVisible();
   await page.clock.fastForward(20_000);
   await button(page, /^Germany.*1 of 16 regions/).click();
   await button(page, 'Berlin').click();

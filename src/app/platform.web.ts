@@ -1,8 +1,9 @@
-import { createElement, type ReactElement } from 'react';
+import { createElement, type ReactNode } from 'react';
 
 import { createDemoStage } from '@/features/demo/lib/demoStage';
 import { DemoButton } from '@/features/demo/ui/DemoButton';
 import { useRecording } from '@/features/recording/model/RecordingContext';
+import { useEveryday } from '@/features/recording/model/useEveryday';
 import { createDeviceLocation } from '@/shared/location/deviceLocation';
 import { systemClock } from '@/shared/time/clock';
 
@@ -10,9 +11,11 @@ const stage = createDemoStage(systemClock, createDeviceLocation(systemClock));
 
 export const { clock, location } = stage;
 
-export function Demo(): ReactElement {
-  return createElement(DemoButton, {
-    stage,
-    recording: useRecording().service,
-  });
+export function Demo(): ReactNode {
+  const { service } = useRecording();
+  // The demo's clock runs in the past, which would disturb always-on and its pause.
+  return (
+    useEveryday().mode === 'off' &&
+    createElement(DemoButton, { stage, recording: service })
+  );
 }

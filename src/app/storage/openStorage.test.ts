@@ -8,7 +8,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { eraseDatabase } from '@/features/erase/lib/eraseDatabase';
+import { eraseAllData } from '@/features/erase/lib/eraseAllData';
 import { NewerDatabaseError } from '@/shared/db/migrate';
 import { fixAt, walkEast } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
@@ -75,7 +75,7 @@ test('erasing leaves no coordinate or cell in the file or its log, and records n
   };
   expect(traces()).toEqual([true, true, true]);
 
-  await eraseDatabase(journal.db);
+  await eraseAllData(journal.db, async () => {});
   await journal.deliver([fixAt(410, 615)]);
   expect(traces()).toEqual([false, false, false]);
 });

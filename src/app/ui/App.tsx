@@ -17,6 +17,7 @@ import { DatabaseContext } from '@/shared/db/DatabaseContext';
 import { ClockContext } from '@/shared/time/useClock';
 import { tell } from '@/shared/ui/dialog';
 import { DialogHost } from '@/shared/ui/DialogHost';
+import { KeyboardRoom } from '@/shared/ui/KeyboardRoom';
 import { explainError } from '@/shared/ui/useAction';
 
 import { clock } from '../platform';
@@ -29,7 +30,16 @@ import { Navigation } from './Navigation';
 
 type Launched = Services & { queryClient: QueryClient };
 
+let launched: Launched | undefined;
+
+/** Android can mount the app again in a process that lives on, and launch work must not run twice. */
 async function launch(): Promise<Launched> {
+  launched ??= await launchOnce();
+  launched.queryClient.clear();
+  return launched;
+}
+
+async function launchOnce(): Promise<Launched> {
   const fonts = loadFonts({ Inter_400Regular, Inter_700Bold });
   const [services] = await Promise.all([
     getServices().finally(() => fonts),
@@ -78,7 +88,9 @@ export function App(): ReactElement {
               onReset={() => setLaunching(launch())}
             >
               <Suspense>
-                <Screens launching={launching} />
+                <KeyboardRoom>
+                  <Screens launching={launching} />
+                </KeyboardRoom>
               </Suspense>
             </ErrorBoundary>
           </View>

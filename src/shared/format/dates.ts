@@ -29,12 +29,12 @@ export function formatMoment(
   { locale, hour12 }: Formats
 ): string {
   const key = `${locale} ${hour12} ${style}`;
-  // With `hour12: false` alone, some locales call midnight 24:00.
+  // With `hour12` alone, some locales call midnight 24:00 or noon 0:00 pm.
   const hours =
     style !== 'time' || hour12 === undefined
       ? {}
       : hour12
-        ? { hour12 }
+        ? ({ hourCycle: 'h12' } as const)
         : ({ hourCycle: 'h23', hour: '2-digit' } as const);
   const format =
     dateFormats.get(key) ??

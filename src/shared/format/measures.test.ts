@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { formatMoment } from './dates';
 import {
   formatArea,
   formatDistance,
@@ -25,6 +26,20 @@ test.each([
   [formatDuration(86_390_000), '1 d'],
   [formatDuration(50 * 3_600_000), '2 d 2 h'],
   [formatTimer(3_845_999), '1:04:05'],
+  [
+    formatMoment({ ts: 0, utcOffsetMin: 750 }, 'time', {
+      ...metric,
+      hour12: true,
+    }).slice(0, 5),
+    '12:30',
+  ],
+  [
+    formatMoment({ ts: 0, utcOffsetMin: 30 }, 'time', {
+      ...imperial,
+      hour12: false,
+    }),
+    '00:30',
+  ],
   [formatSpeed(1000 / 719.7, metric).text, '12:00 /km'],
   [formatSpeed(3, imperial).text, '8:56 /mi'],
   [formatSpeed(10, metric).text, '36.0 km/h'],

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { useOpenQuestion } from './dialog';
@@ -19,7 +19,8 @@ export function DialogHost(): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops whatever is presented while a modal is still fading out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={dismiss}
     >

@@ -101,7 +101,8 @@ export function SwitchRow({
   return (
     <Row {...row}>
       <Switch
-        aria-label={row.label}
+        // On phones, Switch does not read `aria-label`.
+        accessibilityLabel={row.label}
         value={on}
         disabled={disabled}
         onValueChange={onChange}

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
-import { eraseDatabase } from '@/features/erase/lib/eraseDatabase';
+import { eraseAllData } from '@/features/erase/lib/eraseAllData';
 import { sha256 } from '@tools/support/backupPhone';
 import {
   createBackupWorld,
@@ -139,7 +139,7 @@ test('one lost original does not keep the others from coming back', async () => 
 test('Delete all data drops every secret, and an older backup still finds its originals', async () => {
   await phone.service.runSaver();
   await phone.service.backUp();
-  await eraseDatabase(phone.journal.db);
+  await eraseAllData(phone.journal.db, async () => {});
   await phone.service.forget();
   expect(phone.secrets.size).toBe(0);
 

@@ -90,7 +90,7 @@ function Scrubber({
   const { pause, seek } = store.getState();
   return (
     <Slider
-      aria-label="Replay position"
+      accessibilityLabel="Replay position"
       aria-valuenow={percent}
       aria-valuemin={0}
       aria-valuemax={100}

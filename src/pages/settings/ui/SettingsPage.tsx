@@ -7,7 +7,7 @@ import {
   useFormats,
   useSettings,
 } from '@/entities/settings/model/useSettings';
-import { eraseDatabase } from '@/features/erase/lib/eraseDatabase';
+import { eraseAllData } from '@/features/erase/lib/eraseAllData';
 import { useRecording } from '@/features/recording/model/RecordingContext';
 import { useEveryday } from '@/features/recording/model/useEveryday';
 import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
@@ -47,8 +47,7 @@ export function SettingsPage({
       label: 'Delete everything',
     });
     if (!sure) return;
-    await eraseDatabase(db).finally(service.align);
-    await eraseFiles();
+    await eraseAllData(db, eraseFiles).finally(service.align);
     void tell('All data deleted', 'Your map is back in fog.');
   });
 

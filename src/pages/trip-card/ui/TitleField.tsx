@@ -1,6 +1,12 @@
 import { Pencil } from 'lucide-react-native';
-import { useRef, useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { AppState, TextInput, View } from 'react-native';
 
 import { Text } from '@/shared/ui/Text';
 import { colors, iconPx } from '@/shared/ui/tokens';
@@ -21,14 +27,29 @@ export function TitleField({
 }: Props): ReactElement {
   const [text, setText] = useState(title ?? defaultTitle);
   const pending = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const unsaved = useRef<string>(null);
   const input = useRef<TextInput>(null);
+
+  const save = useCallback(() => {
+    if (unsaved.current !== null) onSave(unsaved.current);
+    unsaved.current = null;
+  }, [onSave]);
+
+  useEffect(() => {
+    // Android stops timers in the background, where the app may be killed.
+    const leaving = AppState.addEventListener('change', save);
+    return () => {
+      leaving.remove();
+      save();
+    };
+  }, [save]);
 
   function change(typed: string): void {
     const oneLine = typed.replace(/[\r\n]+/g, ' ');
     setText(oneLine);
     clearTimeout(pending.current);
-    // Left running when the card closes, so that the last letters are saved too.
-    pending.current = setTimeout(() => onSave(oneLine), SAVE_AFTER_MS);
+    unsaved.current = oneLine;
+    pending.current = setTimeout(save, SAVE_AFTER_MS);
   }
 
   return (

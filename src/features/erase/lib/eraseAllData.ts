@@ -5,7 +5,10 @@ import { EVERYTHING_TOPIC, type Database } from '@/shared/db/database';
 const KEPT_TABLES = ['settings', 'everyday_state', 'recorder_clock'];
 
 /** Empties every table, and leaves nothing of them in the file or its log. */
-export async function eraseDatabase(db: Database): Promise<void> {
+export async function eraseAllData(
+  db: Database,
+  eraseFiles: () => Promise<void>
+): Promise<void> {
   await db.write(async (tx) => {
     const tables = await tx.all<{ name: string }>(
       `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`
@@ -20,6 +23,9 @@ export async function eraseDatabase(db: Database): Promise<void> {
     tx.changed(EVERYTHING_TOPIC);
     tx.changed(FOG_TOPIC);
   });
+  // Files go before VACUUM, which needs room that a full phone may not have.
+  await db.maintain((writer) => writer.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+  await eraseFiles();
   await db.maintain((writer) =>
     writer.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
   );
