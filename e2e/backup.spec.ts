@@ -4,6 +4,14 @@ import { utimesSync } from 'node:fs';
 import { offsetBy } from '@/shared/geo/sphere';
 
 import {
+  backUp,
+  chooseBackup,
+  connect,
+  PASSPHRASE,
+  restoreWith,
+  setPassphrase,
+} from './support/backingUp';
+import {
   expect,
   isFoggedAt,
   standAt,
@@ -23,7 +31,6 @@ import {
   TUESDAY_MORNING,
 } from './support/journey';
 
-const PASSPHRASE = 'crème brûlée 東京';
 const ROUTE = [
   MUNICH,
   ...straightRoute(MUNICH, { eastM: 320, northM: 0, stepM: 40 }),
@@ -37,35 +44,6 @@ const FOG_SAMPLES = [-3, -2].flatMap((index) => [
 async function openBackup(page) {
   await openTab(page, 'Settings');
   await button(page, 'Backup & Storage').click();
-}
-
-async function connect(page) {
-  await button(page, /^Stand-in drive/).click();
-  await expect(shown(page, /^Connected/)).toBeVisible();
-}
-
-async function setPassphrase(page) {
-  await button(page, 'Set a passphrase').click();
-  await page.getByLabel('New passphrase').fill(PASSPHRASE);
-  await page.getByLabel('Repeat it').fill(PASSPHRASE);
-  await button(page, 'Save passphrase').click();
-}
-
-async function backUp(page) {
-  await button(page, 'Back up now').click();
-  await expect(shown(page, 'Backup complete')).toBeVisible();
-  await choose(page, 'OK');
-}
-
-async function restoreWith(page, passphrase) {
-  await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
-  await button(page, 'Restore this backup').click();
-  await choose(page, 'Replace and restore');
-}
-
-async function chooseBackup(page) {
-  await button(page, 'Restore').click();
-  await button(page, /Another install$/).click();
 }
 
 async function backToTabs(page) {

@@ -1,9 +1,16 @@
+import { execFileSync } from 'node:child_process';
+
 import type { Page } from '@playwright/test';
 
 import { button } from '../support/journey';
 
-/** Puts a database file in place of the browser build's own, then goes through onboarding. */
-export async function loadHistory(page: Page, path: string): Promise<void> {
+/** Puts a benchmark history in place of the browser build's own, then goes through onboarding. */
+export async function loadHistory(page: Page, history: string): Promise<void> {
+  const path = execFileSync(
+    'node',
+    ['tools/run.mjs', 'tools/bench/history/locate.ts', history],
+    { encoding: 'utf8' }
+  ).trim();
   await page.goto('/');
   await button(page, 'Continue').waitFor();
   // A page of the same origin that does not hold the database open.

@@ -1,5 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
 import { expect, test } from '../support/fixtures';
 import { button, openTab, reviewScreen } from '../support/journey';
 import { loadHistory } from './loadHistory';
@@ -20,14 +18,7 @@ async function medianMs(act, undo = async () => {}) {
 for (const history of ['day', 'decade']) {
   test(`screens with a ${history} of history`, async ({ page }) => {
     test.setTimeout(900_000);
-    await loadHistory(
-      page,
-      execFileSync(
-        'node',
-        ['tools/run.mjs', 'tools/bench/history/locate.ts', history],
-        { encoding: 'utf8' }
-      ).trim()
-    );
+    await loadHistory(page, history);
     const appears = (selector, pattern = '') =>
       page.waitForFunction(
         ([css, text]) =>

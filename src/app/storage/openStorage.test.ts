@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   mkdtempSync,
   readdirSync,
@@ -8,10 +9,15 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { readSettings } from '@/entities/settings/lib/settings';
 import { eraseAllData } from '@/features/erase/lib/eraseAllData';
-import { NewerDatabaseError } from '@/shared/db/migrate';
+import { createDatabase } from '@/shared/db/database';
+import { migrate, NewerDatabaseError } from '@/shared/db/migrate';
 import { fixAt, walkEast } from '@tools/support/fixes';
+import { openNodeConnection } from '@tools/support/nodeConnection';
 import { openJournal } from '@tools/support/testJournal';
+
+import { MIGRATIONS, openStorage } from './openStorage';
 
 let folder, file;
 beforeEach(
@@ -78,4 +84,33 @@ test('erasing leaves no coordinate or cell in the file or its log, and records n
   await eraseAllData(journal.db, async () => {});
   await journal.deliver([fixAt(410, 615)]);
   expect(traces()).toEqual([false, false, false]);
+});
+
+test('released migrations never change, because users’ files have had them', () => {
+  const released = [
+    '1a3a7238b813',
+    'a0ed780430b7',
+    'fd46c9abc55a',
+    '470a736d7745',
+    '5405dd432a11',
+  ];
+  const digests = MIGRATIONS.map((sql) =>
+    createHash('sha256').update(sql).digest('hex').slice(0, 12)
+  );
+  expect(digests.slice(0, released.length)).toEqual(released);
+});
+
+test('a file from each earlier version is brought up to date with its rows', async () => {
+  for (let version = 1; version < MIGRATIONS.length; version += 1) {
+    const connection = openNodeConnection();
+    await migrate(createDatabase(connection), MIGRATIONS.slice(0, version));
+    await connection.exec(
+      "INSERT INTO settings VALUES ('units', '\"imperial\"')"
+    );
+    const db = await openStorage(connection);
+    expect((await db.read(readSettings)).units).toBe('imperial');
+    expect(await connection.all('PRAGMA user_version')).toEqual([
+      { user_version: MIGRATIONS.length },
+    ]);
+  }
 });
