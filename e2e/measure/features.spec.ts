@@ -40,7 +40,6 @@ for (const history of ['day', 'decade']) {
       await act();
       await result.first().waitFor({ timeout: 300_000 });
       figures[name] = Math.round(performance.now() - startMs);
-      console.log(name, figures[name]);
     }
     const tapping = (name) => () => button(page, name).first().click();
 
@@ -51,7 +50,8 @@ for (const history of ['day', 'decade']) {
     );
     await reviewScreen(page, `${history}-footprints`);
     await button(page, /^Germany/).click();
-    await time('islandMs', tapping('Bavaria'), shown(page, 'Last visit'));
+    await time('islandMs', tapping('Bavaria'), page.getByLabel(/as an island/));
+
     await reviewScreen(page, `${history}-island`);
     await button(page, 'Back').click();
     await button(page, 'Back').click();

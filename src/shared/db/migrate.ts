@@ -19,6 +19,7 @@ export async function migrate(
   await db.maintain((writer) =>
     writer.exec(`
       PRAGMA busy_timeout = 5000;
+      PRAGMA cache_size = -16000;
       PRAGMA journal_mode = WAL;
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = FAST;`)

@@ -5,18 +5,22 @@ import { unpackCells, type PassRow } from '@/entities/region/lib/passStore';
 import type { Database } from '@/shared/db/database';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import { METRES_PER_DEGREE, type LatLon } from '@/shared/geo/sphere';
+import { createPace } from '@/shared/time/pace';
 
 export type Street = [lon: number, lat: number][];
 
 const PASSES_PER_PAGE = 32;
+/** An area with more cells than this is drawn from a share of its points. */
+const CELLS_IN_FULL_DETAIL = 30_000;
 const TOLERANCE_DEG = 4 / METRES_PER_DEGREE;
 
 type PassPoint = LatLon & { passId: number };
 
-/** Each pass's points, from the one before it so that the blocks of a segment join up. */
+/** Every nth of each pass's points, with its last and the one before it so that the blocks of a segment join up. */
 function readPassPoints(
   reader: SqlReader,
-  passIds: number[]
+  passIds: number[],
+  nth: number
 ): Promise<PassPoint[]> {
   return reader.all(
     `SELECT pass.id AS passId, lat, lon
@@ -24,6 +28,7 @@ function readPassPoints(
      CROSS JOIN points p ON p.segmentId = pass.segmentId AND accepted = 1 AND p.id <= toPointId
        AND p.id >= coalesce((SELECT max(id) FROM points
          WHERE segmentId = pass.segmentId AND accepted = 1 AND id < pass.fromPointId), 0)
+       AND (p.id % ${nth} = 0 OR p.id <= pass.fromPointId OR p.id = toPointId)
      ORDER BY pass.id, p.id`,
     [JSON.stringify(passIds)]
   );
@@ -56,7 +61,8 @@ async function toStreets(
  */
 export async function readStreets(
   db: Database,
-  regionId: string
+  regionId: string,
+  onProgress?: (share: number) => void
 ): Promise<Street[]> {
   const visit = await db.read((reader) =>
     firstRow<{ cellCount: number }>(
@@ -65,34 +71,36 @@ export async function readStreets(
       [regionId]
     )
   );
+  const cellCount = visit?.cellCount ?? 0;
+  const nth = Math.ceil(cellCount / CELLS_IN_FULL_DETAIL);
+  const pace = createPace();
   const covered = new Set<number>();
   const streets: Street[] = [];
-  for (
-    let offset = 0;
-    covered.size < (visit?.cellCount ?? 0);
-    offset += PASSES_PER_PAGE
-  ) {
+  let last = { newGround: Number.MAX_SAFE_INTEGER, id: 0 };
+  while (covered.size < cellCount) {
     const points = await db.read(async (reader) => {
       const passes = await reader.all<PassRow & { id: number }>(
-        `SELECT id, cells FROM region_passes WHERE regionId = ?
-         ORDER BY newGround DESC, id DESC LIMIT ${PASSES_PER_PAGE} OFFSET ${offset}`,
-        [regionId]
+        `SELECT id, newGround, cells FROM region_passes WHERE regionId = ? AND (newGround, id) < (?, ?)
+         ORDER BY newGround DESC, id DESC LIMIT ${PASSES_PER_PAGE * Math.min(nth, 4)}`,
+        [regionId, last.newGround, last.id]
       );
+      if (passes.length === 0) return null;
+      last = passes[passes.length - 1];
       const telling = passes.filter(({ cells }) => {
         const countBefore = covered.size;
         for (const cell of unpackCells(cells)) covered.add(cell);
         return covered.size > countBefore;
       });
-      return passes.length > 0
-        ? readPassPoints(
-            reader,
-            telling.map(({ id }) => id)
-          )
-        : null;
+      return readPassPoints(
+        reader,
+        telling.map(({ id }) => id),
+        nth
+      );
     });
     if (!points) break;
     streets.push(...(await toStreets(points, regionId)));
-    await new Promise((resolve) => setTimeout(resolve));
+    onProgress?.(covered.size / cellCount);
+    await pace();
   }
   return streets;
 }

@@ -1,5 +1,5 @@
 import type { FeatureCollection } from 'geojson';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import type { Bounds } from '@/shared/geo/sphere';
 import { MapSource } from '@/shared/map/MapSource';
@@ -8,7 +8,7 @@ import { useViewport } from '@/shared/map/viewport';
 import type { RoutePath } from '../lib/routePath';
 import type { LonLat, RoutePiece } from '../lib/routePieces';
 import type { RoutePoint } from '../lib/routePoint';
-import { MARK_LAYERS, routeLayers } from './routeStyle';
+import { MARK_KINDS, MARK_LAYERS, routeLayers } from './routeStyle';
 
 export const NO_PIECES: RoutePiece[] = [];
 const GHOST_OPACITY = 0.3;
@@ -91,29 +91,26 @@ export function PathLines({
   );
 }
 
-export function RouteMarks({
-  start,
-  end,
-  position,
-}: {
-  start?: LonLat;
-  end?: LonLat;
-  position?: LonLat;
-}): ReactElement {
+type Marks = Partial<Record<(typeof MARK_KINDS)[number], LonLat>>;
+
+const samePlaces = (a: Marks, b: Marks) =>
+  MARK_KINDS.every((kind) => String(a[kind]) === String(b[kind]));
+
+/** Compared by place, because any new shape makes the map draw itself again. */
+export const RouteMarks = memo(function RouteMarks(marks: Marks): ReactElement {
   const shape: FeatureCollection = {
     type: 'FeatureCollection',
-    features: Object.entries({ start, end, position }).flatMap(
-      ([kind, coordinates]) =>
-        coordinates
-          ? [
-              {
-                type: 'Feature',
-                properties: { kind },
-                geometry: { type: 'Point', coordinates },
-              },
-            ]
-          : []
+    features: Object.entries(marks).flatMap(([kind, coordinates]) =>
+      coordinates
+        ? [
+            {
+              type: 'Feature',
+              properties: { kind },
+              geometry: { type: 'Point', coordinates },
+            },
+          ]
+        : []
     ),
   };
   return <MapSource id="route-marks" shape={shape} layers={MARK_LAYERS} />;
-}
+}, samePlaces);

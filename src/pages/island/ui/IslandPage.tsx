@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { readStreets } from '@/entities/footprint/lib/regionStreets';
 import type { RegionVisit } from '@/entities/region/lib/region';
@@ -12,6 +12,7 @@ import type { PageProps } from '@/shared/navigation/routes';
 import { useClock } from '@/shared/time/useClock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { MapPage } from '@/shared/ui/MapPage';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Row, RowGroup } from '@/shared/ui/Rows';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed } from '@/shared/ui/StateMessage';
@@ -27,10 +28,11 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
     shapeIsland(atlas, regionId)
   );
   const visits = useVisits();
+  const [streetsShare, setStreetsShare] = useState(0);
   // Read afresh at each opening, and not for each point that is recorded meanwhile.
   const streets = useQuery({
     queryKey: ['streets', regionId],
-    queryFn: () => readStreets(db, regionId),
+    queryFn: () => readStreets(db, regionId, setStreetsShare),
     gcTime: 0,
     structuralSharing: false,
   });
@@ -55,12 +57,15 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
           what="this island"
           onRetry={() => queries.forEach(({ refetch }) => refetch())}
         />
-      ) : island.data && visits.data && streets.data ? (
+      ) : island.data && visits.data ? (
         <>
           <RegionHeading
             title={island.data.place[0].name}
             within={island.data.place.slice(1)}
           />
+          {streets.isPending && (
+            <ProgressBar label="Drawing your streets" share={streetsShare} />
+          )}
           <VisitDates visit={visits.data.find(({ id }) => id === regionId)} />
         </>
       ) : (
