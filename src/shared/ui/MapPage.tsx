@@ -33,7 +33,8 @@ export function MapPage({
   mapShare,
   children,
 }: Props): ReactElement {
-  const topPx = useSafeAreaInsets().top + spacingPx[3];
+  const statusBarPx = useSafeAreaInsets().top;
+  const topPx = statusBarPx + spacingPx[3];
   const bottomPx = useBottomClearancePx();
   const focused = useIsFocused();
   const [overlayPx, setOverlayPx] = useState<number>(spacingPx.touch);
@@ -50,6 +51,12 @@ export function MapPage({
         style={{ flex: mapShare ?? 1, marginBottom: -radiiPx.sheet }}
       >
         {renderMap(coveredPx)}
+        {/* Keeps the status bar readable over cleared ground. */}
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0 bg-fog/60"
+          style={{ height: statusBarPx }}
+        />
         <View
           pointerEvents="box-none"
           className="absolute inset-x-4 gap-2"

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 
 import { MapSource } from '@/shared/map/MapSource';
@@ -32,24 +30,20 @@ function toLayer(
 export function ShapeMap(props: ShapeMapProps): ReactElement {
   const { label, shape, inks, bounds, coveredPx, pitchDeg } = props;
   const layers = useMemo(() => inks.map(toLayer), [inks]);
-  const focused = useIsFocused();
+
   return (
-    <>
-      {/* No fog lies under the status bar here. */}
-      {focused && <StatusBar style="dark" />}
-      <MapView
-        label={label}
-        initialCamera={{ bounds, pitchDeg }}
-        coveredPx={coveredPx}
-        fallback={<ShapeSketch {...props} />}
-      >
-        <MapSource
-          id="regions"
-          shape={shape}
-          layers={layers}
-          onPressFeature={props.onPressFeature}
-        />
-      </MapView>
-    </>
+    <MapView
+      label={label}
+      initialCamera={{ bounds, pitchDeg }}
+      coveredPx={coveredPx}
+      fallback={<ShapeSketch {...props} />}
+    >
+      <MapSource
+        id="regions"
+        shape={shape}
+        layers={layers}
+        onPressFeature={props.onPressFeature}
+      />
+    </MapView>
   );
 }
