@@ -140,17 +140,22 @@ describe.each(HOSTED)('%s over a bad connection', (_, service, makeApi) => {
     ];
   }
 
-  test.each(['down', 'dropped', 'replyLost', 'limited', 'expired', 'garbled'])(
-    'gets past "%s" at each request in turn',
-    async (fault) => {
-      for (let step = 0, reached = true; reached; step++) {
-        const { drive, server } = await openHosted(service, makeApi);
-        server.faultAt = (index) => (index === step ? fault : undefined);
-        expect(await everyCall(drive)).toEqual([4, true, ['a', 'c', 'd']]);
-        reached = server.requests.length > step;
-      }
+  test.each([
+    'down',
+    'dropped',
+    'replyLost',
+    'limited',
+    'expired',
+    'garbled',
+    'cutOff',
+  ])('gets past "%s" at each request in turn', async (fault) => {
+    for (let step = 0, reached = true; reached; step++) {
+      const { drive, server } = await openHosted(service, makeApi);
+      server.faultAt = (index) => (index === step ? fault : undefined);
+      expect(await everyCall(drive)).toEqual([4, true, ['a', 'c', 'd']]);
+      reached = server.requests.length > step;
     }
-  );
+  });
 
   test('backs off for longer each time, then gives up', async () => {
     const { drive, server, spoilUploads } = await openHosted(service, makeApi);

@@ -10,7 +10,14 @@ import {
   type DriveFile,
   type DriveProvider,
 } from './driveProvider';
-import { expectJson, jsonIn, withBackoff, type Call, type Reply } from './http';
+import {
+  expectJson,
+  jsonIn,
+  wholeBody,
+  withBackoff,
+  type Call,
+  type Reply,
+} from './http';
 import { createSignedSender, type Account, type DriveService } from './oauth';
 
 const TOKEN_URL = 'https://api.dropboxapi.com/oauth2/token';
@@ -105,12 +112,16 @@ function open(account: Account): DriveProvider {
           throw new DriveError('unconfirmed');
       }),
     download: (key, signal) =>
-      withBackoff(
-        network,
-        signal,
-        async () =>
-          (await call(transfer('download', { path: pathOf(key) }), signal)).body
-      ),
+      withBackoff(network, signal, async () => {
+        const reply = await call(
+          transfer('download', { path: pathOf(key) }),
+          signal
+        );
+        const { size } = z
+          .object({ size: z.number() })
+          .parse(JSON.parse(reply.headers.get('Dropbox-API-Result') ?? '{}'));
+        return wholeBody(reply, size);
+      }),
     list: (signal) =>
       withBackoff(network, signal, async () => {
         const files: DriveFile[] = [];

@@ -9,7 +9,14 @@ import {
   isTrouble,
   type DriveProvider,
 } from './driveProvider';
-import { expectJson, jsonIn, withBackoff, type Call, type Reply } from './http';
+import {
+  expectJson,
+  jsonIn,
+  wholeBody,
+  withBackoff,
+  type Call,
+  type Reply,
+} from './http';
 import { createSignedSender, type Account, type DriveService } from './oauth';
 
 const TOKEN_URL = 'https://oauth2.googleapis.com/token';
@@ -143,7 +150,10 @@ function open(account: Account): DriveProvider {
         const [newest] = await search(key, signal);
         if (!newest) throw new DriveError('missing');
         const url = `${fileUrl(FILES_URL, newest.id)}?alt=media`;
-        return (await call({ url, method: 'GET' }, signal)).body;
+        return wholeBody(
+          await call({ url, method: 'GET' }, signal),
+          newest.size
+        );
       }),
     list: (signal) =>
       withBackoff(network, signal, async () => {

@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
 
@@ -49,6 +49,7 @@ export interface Call {
 
 export interface Reply {
   status: number;
+  headers: Headers;
   body: Uint8Array;
 }
 
@@ -73,6 +74,7 @@ export async function send(
       signal: request.signal,
     });
     bytes = await response.arrayBuffer();
+    stopIfCancelled(request.signal);
   } catch {
     stopIfCancelled(signal);
     throw new DriveError('unreachable');
@@ -85,7 +87,7 @@ export async function send(
     const retryAfterS = Number(headers.get('Retry-After')) || 0;
     throw new DriveError('busy', undefined, retryAfterS * SECOND_MS);
   }
-  return { status, body: new Uint8Array(bytes) };
+  return { status, headers, body: new Uint8Array(bytes) };
 }
 
 /** Null when the body is not JSON of this shape. */
@@ -98,9 +100,17 @@ export function jsonIn<T>({ body }: Reply, schema: z.ZodType<T>): T | null {
 }
 
 export function expectJson<T>(reply: Reply, schema: z.ZodType<T>): T {
+  // A reply that is not even JSON was cut off.
+  if (jsonIn(reply, z.unknown()) === null) throw new DriveError('unreachable');
   const value = jsonIn(reply, schema);
   if (value === null) throw new DriveError('refused', 'an unexpected reply');
   return value;
+}
+
+/** On Android, a connection that drops in mid-body resolves with what had arrived. */
+export function wholeBody({ body }: Reply, sizeBytes: number): Uint8Array {
+  if (body.length !== sizeBytes) throw new DriveError('unreachable');
+  return body;
 }
 
 /** Repeats a whole operation, which must be safe to repeat, with doubling pauses. */

@@ -89,7 +89,13 @@ export function mockDropbox(): MockApi {
           };
         case 'https://content.dropboxapi.com/2/files/download':
           return file
-            ? { status: 200, body: file }
+            ? {
+                status: 200,
+                body: file,
+                headers: {
+                  'Dropbox-API-Result': JSON.stringify({ size: file.length }),
+                },
+              }
             : failure(409, 'path/not_found');
         case 'https://api.dropboxapi.com/2/files/delete_v2':
           return files.delete(path)

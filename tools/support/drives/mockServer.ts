@@ -36,7 +36,9 @@ export type Fault =
   | 'dropped'
   | 'replyLost'
   | 'stalled'
-  | 'garbled';
+  | 'garbled'
+  /** A good status with half of its body, as Android hands over a dropped download. */
+  | 'cutOff';
 
 export interface MockServer {
   /** Whatever the address, its requests go to this server on loopback. */
@@ -107,9 +109,12 @@ export async function startMockServer(api: MockApi): Promise<MockServer> {
     if (fault === 'dropped') return void outgoing.destroy();
     const { status, headers, body } = answer(request, fault);
     if (fault === 'replyLost') return void outgoing.destroy();
+    const bytes = Buffer.isBuffer(body)
+      ? body
+      : Buffer.from(JSON.stringify(body) ?? '');
     outgoing
       .writeHead(status, headers)
-      .end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
+      .end(fault === 'cutOff' ? bytes.subarray(0, bytes.length >> 1) : bytes);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
