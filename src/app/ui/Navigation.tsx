@@ -14,6 +14,7 @@ import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
+import { clearLibraryCaches } from '@/shared/files/clearLibraryCaches';
 import { clearMapCache } from '@/shared/map/clearMapCache';
 import type { TabRoutes } from '@/shared/navigation/routes';
 import { colors } from '@/shared/ui/tokens';
@@ -35,6 +36,7 @@ const BACK_IN_TRIP = { routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }] };
 async function eraseFiles(): Promise<void> {
   const services = await getServices();
   await Promise.all(WIRINGS.map(({ onErase }) => onErase?.(services)));
+  clearLibraryCaches();
   await clearMapCache();
 }
 

@@ -34,7 +34,7 @@ export async function sweepMediaFiles(
 ): Promise<void> {
   // In this order: whatever wrote a listed file has its row, or has failed, before the read.
   const paths = await files.list(MEDIA_FOLDER);
-  await Promise.allSettled([...holds]);
+  while (holds.size > 0) await Promise.allSettled([...holds]);
   const rows = await db.read((reader) =>
     reader.all<{ path: string }>(
       `SELECT thumbUri AS path FROM media_items

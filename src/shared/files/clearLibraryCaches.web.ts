@@ -1,0 +1,2 @@
+/** In a browser the libraries keep no files. */
+export function clearLibraryCaches(): void {}
