@@ -1,8 +1,8 @@
 import { discardStagedImports } from '@/entities/footprint/lib/importStore';
 import { settleImports } from '@/features/import/lib/importTracks';
-import { clearPickedFiles } from '@/features/import/model/pickedFile';
 import { EditFootprintsPage } from '@/pages/edit-footprints/ui/EditFootprintsPage';
 import { ImportPage } from '@/pages/import/ui/ImportPage';
+import { clearLibraryCaches } from '@/shared/files/clearLibraryCaches';
 
 import { Stack } from '../ui/stack';
 import type { Wiring } from './wiring';
@@ -20,7 +20,7 @@ export const imports: Wiring = {
     </>
   ),
   async onLaunch({ db }) {
-    clearPickedFiles();
+    clearLibraryCaches(['DocumentPicker']);
     await db.write(discardStagedImports);
     await settleImports(db);
   },

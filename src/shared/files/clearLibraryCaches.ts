@@ -8,8 +8,8 @@ const LIBRARY_FOLDERS = [
   'VideoThumbnails',
 ];
 
-export function clearLibraryCaches(): void {
-  for (const name of LIBRARY_FOLDERS) {
+export function clearLibraryCaches(folders = LIBRARY_FOLDERS): void {
+  for (const name of folders) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

@@ -19,6 +19,20 @@ export function deviceFileToWrite(path: string): File {
   return file;
 }
 
+export function readRange(
+  file: File,
+  offset: number,
+  lengthBytes: number
+): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(lengthBytes);
+  } finally {
+    handle.close();
+  }
+}
+
 function listBelow(folder: string): string[] {
   const directory = new Directory(rootOf(folder), folder);
   if (!directory.exists) return [];
@@ -33,15 +47,8 @@ export const deviceFiles: FileStore = {
     const file = deviceFile(path);
     return file.exists ? file.size : null;
   },
-  async read(path, offset, lengthBytes) {
-    const handle = deviceFile(path).open(FileMode.ReadOnly);
-    try {
-      handle.offset = offset;
-      return handle.readBytes(lengthBytes);
-    } finally {
-      handle.close();
-    }
-  },
+  read: async (path, offset, lengthBytes) =>
+    readRange(deviceFile(path), offset, lengthBytes),
   async create(path) {
     const file = deviceFileToWrite(path);
     if (!file.exists) file.create();

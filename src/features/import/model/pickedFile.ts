@@ -1,5 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+
+import { readRange } from '@/shared/files/deviceFiles';
 
 import type { TrackFile } from '../lib/fileSlices';
 
@@ -12,23 +14,9 @@ export function openPickedFile({
   return {
     name,
     sizeBytes: file.size,
-    async read(offset, lengthBytes) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(lengthBytes);
-      } finally {
-        handle.close();
-      }
-    },
+    read: async (offset, lengthBytes) => readRange(file, offset, lengthBytes),
     release() {
       if (file.exists) file.delete();
     },
   };
-}
-
-/** Removes any copy that a crash left behind. */
-export function clearPickedFiles(): void {
-  const folder = new Directory(Paths.cache, 'DocumentPicker');
-  if (folder.exists) folder.delete();
 }

@@ -17,6 +17,3 @@ export function openPickedFile({
     release: () => URL.revokeObjectURL(uri),
   };
 }
-
-/** The browser reads the user's own file, and makes no copy. */
-export function clearPickedFiles(): void {}
