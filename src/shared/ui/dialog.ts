@@ -15,17 +15,36 @@ interface OpenQuestion extends Question {
 
 export const useOpenQuestion = create<OpenQuestion | null>(() => null);
 
-/** Shows a sheet of choices. Dismissing it answers null. */
+/** The one on show, then those that wait for it. */
+const queue: OpenQuestion[] = [];
+
+/**
+ * Shows a sheet of choices. Dismissing it answers null. It dismisses an earlier
+ * question, which is stale by now, but waits for a message, which may tell of a failure.
+ */
 export function ask<const Value>(
   question: Question<Value>
 ): Promise<Value | null> {
-  useOpenQuestion.getState()?.answer(null);
+  const { title, detail } = question;
+  queue
+    .filter(
+      (earlier) =>
+        earlier.choices.length > 0 ||
+        (earlier.title === title && earlier.detail === detail)
+    )
+    .forEach((earlier) => earlier.answer(null));
+  const showFirst = () => useOpenQuestion.setState(queue[0] ?? null, true);
   return new Promise((resolve) => {
-    const answer = (value: unknown) => {
-      useOpenQuestion.setState(null, true);
-      resolve(value as Value | null);
+    const open: OpenQuestion = {
+      ...question,
+      answer(value) {
+        if (queue.includes(open)) queue.splice(queue.indexOf(open), 1);
+        showFirst();
+        resolve(value as Value | null);
+      },
     };
-    useOpenQuestion.setState({ ...question, answer }, true);
+    queue.push(open);
+    showFirst();
   });
 }
 
