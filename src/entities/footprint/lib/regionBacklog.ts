@@ -7,6 +7,7 @@ import {
 } from '@/shared/db/database';
 import { firstRow } from '@/shared/db/sql';
 import { SECOND_MS } from '@/shared/time/clock';
+import { createPace } from '@/shared/time/pace';
 
 import type { Cut, Path } from './derivedData';
 import { findPasses } from './regionWriter';
@@ -67,8 +68,8 @@ export async function catchUpRegions(
   boundariesVersion: string
 ): Promise<void> {
   await db.write((tx) => adoptBoundaries(tx, boundariesVersion));
-  while (await db.write(workOffStep))
-    await new Promise((resolve) => setTimeout(resolve));
+  const pace = createPace();
+  while (await db.write(workOffStep)) await pace();
 }
 
 /** Catches up now, after a restore, and a while after any failure. It gives the way to stop. */
