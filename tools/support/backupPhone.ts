@@ -27,6 +27,7 @@ export interface BackupPhone {
   service: BackupService;
   status: BackupStatus;
   secrets: Map<string, string>;
+  untidy: unknown[];
   attach(tripId: number, original: Uint8Array): Promise<void>;
   items(): Promise<MediaItem[]>;
   /** The SHA-256 of each item's original, fetched from the drive if need be. */
@@ -54,6 +55,7 @@ export async function openBackupPhone(
   const { db, clock } = journal;
   const files = createFolderFiles(folder);
   const secrets = new Map<string, string>();
+  const untidy: unknown[] = [];
   const status = { ...IDLE_BACKUP };
   const parts: BackupParts = {
     db,
@@ -70,6 +72,7 @@ export async function openBackupPhone(
     adopt: adoptBackup,
     deviceTables: DEVICE_TABLES,
     afterRestore: () => journal.recorder.permitEveryday(true),
+    onUntidy: (error) => void untidy.push(error),
   };
   const service = createBackupService(parts, (change) =>
     Object.assign(status, change)
@@ -94,6 +97,7 @@ export async function openBackupPhone(
     service,
     status,
     secrets,
+    untidy,
     items,
     async attach(tripId, original) {
       const paths = [

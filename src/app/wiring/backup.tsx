@@ -28,10 +28,14 @@ import { adoptBackup, DEVICE_TABLES } from '../storage/adoptBackup';
 import { Stack } from '../ui/stack';
 import { imports } from './imports';
 import { media } from './media';
-import { regions } from './regions';
+
 import type { Wiring } from './wiring';
 
 let backups: Backups | undefined;
+
+function onUntidy(error: unknown): void {
+  void tell('Could not tidy up afterwards', explainError(error));
+}
 
 /** One for the process, as the database is. */
 function backupsOf(services: Services): Backups {
@@ -50,11 +54,10 @@ function backupsOf(services: Services): Backups {
       deviceTables: DEVICE_TABLES,
       async afterRestore() {
         await services.recording.service.align();
-        for (const { onLaunch } of [regions, imports, media])
-          onLaunch?.(services).catch((error) =>
-            tell('Could not tidy up after the restore', explainError(error))
-          );
+        for (const { onLaunch } of [imports, media])
+          onLaunch?.(services).catch(onUntidy);
       },
+      onUntidy,
     },
     status.setState
   );
@@ -77,6 +80,7 @@ function BackupProvider({ children }: { children: ReactNode }): ReactElement {
 export const backup: Wiring = {
   screens: <Stack.Screen name="Backup" component={BackupPage} />,
   Provider: BackupProvider,
-  onLaunch: (services) => backupsOf(services).service.clearLeftovers(),
+  onLaunch: (services) => backupsOf(services).service.stop(),
+  beforeErase: (services) => backupsOf(services).service.stop(),
   onErase: (services) => backupsOf(services).service.forget(),
 };

@@ -24,6 +24,8 @@ export interface Database {
   /** For what SQLite refuses inside a transaction: pragmas, VACUUM, ATTACH. */
   maintain<T>(job: (writer: SqlWriter) => Promise<T>): Promise<T>;
   subscribe(listener: (changes: Changes) => void): () => void;
+  /** Tells subscribers of a change that no transaction made. */
+  announce(topics: string[]): void;
   close(): Promise<void>;
 }
 
@@ -48,6 +50,12 @@ export function createDatabase(connection: Connection): Database {
     });
   }
 
+  /** Apart from the commit, so that a listener's fault never reads as a failed write. */
+  function notify(changes: Changes): void {
+    for (const listener of listeners)
+      void Promise.resolve(changes).then(listener);
+  }
+
   async function transact<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
     const changes = new Map<string, Set<number>>();
     const changed: Transaction['changed'] = (topic, keys = []) => {
@@ -65,11 +73,7 @@ export function createDatabase(connection: Connection): Database {
       await connection.exec('ROLLBACK').catch(() => undefined);
       throw error;
     }
-    // Apart from the commit, so that a listener's fault never reads as a failed write.
-    if (changes.size > 0) {
-      for (const listener of listeners)
-        void Promise.resolve(changes).then(listener);
-    }
+    if (changes.size > 0) notify(changes);
     return result;
   }
 
@@ -81,6 +85,8 @@ export function createDatabase(connection: Connection): Database {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    announce: (topics) =>
+      notify(new Map(topics.map((topic) => [topic, new Set()]))),
     close: () => enqueue(() => connection.close()),
   };
 }

@@ -65,3 +65,8 @@ export function PageBody({ children }: { children: ReactNode }): ReactElement {
     </ScrollView>
   );
 }
+
+/** A form's main action: at the bottom, but in the body, so that it scrolls clear of the keyboard. */
+export function FormEnd({ children }: { children: ReactNode }): ReactElement {
+  return <View className="grow justify-end">{children}</View>;
+}

@@ -94,7 +94,7 @@ test('a new phone gets every row and file back, even media full of zip signature
   expect(await all(phone, 'PRAGMA journal_mode')).toEqual([
     { journal_mode: 'wal' },
   ]);
-  expect(await backUpAt(phone, 300)).toBe(true);
+  expect(await backUpAt(phone, 300)).toEqual({ missingFileCount: 0 });
 });
 
 describe('a restore that fails changes nothing', () => {
@@ -228,11 +228,30 @@ describe('a restore that fails changes nothing', () => {
     await expect(restoreNewest(phone)).rejects.toThrow('ENOSPC');
 
     const relaunched = await openBackupPhone(crashed, []);
-    await relaunched.service.clearLeftovers();
+    await relaunched.service.stop();
     await sweepMediaFiles(relaunched.journal.db, relaunched.parts.files);
     expect(await stateOf(relaunched)).toEqual(before);
     await relaunched.journal.db.close();
   });
+});
+
+test('a restore that replaced the journal succeeds, and tells of each clean-up that fails', async () => {
+  const old = await world.usedPhone();
+  await backUpAt(old, 200);
+  const phone = await world.newPhone();
+  const { parts } = phone;
+  const { remove } = parts.files;
+  parts.afterRestore = async () => {
+    parts.files.remove = () => Promise.reject(new Error('EIO'));
+    throw new Error('No location service');
+  };
+  expect(await restoreNewest(phone)).toBe(true);
+  parts.files.remove = remove;
+  expect(phone.untidy.map(String)).toEqual([
+    'Error: No location service',
+    'Error: EIO',
+  ]);
+  expect(await journalOf(phone)).toEqual(await journalOf(old));
 });
 
 test('a restore is refused while a trip is open, even one started meanwhile', async () => {
@@ -309,7 +328,7 @@ test('a backup that fails at any step is not listed, and the last good one still
     await expect(backUpAt(phone, 300)).rejects.toThrow('cannot be reached');
     world.drives[0].before = (call) =>
       call === 'upload' && phone.service.cancel('backup');
-    expect(await backUpAt(phone, 300)).toBe(false);
+    expect(await backUpAt(phone, 300)).toBeNull();
     expect(await backupTimes(phone)).toEqual([200]);
   }
   expect(await settingsOf(phone)).toMatchObject({
@@ -329,6 +348,29 @@ test('an install keeps its own three newest backups and never prunes another’s
   // The last is made with the clock set back.
   for (const seconds of [301, 302, 303, 150]) await backUpAt(phone, seconds);
   expect(await backupTimes(phone)).toEqual([303, 302, 204, 203, 202, 150]);
+});
+
+test('a backup that lacks a lost file says so, and keeps every backup that may hold it', async () => {
+  const phone = await world.usedPhone();
+  await backUpAt(phone, 201);
+  await phone.parts.files.remove((await phone.items())[0].localUri);
+  for (const seconds of [202, 203, 204])
+    expect(await backUpAt(phone, seconds)).toEqual({ missingFileCount: 1 });
+  expect(await backupTimes(phone)).toEqual([204, 203, 202, 201]);
+});
+
+test('stopping ends a backup under way, and leaves nothing of it', async () => {
+  const phone = await world.usedPhone([randomBytes(2 * PART_BYTES)]);
+  let backingUp;
+  await new Promise((resolve) => {
+    world.drives[0].before = (call) => call === 'upload' && resolve();
+    backingUp = backUpAt(phone, 200);
+  });
+  await phone.service.stop();
+  expect(phone.status.job).toBeNull();
+  expect(await backingUp).toBeNull();
+  expect(await backupTimes(phone)).toEqual([]);
+  expect(await phone.parts.files.list('staging')).toEqual([]);
 });
 
 test('recording and deleting go on during a backup, which holds the earlier moment', async () => {

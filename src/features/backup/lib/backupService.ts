@@ -15,7 +15,7 @@ import type { OnProgress } from './fileChunks';
 import { deriveKey } from './head';
 import { createJobRunner, type JobKind, type RunningJob } from './jobRunner';
 import { KEYS_SECRET, saveKey } from './keyring';
-import { makeBackup } from './makeBackup';
+import { makeBackup, type BackupReport } from './makeBackup';
 import {
   bringOriginalsBack,
   copyOriginalsFrom,
@@ -45,7 +45,8 @@ export interface BackupService {
     leaveBehind: (count: number) => Promise<boolean>
   ): Promise<boolean>;
   setPassphrase(passphrase: string): Promise<boolean>;
-  backUp(): Promise<boolean>;
+  /** Gives null if it was cancelled. */
+  backUp(): Promise<BackupReport | null>;
   listBackups(signal?: AbortSignal): Promise<Backup[]>;
   restore(backup: Backup, passphrase: string): Promise<boolean>;
   /** Offloads what is due, if the saver is on. A failure goes to the status. */
@@ -57,7 +58,9 @@ export interface BackupService {
     signal: AbortSignal
   ): Promise<void>;
   cancel(kind: JobKind): void;
-  clearLeftovers(): Promise<void>;
+  /** Cancels every job, waits for its end, and clears what any left behind. */
+  stop(): Promise<void>;
+
   /** Signs out and drops the keys. A backup's passphrase recovers all that it needs from the drive. */
   forget(): Promise<void>;
 }
@@ -102,7 +105,9 @@ export function createBackupService(
 
   async function staging(work: () => Promise<void>): Promise<void> {
     await files.remove(STAGING_FOLDER);
-    await work().finally(() => files.remove(STAGING_FOLDER));
+    await work().finally(() =>
+      files.remove(STAGING_FOLDER).catch(parts.onUntidy)
+    );
   }
 
   async function signOutOfAllBut(keptId: string | null): Promise<void> {
@@ -132,6 +137,10 @@ export function createBackupService(
     } catch (saverError) {
       onStatus({ saverError });
     }
+  }
+
+  async function tidy(work: () => Promise<void>): Promise<void> {
+    await runner.run('tidy', work);
   }
 
   return {
@@ -165,7 +174,13 @@ export function createBackupService(
         await saveKey(secrets, key);
         await change({ backupKeyId: key.id });
       }),
-    backUp: () => onDrive('backup', (job) => staging(() => makeBackup(job))),
+    async backUp() {
+      let report: BackupReport | null = null;
+      await onDrive('backup', (job) =>
+        staging(async () => void (report = await makeBackup(job)))
+      );
+      return report;
+    },
     listBackups: async (signal) =>
       findBackups(await (await openDrive()).list(signal)).filter(
         ({ complete }) => complete
@@ -182,11 +197,12 @@ export function createBackupService(
     fetchOriginal: async (itemId, toPath, signal) =>
       fetchOriginal(await jobOf(signal, () => undefined), itemId, toPath),
     cancel: runner.cancel,
-    clearLeftovers: async () =>
-      void (await runner.run('tidy', () => files.remove(STAGING_FOLDER))),
-    async forget() {
+    stop() {
       runner.cancel();
-      await runner.run('tidy', async () => {
+      return tidy(() => files.remove(STAGING_FOLDER));
+    },
+    async forget() {
+      await tidy(async () => {
         opened = null;
         await signOutOfAllBut(null);
         await secrets.remove(KEYS_SECRET);

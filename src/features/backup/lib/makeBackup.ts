@@ -14,6 +14,11 @@ import { writeZip } from './zipStream';
 
 const KEPT_EARLIER_BACKUPS = 2;
 
+export interface BackupReport {
+  /** Media files that the journal names and the phone has lost. */
+  missingFileCount: number;
+}
+
 async function readMediaPaths(reader: SqlReader): Promise<string[]> {
   const rows = await reader.all<{ path: string }>(
     'SELECT thumbUri AS path FROM media_items UNION SELECT localUri FROM media_items WHERE NOT offloaded'
@@ -25,7 +30,7 @@ async function uploadSnapshot(
   job: Job,
   name: string,
   key: PassphraseKey
-): Promise<void> {
+): Promise<BackupReport> {
   const { db, files, copies } = job;
   await copies.snapshot(db, STAGED_DATABASE);
   const snapshot = await copies.open(STAGED_DATABASE);
@@ -35,8 +40,9 @@ async function uploadSnapshot(
   ]).finally(snapshot.close);
   await uploadKeyLinks(job, keyIds, key);
 
+  const paths = [STAGED_DATABASE, ...mediaPaths];
   const stored: { path: string; sizeBytes: number }[] = [];
-  for (const path of [STAGED_DATABASE, ...mediaPaths]) {
+  for (const path of paths) {
     const sizeBytes = await files.sizeBytes(path);
     if (sizeBytes !== null) stored.push({ path, sizeBytes });
   }
@@ -49,9 +55,10 @@ async function uploadSnapshot(
   await uploadSealed(job, name, key, writeZip(entries)).catch(
     discarding(job, name)
   );
+  return { missingFileCount: paths.length - stored.length };
 }
 
-export async function makeBackup(job: Job): Promise<void> {
+export async function makeBackup(job: Job): Promise<BackupReport> {
   const { db, crypto, clock } = job;
   const key = await currentKey(job);
   const installId = await db.write(async (tx) => {
@@ -64,12 +71,11 @@ export async function makeBackup(job: Job): Promise<void> {
 
   const createdAt = Math.floor(clock.now());
   const name = backupName(createdAt, installId, toHex(crypto.randomBytes(4)));
-  await holdingMediaFiles(() => uploadSnapshot(job, name, key));
-  await db.write(async (tx) => {
-    // Not if all data was deleted meanwhile.
-    if ((await readSettings(tx)).backupInstallId === installId)
-      await changeSettings(tx, { lastBackupAt: createdAt });
-  });
+  const report = await holdingMediaFiles(() => uploadSnapshot(job, name, key));
+  await db.write((tx) => changeSettings(tx, { lastBackupAt: createdAt }));
+  // An earlier backup may hold the only copy of a missing file.
+  if (report.missingFileCount > 0) return report;
   // The backup stands either way, and the next one prunes what this leaves.
   await pruneBackups(job, KEPT_EARLIER_BACKUPS).catch(() => undefined);
+  return report;
 }

@@ -161,7 +161,7 @@ test('a backup interrupts the saver, and loses nothing by it', async () => {
   world.drives[0].before = (call) =>
     void (call === 'upload' && (backingUp ??= phone.service.backUp()));
   await phone.service.runSaver();
-  expect(await backingUp).toBe(true);
+  expect(await backingUp).toEqual({ missingFileCount: 0 });
   expect(await offloaded()).toEqual([0, 0]);
   expect(await phone.originalHashes()).toEqual(HASHES);
 });

@@ -29,6 +29,8 @@ export interface BackupParts {
   deviceTables: string[];
   /** Starts recording again, and does what a launch would for the new data. */
   afterRestore(): Promise<void>;
+  /** Tells of clean-up that failed. The job's own result stands. */
+  onUntidy(error: unknown): void;
 }
 
 export interface Job extends BackupParts, Remote {

@@ -159,14 +159,15 @@ export async function restoreBackup(
         throw error;
       }
     });
-    await db.write(async (tx) => {
-      tx.changed(EVERYTHING_TOPIC);
-      tx.changed(FOG_TOPIC);
-    });
-    await job.afterRestore();
-    // The log is now as large as the database.
-    await db.maintain((live) => live.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
   } finally {
-    await close();
+    await close().catch(job.onUntidy);
   }
+
+  // The journal is replaced by now, so nothing below may read as a failed restore.
+  db.announce([EVERYTHING_TOPIC, FOG_TOPIC]);
+  await job.afterRestore().catch(job.onUntidy);
+  // The log is now as large as the database.
+  await db
+    .maintain((live) => live.exec('PRAGMA wal_checkpoint(TRUNCATE)'))
+    .catch(job.onUntidy);
 }

@@ -1,11 +1,12 @@
 import { CloudUpload, History, KeyRound, RotateCcw } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { useSettings } from '@/entities/settings/model/useSettings';
+import { useFormats, useSettings } from '@/entities/settings/model/useSettings';
 import { refuseOpenTrip } from '@/features/backup/lib/restoreBackup';
 import { useBackups } from '@/features/backup/model/BackupContext';
 import { JobProgress } from '@/features/backup/ui/JobProgress';
 import { useDatabase } from '@/shared/db/DatabaseContext';
+import { formatCount } from '@/shared/format/counts';
 import { Button } from '@/shared/ui/Button';
 import { tell } from '@/shared/ui/dialog';
 import { Page, PageBody } from '@/shared/ui/Page';
@@ -26,10 +27,17 @@ export function Overview({
   const { service, job } = useBackups();
   const { backupProvider, backupKeyId, lastBackupAt } = useSettings();
   const { when } = useBackupText();
+  const { locale } = useFormats();
   const ready = backupProvider !== null && backupKeyId !== null;
 
   const backUp = useAction('Could not back up', async () => {
-    if (await service.backUp())
+    const report = await service.backUp();
+    if (report?.missingFileCount)
+      void tell(
+        'Backed up, with files missing',
+        `This phone has lost ${formatCount(report.missingFileCount, 'media file', locale)}. Everything else is backed up. Earlier backups may hold what is lost, so they all stay on your drive.`
+      );
+    else if (report)
       void tell(
         'Backup complete',
         'Your drive has confirmed every part of it.'

@@ -9,7 +9,7 @@ import { PassphraseField } from '@/features/backup/ui/PassphraseField';
 import { Button } from '@/shared/ui/Button';
 import { confirm } from '@/shared/ui/dialog';
 import { Notice } from '@/shared/ui/Notice';
-import { Page, PageBody } from '@/shared/ui/Page';
+import { FormEnd, Page, PageBody } from '@/shared/ui/Page';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -65,7 +65,9 @@ export function PassphraseStep({ onClose }: { onClose(): void }): ReactElement {
           onSubmitEditing={() => save.busy || save.run()}
           error={submitted ? faults?.repeated : undefined}
         />
-        <Button label="Save passphrase" busy={save.busy} onPress={save.run} />
+        <FormEnd>
+          <Button label="Save passphrase" busy={save.busy} onPress={save.run} />
+        </FormEnd>
       </PageBody>
     </Page>
   );

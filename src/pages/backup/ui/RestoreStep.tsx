@@ -9,7 +9,7 @@ import { JobProgress } from '@/features/backup/ui/JobProgress';
 import { PassphraseField } from '@/features/backup/ui/PassphraseField';
 import { Button } from '@/shared/ui/Button';
 import { confirm, tell } from '@/shared/ui/dialog';
-import { Page, PageBody } from '@/shared/ui/Page';
+import { FormEnd, Page, PageBody } from '@/shared/ui/Page';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -76,11 +76,15 @@ export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
               onSubmitEditing={() => restore.run(chosen)}
               error={fault}
             />
-            <Button
-              label="Restore this backup"
-              busy={restore.busy}
-              onPress={() => restore.run(chosen)}
-            />
+            {job?.kind !== 'restore' && (
+              <FormEnd>
+                <Button
+                  label="Restore this backup"
+                  busy={restore.busy}
+                  onPress={() => restore.run(chosen)}
+                />
+              </FormEnd>
+            )}
           </>
         ) : (
           <BackupChoices
