@@ -36,8 +36,8 @@ export function MapView({ styleURL, styleJSON, ...props }: Props): ReactNode {
     return nativeCalls.push(['createMap']);
   });
   return createElement('RNMBXMapView', {
-    ...props,
     testID: 'mapbox',
+    ...props,
     styleURL: styleURL ?? styleJSON,
   });
 }

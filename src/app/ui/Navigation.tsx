@@ -31,6 +31,11 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
+const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a drag to the right anywhere goes back, which would cut a lasso short.
+  fullScreenGestureEnabled: false,
+};
 const BACK_IN_TRIP = { routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }] };
 
 async function eraseFiles(): Promise<void> {
@@ -72,7 +77,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => 'Fog Map' }}
       onReady={hideSplash}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {onboarding ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -19,6 +19,7 @@ export interface RendererProps {
   layout: MapLayout;
   label: string;
   locked: boolean;
+  fogless?: boolean;
   children?: ReactNode;
 }
 
@@ -35,6 +36,7 @@ export function MapFrame({
   coveredPx: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   onUserMove,
   locked = false,
+  fogless,
   children,
 }: MapFrameProps): ReactNode {
   const [rig] = useState(() => new CameraRig(initialCamera));
@@ -66,7 +68,13 @@ export function MapFrame({
     <View testID="map-frame" style={groundStyle} onLayout={measure}>
       <ViewportContext value={rig.viewport}>
         {layout && (
-          <Renderer rig={rig} layout={layout} label={label} locked={locked}>
+          <Renderer
+            rig={rig}
+            layout={layout}
+            label={label}
+            locked={locked}
+            fogless={fogless}
+          >
             {children}
           </Renderer>
         )}

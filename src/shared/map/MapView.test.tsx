@@ -2,12 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { nativeCalls } from '@tools/support/fakeMapbox';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { PixelRatio, Platform, Text } from 'react-native';
 
 import { tileHealth, useBaseMapStatus } from './baseMap';
 import { MapSource } from './MapSource';
 import { CAN_DRAW_MAP, MapView } from './MapView';
 import { FIRST_RETRY_MS, TILE_PATIENCE_MS } from './tileHealth';
+import { FIRST_TRY_MS, SOURCES_DRAW_MS } from './usePhoneStyle';
 import { useViewport } from './viewport';
 
 jest.mock('@rnmapbox/maps', () =>
@@ -48,24 +50,29 @@ function Readout() {
   );
 }
 
-const mapWith = ({ onPressFeature, ...props } = {}) => (
-  <MapView label="Map" initialCamera={LONDON} {...props}>
-    <MapSource
-      id="route"
-      shape={SHAPE}
-      layers={ROUTE_LAYERS}
-      onPressFeature={onPressFeature}
-    />
-    <Readout />
-  </MapView>
+const mapWith = ({ onPressFeature, frozen = false, ...props } = {}) => (
+  <Freeze freeze={frozen}>
+    {' '}
+    <MapView label="Map" initialCamera={LONDON} {...props}>
+      <MapSource
+        id="route"
+        shape={SHAPE}
+        layers={ROUTE_LAYERS}
+        onPressFeature={onPressFeature}
+      />
+      <Readout />
+    </MapView>
+  </Freeze>
 );
 
-const propsOf = (testID) => screen.getByTestId(testID).props;
+const HIDDEN_TOO = { includeHiddenElements: true };
+const propsOf = (testID) => screen.getByTestId(testID, HIDDEN_TOO).props;
+const isShown = (testID) => screen.queryByTestId(testID, HIDDEN_TOO) !== null;
 const viewport = () => JSON.parse(propsOf('viewport').children);
 const callsTo = (wanted) =>
   nativeCalls.filter(([name]) => name === wanted).map(([, value]) => value);
-const emit = (event, payload) =>
-  act(async () => propsOf('mapbox')[event](payload));
+const emit = (event, payload, testID = 'mapbox') =>
+  act(async () => propsOf(testID)[event](payload));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const setConnected = (isConnected) =>
   act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
@@ -74,7 +81,7 @@ const cameraAt = (center, isGestureActive = false) => ({
   gestures: { isGestureActive },
 });
 const isBlank = () => propsOf('mapbox').styleURL.startsWith('{');
-const isVeiled = () => screen.queryByTestId('map-veil') !== null;
+const isVeiled = () => isShown('map-veil');
 
 async function showMap(props) {
   render(mapWith(props));
@@ -85,9 +92,20 @@ async function showMap(props) {
   await setConnected(true);
 }
 
-async function showStreets(props) {
+async function showLoadingStreets(props) {
   await showMap(props);
   await emit('onDidFinishLoadingStyle');
+}
+
+async function showSlowMap() {
+  await showLoadingStreets();
+  await wait(FIRST_TRY_MS);
+  await emit('onDidFinishLoadingStyle');
+  await wait(SOURCES_DRAW_MS);
+}
+
+async function showStreets(props) {
+  await showLoadingStreets(props);
   await emit('onDidFinishLoadingStyle');
   await wait(1000);
 }
@@ -98,6 +116,8 @@ beforeEach(() => {
   tileHealth.status.setState('ready', true);
   tileHealth.reportSuccess();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('sets the token, then turns telemetry off, then creates a map', async () => {
   await showMap();
@@ -119,26 +139,74 @@ test('asks nobody whether the internet works', async () => {
 });
 
 describe('the style', () => {
-  test('starts local, and the streets stay veiled until the sources are drawn', async () => {
+  test('starts local, and stays under fog until the sources are drawn on the streets', async () => {
     await showMap();
     expect(JSON.parse(propsOf('mapbox').styleURL).sources).toEqual({});
+    expect(isShown('veil-fog')).toBe(true);
     await emit('onDidFinishLoadingStyle');
     expect(propsOf('mapbox').styleURL).toMatch(/^mapbox:\/\/styles\//);
     await emit('onDidFinishLoadingStyle');
-    expect(isVeiled()).toBe(true);
     await emit('onMapIdle', cameraAt([0, 0]));
-    expect(isVeiled()).toBe(false);
+    expect(isShown('veil-fog')).toBe(true);
+    await wait(SOURCES_DRAW_MS);
+    expect([isVeiled(), isShown('style-scout')]).toEqual([false, false]);
   });
 
-  test('goes back to local when the streets never load, and tries again', async () => {
-    await showMap();
+  test('a map with no fog waits under plain ground', async () => {
+    await showMap({ fogless: true });
+    expect([isVeiled(), isShown('veil-fog')]).toEqual([true, false]);
+  });
+
+  test('draws on grey while slow streets are fetched out of sight', async () => {
+    await showSlowMap();
+    expect([isBlank(), isVeiled()]).toEqual([true, false]);
+    await wait(TILE_PATIENCE_MS / 2);
+    await emit('onDidFinishLoadingStyle', undefined, 'style-scout');
+    expect([isBlank(), isShown('style-scout')]).toEqual([false, false]);
+    await wait(2 * FIRST_TRY_MS);
     await emit('onDidFinishLoadingStyle');
     await wait(TILE_PATIENCE_MS);
-    await emit('onDidFinishLoadingStyle');
-    expect([isBlank(), isVeiled()]).toEqual([true, false]);
+    expect([isBlank(), isVeiled()]).toEqual([false, false]);
+    expect(propsOf('status').children).toBe('ready');
+  });
+
+  test('says so when the streets never load, and tries again without hiding the map', async () => {
+    await showSlowMap();
+    await wait(TILE_PATIENCE_MS);
     expect(propsOf('status').children).toBe('offline');
+    expect(isShown('style-scout')).toBe(false);
     await wait(FIRST_RETRY_MS);
-    expect(isBlank()).toBe(false);
+    expect(isShown('style-scout')).toBe(true);
+    expect([isBlank(), isVeiled()]).toEqual([true, false]);
+  });
+
+  test.each(['mapbox', 'style-scout'])(
+    'that loads in %s behind a frozen tab is no failure',
+    async (testID) => {
+      await (testID === 'mapbox' ? showLoadingStreets() : showSlowMap());
+      const { onDidFinishLoadingStyle } = propsOf(testID);
+      screen.rerender(mapWith({ frozen: true }));
+      await act(async () => onDidFinishLoadingStyle());
+      const statuses = [];
+      const unsubscribe = tileHealth.status.subscribe((status) =>
+        statuses.push(status)
+      );
+      await wait(2 * TILE_PATIENCE_MS);
+      unsubscribe();
+      screen.rerender(mapWith());
+      expect([statuses, isBlank()]).toEqual([[], false]);
+    }
+  );
+
+  test.each([
+    ['ios', undefined],
+    ['android', 'mercator'],
+  ])('is flat on %s once it has loaded', async (platform, whileLoading) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await showLoadingStreets();
+    expect(propsOf('mapbox').projection).toBe(whileLoading);
+    await emit('onDidFinishLoadingStyle');
+    expect(propsOf('mapbox').projection).toBe('mercator');
   });
 
   test('outlasts a stray error, but not an unreachable server', async () => {
@@ -156,6 +224,7 @@ describe('the style', () => {
     await emit('onDidFinishLoadingStyle');
     expect([isBlank(), propsOf('status').children]).toEqual([true, 'offline']);
     await setConnected(true);
+    await emit('onDidFinishLoadingStyle', undefined, 'style-scout');
     expect([isBlank(), propsOf('status').children]).toEqual([false, 'ready']);
   });
 });
@@ -202,11 +271,13 @@ describe('the camera', () => {
   });
 });
 
-test('keeps the credits above a sheet, and locks gestures', async () => {
+test('keeps the credits just above a sheet, and locks gestures', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(2.625);
   await showMap({ coveredPx: { bottom: 300 }, locked: true });
   const map = propsOf('mapbox');
-  expect(map.logoPosition.bottom).toBeGreaterThan(300);
-  expect(map.attributionPosition.bottom).toBeGreaterThan(300);
+  expect(map.logoPosition.bottom).toBe(308);
+  expect(map.attributionPosition.bottom).toBe(308);
   expect(map).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
 });
 

@@ -6,15 +6,17 @@ import {
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { spacingPx } from '@/shared/ui/tokens';
+import { colors, FOG_OPACITY, spacingPx } from '@/shared/ui/tokens';
 
+import { tileHealth } from './baseMap';
 import { MAX_ZOOM } from './fitCamera';
 import { MAPBOX_TOKEN } from './mapbox';
 import { groundStyle, MapFrame, type RendererProps } from './MapFrame';
 import type { MapViewProps } from './mapTypes';
 import type { Pose } from './projection';
+import { StyleScout } from './StyleScout';
 import { usePhoneStyle } from './usePhoneStyle';
 
 /** A blank token crashes Android as soon as a map is created. */
@@ -50,12 +52,22 @@ export function MapView(props: MapViewProps): ReactNode {
     return <View style={groundStyle}>{props.fallback}</View>;
   }
   return (
-    <MapFrame {...props} Renderer={mapbox === 'started' ? MapboxMap : NoMap} />
+    <MapFrame {...props} Renderer={mapbox === 'started' ? MapboxMap : Veil} />
   );
 }
 
-function NoMap() {
-  return null;
+const fogStyle = [
+  StyleSheet.absoluteFill,
+  { backgroundColor: colors.fog, opacity: FOG_OPACITY },
+];
+
+/** Stands in for a map whose layers are not drawn yet. */
+function Veil({ fogless }: Pick<RendererProps, 'fogless'>) {
+  return (
+    <View testID="map-veil" pointerEvents="none" style={groundStyle}>
+      {!fogless && <View testID="veil-fog" style={fogStyle} />}
+    </View>
+  );
 }
 
 function poseOf({ properties: { center, zoom, pitch } }: MapState): Pose {
@@ -63,17 +75,17 @@ function poseOf({ properties: { center, zoom, pitch } }: MapState): Pose {
 }
 
 function ornamentAt(leftPx: number, bottomPx: number) {
-  // On Android the library rounds the screen's density down before it scales these.
-  const density = PixelRatio.get();
-  const scale =
-    Platform.OS === 'android' ? density / Math.max(1, Math.floor(density)) : 1;
-  return {
-    left: Math.ceil((leftPx + spacingPx[2]) * scale),
-    bottom: Math.ceil((bottomPx + spacingPx[2]) * scale),
-  };
+  return { left: leftPx + spacingPx[2], bottom: bottomPx + spacingPx[2] };
 }
 
-function MapboxMap({ rig, layout, label, locked, children }: RendererProps) {
+function MapboxMap({
+  rig,
+  layout,
+  label,
+  locked,
+  fogless,
+  children,
+}: RendererProps) {
   const style = usePhoneStyle();
   const { left, bottom } = layout.coveredPx;
   const camera = useRef<Camera>(null);
@@ -94,11 +106,16 @@ function MapboxMap({ rig, layout, label, locked, children }: RendererProps) {
 
   return (
     <>
+      {style.needsScout && <StyleScout onLoaded={style.onScouted} />}
       <MapboxView
         {...style.styleProps}
         style={StyleSheet.absoluteFill}
         accessibilityLabel={label}
-        projection="mercator"
+        // The streets' style is a globe. iOS flattens it only when the prop changes after
+        // the load. Android does so by itself, and throws when the prop is taken away.
+        projection={
+          Platform.OS === 'ios' && style.isLoading ? undefined : 'mercator'
+        }
         // A SurfaceView ignores the clipping and fades of screen transitions.
         surfaceView={false}
         scrollEnabled={!locked}
@@ -110,21 +127,16 @@ function MapboxMap({ rig, layout, label, locked, children }: RendererProps) {
         logoPosition={ornamentAt(left, bottom)}
         attributionPosition={ornamentAt(left + LOGO_WIDTH_PX, bottom)}
         onDidFinishLoadingStyle={style.onStyleLoaded}
-        onMapLoadingError={style.onError}
+        onMapLoadingError={() => tileHealth.reportTrouble()}
         onCameraChanged={(state) =>
           rig.reportMove(poseOf(state), state.gestures.isGestureActive)
         }
-        onMapIdle={(state) => {
-          rig.reportRest(poseOf(state));
-          style.onIdle();
-        }}
+        onMapIdle={(state) => rig.reportRest(poseOf(state))}
       >
         <Camera ref={camera} maxZoomLevel={MAX_ZOOM} />
         {children}
       </MapboxView>
-      {style.isVeiled && (
-        <View testID="map-veil" pointerEvents="none" style={groundStyle} />
-      )}
+      {style.isVeiled && <Veil fogless={fogless} />}
     </>
   );
 }

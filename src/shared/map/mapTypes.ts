@@ -68,6 +68,8 @@ export interface MapViewProps {
   onUserMove?(): void;
   /** Turns gestures off. */
   locked?: boolean;
+  /** For a map with no fog layer. On a phone, the others are covered in fog until they are drawn. */
+  fogless?: boolean;
   /** Shown in place of the map on a phone that has no Mapbox token. */
   fallback?: ReactNode;
   children?: ReactNode;

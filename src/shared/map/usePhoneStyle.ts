@@ -5,60 +5,92 @@ import { BLANK_STYLE, STREETS_STYLE_URL } from './mapbox';
 import { TILE_PATIENCE_MS } from './tileHealth';
 
 const BLANK_STYLE_JSON = JSON.stringify(BLANK_STYLE);
-/** A map that keeps moving never reports rest, so its sources get this long to draw. */
+/** Enough for a style that is cached, or on a good connection. */
+export const FIRST_TRY_MS = 1500;
+/** Shapes are parsed on another thread, and the map can report rest before they are in. */
 export const SOURCES_DRAW_MS = 500;
 
-type Phase =
-  'blank-loading' | 'blank' | 'streets-loading' | 'streets-drawing' | 'streets';
+interface StyleState {
+  base: 'blank' | 'streets';
+  step: 'loading' | 'drawing' | 'shown';
+  /** What is known of the streets' style. A slow one is fetched out of sight. */
+  streets: 'untried' | 'slow' | 'fetched';
+  hasEverLoaded: boolean;
+}
 
 interface PhoneStyle {
   styleProps: { styleURL: string } | { styleJSON: string };
-  /** A change of style detaches the fog for a moment, and the streets must not show bare. */
+  isLoading: boolean;
+  /** A change of style detaches the fog for a moment, and the map must not show bare. */
   isVeiled: boolean;
   hasEverLoaded: boolean;
+  needsScout: boolean;
   onStyleLoaded(): void;
-  onError(): void;
-  onIdle(): void;
+  onScouted(): void;
 }
 
-const AFTER_LOAD: Partial<Record<Phase, Phase>> = {
-  'blank-loading': 'blank',
-  'streets-loading': 'streets-drawing',
+const START: StyleState = {
+  base: 'blank',
+  step: 'loading',
+  streets: 'untried',
+  hasEverLoaded: false,
 };
 
-/** Layers attach only to a loaded style: start blank, try the streets, and come back if they fail. */
+const leaveStreets = (now: StyleState): StyleState => ({
+  ...now,
+  base: 'blank',
+  step: now.base === 'blank' ? now.step : 'loading',
+  streets: 'slow',
+});
+
+/** Layers attach only to a loaded style: start blank, try the streets, and come back if they keep the fog waiting. */
 export function usePhoneStyle(): PhoneStyle {
   const wantsStreets = useBaseMapStatus() === 'ready';
-  const [phase, setPhase] = useState<Phase>('blank-loading');
-  const [hasEverLoaded, setHasEverLoaded] = useState(false);
-  const isOnStreets = phase.startsWith('streets');
+  const [state, setState] = useState(START);
+  const { base, step, streets, hasEverLoaded } = state;
+  const couldSwitch = wantsStreets && base === 'blank' && step !== 'loading';
 
-  if (wantsStreets && phase === 'blank') setPhase('streets-loading');
-  if (!wantsStreets && isOnStreets) setPhase('blank-loading');
+  if (!wantsStreets && streets !== 'slow') setState(leaveStreets);
+  if (couldSwitch && streets !== 'slow')
+    setState({ ...state, base: 'streets', step: 'loading' });
 
+  // A frozen screen keeps its timers and puts off its renders, so each timer looks at the latest step.
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    if (phase === 'streets-loading') {
-      timer = setTimeout(() => tileHealth.reportFailure(), TILE_PATIENCE_MS);
-    } else if (phase === 'streets-drawing') {
-      tileHealth.reportSuccess();
-      timer = setTimeout(() => setPhase('streets'), SOURCES_DRAW_MS);
+    if (step === 'drawing') {
+      if (base === 'streets') tileHealth.reportSuccess();
+      timer = setTimeout(
+        () =>
+          setState((now) =>
+            now.step === 'drawing' ? { ...now, step: 'shown' } : now
+          ),
+        SOURCES_DRAW_MS
+      );
+    } else if (step === 'loading' && base === 'streets') {
+      timer = setTimeout(
+        () =>
+          setState((now) => (now.step === 'loading' ? leaveStreets(now) : now)),
+        streets === 'fetched' ? TILE_PATIENCE_MS : FIRST_TRY_MS
+      );
     }
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [base, step, streets]);
 
   return {
-    styleProps: isOnStreets
-      ? { styleURL: STREETS_STYLE_URL }
-      : { styleJSON: BLANK_STYLE_JSON },
-    isVeiled: phase !== 'blank' && phase !== 'streets',
+    styleProps:
+      base === 'streets'
+        ? { styleURL: STREETS_STYLE_URL }
+        : { styleJSON: BLANK_STYLE_JSON },
+    isLoading: step === 'loading',
+    isVeiled: step !== 'shown',
     hasEverLoaded,
-    onStyleLoaded() {
-      setHasEverLoaded(true);
-      setPhase((now) => AFTER_LOAD[now] ?? now);
-    },
-    onError: () => tileHealth.reportTrouble(),
-    onIdle: () =>
-      setPhase((now) => (now === 'streets-drawing' ? 'streets' : now)),
+    needsScout: couldSwitch && streets === 'slow',
+    onStyleLoaded: () =>
+      setState((now) =>
+        now.step === 'loading'
+          ? { ...now, step: 'drawing', hasEverLoaded: true }
+          : now
+      ),
+    onScouted: () => setState((now) => ({ ...now, streets: 'fetched' })),
   };
 }

@@ -36,6 +36,7 @@ export function ShapeMap(props: ShapeMapProps): ReactElement {
       label={label}
       initialCamera={{ bounds, pitchDeg }}
       coveredPx={coveredPx}
+      fogless
       fallback={<ShapeSketch {...props} />}
     >
       <MapSource
