@@ -7,7 +7,7 @@ import {
   restoreWith,
   setPassphrase,
 } from '../support/backingUp';
-import { test } from '../support/fixtures';
+
 import { chooseFile, openFromSettings } from '../support/importing';
 import {
   button,
@@ -19,6 +19,7 @@ import {
   shown,
 } from '../support/journey';
 import { loadHistory } from './loadHistory';
+import { test } from './onDisk';
 
 const spiral = Array.from({ length: 20_000 }, (_, step) => ({
   ...offsetBy(

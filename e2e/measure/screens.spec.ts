@@ -1,6 +1,7 @@
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { button, openTab, reviewScreen } from '../support/journey';
 import { loadHistory } from './loadHistory';
+import { test } from './onDisk';
 
 const REPEATS = 5;
 
