@@ -1,74 +1,21 @@
 import fc from 'fast-check';
-import geohash from 'ngeohash';
 
-import { openStorage } from '@/app/storage/openStorage';
 import { offsetBy, unwrapLon } from '@/shared/geo/sphere';
-import { viewportOf } from '@/shared/map/projection';
-import { openNodeConnection } from '@tools/support/nodeConnection';
+import {
+  draw,
+  ON_180,
+  openDb,
+  OSLO,
+  partOf,
+  speckle,
+  viewAt,
+  walk,
+} from '@tools/support/fogScenes';
 
 import { traceFog } from './contour';
-import { formatExploredShare } from './exploredShare';
-import { beginEdits, readCells, saveEdits } from './fogCells';
+import { readCells } from './fogCells';
 import { FULL_FOG } from './fogShape';
-import { createFogView } from './fogView';
-import { createFogWatch } from './fogWatch';
-import { extendFog, restoreFog } from './fogWriter';
-import { cellAt, cellCenter, cellIdOf, tileKeyOfCell } from './grid';
-import { mistBlockOf, mistShapeOf } from './mist';
-import { noise } from './noise';
-
-const OSLO = { lat: 59.91, lon: 10.75 };
-const ON_180 = { lat: -16.8, lon: 180 };
-
-const openDb = () => openStorage(openNodeConnection());
-const viewAt = (center, zoom) =>
-  viewportOf({ center, zoom, pitchDeg: 0 }, { width: 390, height: 844 });
-const draw = (db, viewport, view = createFogView()) =>
-  db.read((reader) => view.draw(reader, viewport));
-const partOf = (shape, part) =>
-  shape.features.find(({ properties }) => properties.part === part)?.geometry
-    .coordinates ?? [];
-
-const walk = (db, segmentId, places) =>
-  db.write((tx) =>
-    extendFog(tx, [
-      {
-        segmentId,
-        tripId: null,
-        points: places.map((place, id) => ({ ...place, id, ts: id })),
-      },
-    ])
-  );
-
-/** Clears a random share of the cells in a square, which gives every tangle of holes and islands. */
-async function speckle(db, center, reachCells, share, seed) {
-  const middle = cellAt(center);
-  const slotsByTile = new Map();
-  for (
-    let row = middle.row - reachCells;
-    row <= middle.row + reachCells;
-    row++
-  ) {
-    for (
-      let col = middle.col - reachCells;
-      col <= middle.col + reachCells;
-      col++
-    ) {
-      if (noise(col, row, seed) >= share) continue;
-      const tileKey = tileKeyOfCell({ col, row });
-      if (!slotsByTile.has(tileKey)) slotsByTile.set(tileKey, []);
-      slotsByTile.get(tileKey).push((row & 31) * 32 + (col & 31));
-    }
-  }
-  await db.write(async (tx) => {
-    const edits = await beginEdits(tx, slotsByTile);
-    const after = { firstTs: 0, lastTs: 0, firstTripId: 0 };
-    await saveEdits(
-      tx,
-      edits.map((edit) => ({ ...edit, after }))
-    );
-  });
-}
+import { cellAt, cellCenter, cellIdOf } from './grid';
 
 function isInRing(ring, lon, lat) {
   let inside = false;
@@ -243,156 +190,3 @@ test.each([0.02, 0.15, 0.5, 0.9])(
     }
   }
 );
-
-test('the explored share is the cleared area in view over the area of the view', async () => {
-  const sin = (lat) => Math.sin((lat * Math.PI) / 180);
-  const areaOf = (south, west, north, east) =>
-    Math.max(0, sin(north) - sin(south)) * Math.max(0, east - west);
-  for (const center of [OSLO, ON_180]) {
-    const db = await openDb();
-    await speckle(db, center, 60, 0.4, 1);
-    const boxes = (await db.read(readCells)).map(({ cellId }) =>
-      geohash.decode_bbox(cellId)
-    );
-    await fc.assert(
-      fc.asyncProperty(
-        fc.integer({ min: 1, max: 40 }),
-        fc.integer({ min: -220, max: 220 }),
-        async (halfZooms, eastPx) => {
-          const zoom = halfZooms / 2;
-          const viewport = viewAt(
-            { ...center, lon: center.lon + (eastPx * 360) / 512 / 2 ** zoom },
-            zoom
-          );
-          const { west, south, east, north } = viewport.bounds;
-          const cleared = boxes.reduce((sum, box) => {
-            const shift = unwrapLon(box[1], viewport.center.lon) - box[1];
-            return (
-              sum +
-              areaOf(
-                Math.max(south, box[0]),
-                Math.max(west, box[1] + shift),
-                Math.min(north, box[2]),
-                Math.min(east, box[3] + shift)
-              )
-            );
-          }, 0);
-          const expected = cleared / areaOf(south, west, north, east);
-          const { exploredShare } = await draw(db, viewport);
-          expect(Math.abs(exploredShare - expected)).toBeLessThanOrEqual(
-            expected * 0.005
-          );
-        }
-      ),
-      { numRuns: 30 }
-    );
-  }
-});
-
-test.each([
-  [0, '0%'],
-  [1.4e-12, '0.00000000014%'],
-  [0.00034, '0.034%'],
-  [0.00999, '1.0%'],
-  [0.0512, '5.1%'],
-  [0.637, '64%'],
-  [0.998, '99%'],
-  [1, '100%'],
-])('a share of %d reads %s', (share, text) => {
-  expect(formatExploredShare(share)).toBe(text);
-});
-
-test('the mist keeps its place as the view moves, across 180° too', () => {
-  const wispsAt = (lon) =>
-    mistShapeOf(...mistBlockOf(viewAt({ lat: 0, lon }, 12.5))).features.map(
-      (wisp) => JSON.stringify(wisp)
-    );
-  const [west, east] = [wispsAt(179.999), new Set(wispsAt(-179.999))];
-  expect(west.filter((wisp) => east.has(wisp)).length).toBeGreaterThan(
-    west.length / 2
-  );
-});
-
-describe('a watched view', () => {
-  async function watchOslo() {
-    const db = await openDb();
-    await walk(db, 1, [offsetBy(OSLO, -100, 900), offsetBy(OSLO, 100, 900)]);
-    const pictures = [];
-    const errors = [];
-    const watch = createFogWatch(
-      db,
-      (picture) => pictures.push(picture),
-      (error) => errors.push(error)
-    );
-    watch.start();
-    const viewport = viewAt(OSLO, 14);
-    watch.show(viewport);
-    const latest = () => db.read(async () => pictures.at(-1));
-    return {
-      db,
-      watch,
-      viewport,
-      pictures,
-      errors,
-      latest,
-      first: await latest(),
-    };
-  }
-
-  test('equals a fresh drawing after additions and removals', async () => {
-    const { db, viewport, latest, first } = await watchOslo();
-    await walk(db, 2, [OSLO, offsetBy(OSLO, 300, -500)]);
-    expect(await latest()).toEqual(await draw(db, viewport));
-    expect(await latest()).not.toEqual(first);
-    await db.write((tx) =>
-      restoreFog(tx, [{ segmentId: 2, fromPointId: 0 }], async () => [])
-    );
-    expect(await latest()).toEqual(first);
-  });
-
-  test('traces again only the tiles that changed', async () => {
-    const { db, latest, first } = await watchOslo();
-    await walk(db, 2, [offsetBy(OSLO, 5000, 0)]);
-    expect((await latest()).shape).toBe(first.shape);
-    await walk(db, 3, [offsetBy(OSLO, 0, -900)]);
-    const puffs = new Set(partOf((await latest()).shape, 'puff'));
-    const firstPuffs = partOf(first.shape, 'puff');
-    expect(puffs.size).toBeGreaterThan(firstPuffs.length);
-    expect(firstPuffs.filter((puff) => !puffs.has(puff))).toEqual([]);
-  });
-
-  test('forgets everything on a change with no keys', async () => {
-    const { db, latest } = await watchOslo();
-    await db.write(async (tx) => {
-      await tx.exec('DELETE FROM fog_tiles');
-      tx.changed('fog');
-    });
-    expect(await latest()).toEqual({ shape: FULL_FOG, exploredShare: 0 });
-  });
-
-  test('draws nothing while hidden, and only the newest view on return', async () => {
-    const { db, watch, viewport, pictures, latest } = await watchOslo();
-    watch.show(null);
-    await walk(db, 2, [OSLO]);
-    await latest();
-    expect(pictures).toHaveLength(1);
-    watch.show(viewAt(ON_180, 3));
-    watch.show(viewport);
-    expect(await latest()).toEqual(await draw(db, viewport));
-    expect(pictures).toHaveLength(2);
-  });
-
-  test('reports a failed read, and draws again at the next move', async () => {
-    const { db, watch, pictures, errors, latest } = await watchOslo();
-    await db.maintain((writer) =>
-      writer.exec('ALTER TABLE fog_tiles RENAME TO away')
-    );
-    watch.show(viewAt(OSLO, 5));
-    await db.maintain((writer) =>
-      writer.exec('ALTER TABLE away RENAME TO fog_tiles')
-    );
-    watch.show(viewAt(OSLO, 5));
-    await latest();
-    expect([errors.length, pictures.length]).toEqual([1, 2]);
-  });
-});

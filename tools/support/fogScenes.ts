@@ -1,0 +1,79 @@
+import type { FeatureCollection, MultiPoint, MultiPolygon } from 'geojson';
+
+import { openStorage } from '@/app/storage/openStorage';
+import { beginEdits, saveEdits } from '@/entities/fog/lib/fogCells';
+import type { FogPart } from '@/entities/fog/lib/fogShape';
+import { createFogView } from '@/entities/fog/lib/fogView';
+import { extendFog } from '@/entities/fog/lib/fogWriter';
+import { cellAt, tileKeyOfCell } from '@/entities/fog/lib/grid';
+import { noise } from '@/entities/fog/lib/noise';
+import type { Database } from '@/shared/db/database';
+import type { LatLon } from '@/shared/geo/sphere';
+import type { Viewport } from '@/shared/map/mapTypes';
+import { viewportOf } from '@/shared/map/projection';
+
+import { openNodeConnection } from './nodeConnection';
+
+export const OSLO = { lat: 59.91, lon: 10.75 };
+export const ON_180 = { lat: -16.8, lon: 180 };
+
+export const openDb = () => openStorage(openNodeConnection());
+export const viewAt = (center: LatLon, zoom: number) =>
+  viewportOf({ center, zoom, pitchDeg: 0 }, { width: 390, height: 844 });
+export const draw = (
+  db: Database,
+  viewport: Viewport,
+  view = createFogView()
+) => db.read((reader) => view.draw(reader, viewport));
+export const partOf = (shape: FeatureCollection, part: FogPart) =>
+  (
+    shape.features.find(({ properties }) => properties?.part === part)
+      ?.geometry as MultiPoint | MultiPolygon | undefined
+  )?.coordinates ?? [];
+
+export const walk = (db: Database, segmentId: number, places: LatLon[]) =>
+  db.write((tx) =>
+    extendFog(tx, [
+      {
+        segmentId,
+        tripId: null,
+        points: places.map((place, id) => ({ ...place, id, ts: id })),
+      },
+    ])
+  );
+
+/** Clears a random share of the cells in a square, which gives every tangle of holes and islands. */
+export async function speckle(
+  db: Database,
+  center: LatLon,
+  reachCells: number,
+  share: number,
+  seed: number
+) {
+  const middle = cellAt(center);
+  const slotsByTile = new Map<number, number[]>();
+  for (
+    let row = middle.row - reachCells;
+    row <= middle.row + reachCells;
+    row++
+  ) {
+    for (
+      let col = middle.col - reachCells;
+      col <= middle.col + reachCells;
+      col++
+    ) {
+      if (noise(col, row, seed) >= share) continue;
+      const tileKey = tileKeyOfCell({ col, row });
+      if (!slotsByTile.has(tileKey)) slotsByTile.set(tileKey, []);
+      slotsByTile.get(tileKey)!.push((row & 31) * 32 + (col & 31));
+    }
+  }
+  await db.write(async (tx) => {
+    const edits = await beginEdits(tx, slotsByTile);
+    const after = { firstTs: 0, lastTs: 0, firstTripId: 0 };
+    await saveEdits(
+      tx,
+      edits.map((edit) => ({ ...edit, after }))
+    );
+  });
+}
