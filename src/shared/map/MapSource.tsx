@@ -8,6 +8,7 @@ import {
 import { type ElementType, memo, type ReactNode, useMemo } from 'react';
 
 import type { LayerStyle, MapSourceProps } from './mapTypes';
+import { withoutSlivers } from './withoutSlivers';
 
 const LAYER_COMPONENTS: Record<LayerStyle['type'], ElementType> = {
   fill: FillLayer,
@@ -41,7 +42,7 @@ export const MapSource = memo(function MapSource({
   return (
     <ShapeSource
       id={id}
-      shape={shape}
+      shape={withoutSlivers(shape)}
       tolerance={tiling?.tolerance}
       maxZoomLevel={tiling?.maxzoom}
       hitbox={HITBOX_PX}
