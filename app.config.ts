@@ -110,6 +110,8 @@ const config: ExpoConfig = {
     ...media,
     ...backup,
     '@rnmapbox/maps',
+    // Without scenes, iOS ends an app built with Xcode 27 as it launches.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160 }],
   ],
 };

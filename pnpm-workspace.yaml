@@ -7,5 +7,6 @@ allowBuilds:
   unrs-resolver: true
 nodeLinker: hoisted
 patchedDependencies:
+  '@rnmapbox/maps': patches/@rnmapbox__maps.patch
   expo-sqlite: patches/expo-sqlite.patch
 verifyDepsBeforeRun: install

@@ -14,6 +14,6 @@ export function run(
   });
 }
 
-export function runExpo(args: string[], env?: Record<string, string>): void {
-  run(process.execPath, ['tools/expo.mjs', ...args], env);
+export function runExpo(args: string[], env?: Record<string, string>): string {
+  return run(process.execPath, ['tools/expo.mjs', ...args], env);
 }

@@ -41,8 +41,19 @@ export const TIMER_MODULE = 'trip-session';
 export const TIMER_WIDGET_TARGET = 'TripTimer';
 export const OTHER_LOCAL_MODULES = { apple: ['backup-exclusion'], android: [] };
 
+/** Prebuild makes these only from the app's own icon and splash screen. */
+export const GENERATED_ARTWORK = [
+  'ios/FogMap/Images.xcassets/SplashScreenLogo.imageset/image.png',
+  'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foreground.webp',
+  'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_monochrome.webp',
+];
+
 /** Paths from the project's root, as source maps list them. */
-export const NEEDED_IN_BUNDLES = ['/src/shared/location/deviceLocation.ts'];
+export const NEEDED_IN_BUNDLES = [
+  '/src/shared/location/deviceLocation.ts',
+  '/src/shared/map/MapView.tsx',
+  '/modules/backup-exclusion/index.ts',
+];
 export const BANNED_FROM_BUNDLES = [
   /^\/node_modules\/@?maplibre/,
   /^\/node_modules\/exifreader\//,

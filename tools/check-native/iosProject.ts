@@ -33,6 +33,10 @@ function checkInfoPlist(hasTimer: boolean): void {
     );
   }
   assert(
+    info.UIApplicationSceneManifest,
+    'The app declares no scenes, and would not launch if built with Xcode 27.'
+  );
+  assert(
     info.NSSupportsLiveActivities === hasTimer,
     `NSSupportsLiveActivities should be ${hasTimer}.`
   );

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { checkAndroidProject } from './androidProject';
+import { checkArtwork } from './artwork';
 import { run, runExpo } from './commands';
 import { checkIosProject } from './iosProject';
 
@@ -31,6 +32,7 @@ export async function checkPrebuild(hasTimer: boolean): Promise<void> {
     uncommittedChanges() === changesBefore,
     'Prebuild changed files that git does not ignore: see `git status`.'
   );
+  checkArtwork();
   checkIosProject(hasTimer);
   await checkAndroidProject(hasTimer);
 }
