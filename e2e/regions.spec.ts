@@ -12,9 +12,14 @@ import {
   reviewScreen,
   shown,
 } from './support/journey';
+import { pixelOf } from './support/mapPixels';
 
 const TIMES_SQUARE = { lat: 40.758, lon: -73.9855 };
 const SHIBUYA = { lat: 35.6595, lon: 139.7005 };
+const KANSAS = { lat: 38.5, lon: -98.4 };
+const TEXAS = { lat: 31.5, lon: -99 };
+const BREWSTER_COUNTY = { lat: 29.8, lon: -103.2 };
+const GULF_OF_MEXICO = { lat: 27, lon: -95 };
 const BERLIN = { lat: 52.5163, lon: 13.3777 };
 
 /** East, then north, in steps short enough to join up. */
@@ -52,6 +57,37 @@ test('a trip lights its county, state and country, down to its island', async ({
   await expect(shown(page, 'New York, United States')).toBeVisible();
   await expect(shown(page, /Jun.*2026/)).toHaveCount(2);
   await reviewScreen(page, 'island');
+});
+
+test('a tap on the map opens the region under it, down to an island', async ({
+  page,
+}) => {
+  async function tap(place: LatLon): Promise<void> {
+    const { x, y } = await pixelOf(page, place);
+    await page.mouse.click(x, y);
+  }
+  const heading = (name: string) =>
+    page.getByRole('heading', { name, exact: true }).filter({ visible: true });
+  /** A region takes taps only once it is drawn. */
+  const tapOpen = (place: LatLon, name: string) =>
+    expect(async () => {
+      if (!(await heading(name).isVisible())) await tap(place);
+      await expect(heading(name)).toBeVisible({ timeout: 5000 });
+    }).toPass();
+
+  await install(page, BREWSTER_COUNTY);
+  await recordTrip(page, roundTheCorner(BREWSTER_COUNTY, 180), 30);
+  await openFootprints(page);
+  await expect(shown(page, '1 of 249 countries and regions')).toBeVisible();
+  await tapOpen(KANSAS, 'United States');
+  await tapOpen(TEXAS, 'Texas');
+  await tap(GULF_OF_MEXICO);
+  await tapOpen(BREWSTER_COUNTY, 'Brewster County');
+  await expect(shown(page, 'First visit')).toBeVisible();
+
+  // The tap on the sea opened nothing.
+  await button(page, 'Back').click();
+  await expect(heading('Texas')).toBeVisible();
 });
 
 test('with no base map, Japan goes down to its municipalities', async ({

@@ -5,9 +5,11 @@ import {
   setAccessToken,
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
+import { MapPinOff } from 'lucide-react-native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { StateMessage } from '@/shared/ui/StateMessage';
 import { colors, FOG_OPACITY, spacingPx } from '@/shared/ui/tokens';
 
 import { tileHealth } from './baseMap';
@@ -24,6 +26,14 @@ export const CAN_DRAW_MAP = MAPBOX_TOKEN !== '';
 
 /** Mapbox's wordmark, which its attribution button sits beside. */
 const LOGO_WIDTH_PX = 88;
+
+const NO_MAP = (
+  <StateMessage
+    icon={MapPinOff}
+    title="The fog needs the map"
+    detail="Trips still record, and still clear it."
+  />
+);
 
 let mapboxStarted: Promise<void> | undefined;
 
@@ -49,7 +59,11 @@ export function MapView(props: MapViewProps): ReactNode {
   }, []);
 
   if (mapbox === 'absent') {
-    return <View style={groundStyle}>{props.fallback}</View>;
+    return (
+      <View className="absolute inset-0 overflow-hidden bg-panel">
+        {props.fallback ?? NO_MAP}
+      </View>
+    );
   }
   return (
     <MapFrame {...props} Renderer={mapbox === 'started' ? MapboxMap : Veil} />

@@ -35,6 +35,13 @@ test('a phone with no token shows the fallback and never calls Mapbox', async ()
   expect(nativeCalls).toEqual([]);
 });
 
+test('a map with no fallback of its own says why it is empty', () => {
+  render(
+    <MapView label="Map" initialCamera={{ center: { lat: 0, lon: 0 } }} />
+  );
+  expect(screen.getByText('The fog needs the map')).toBeTruthy();
+});
+
 test('being offline outranks the missing token', () => {
   const { result } = renderHook(useBaseMapStatus);
   expect(result.current).toBe('no-token');

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { RADIANS_PER_DEGREE } from '@/shared/geo/sphere';
+import { RADIANS_PER_DEGREE, type Bounds } from '@/shared/geo/sphere';
 import { fitCamera } from '@/shared/map/fitCamera';
 import type { SizePx } from '@/shared/map/mapTypes';
 import { toWorldPx } from '@/shared/map/projection';
@@ -15,13 +15,28 @@ type View2d = Pick<
   'shape' | 'bounds' | 'coveredPx' | 'pitchDeg'
 >;
 
+/** A sketch cannot be dragged, and has one copy of the world, so it shows that from edge to edge. */
+const withinOneWorld = (bounds: Bounds): Bounds =>
+  bounds.east - bounds.west > 359
+    ? { ...bounds, west: -180, east: 180 }
+    : bounds;
+
 /** Each feature as an SVG path, framed as the map would frame it. */
 function sketch(
-  { shape, bounds, coveredPx, pitchDeg = 0 }: View2d,
+  { shape, bounds: frame, coveredPx, pitchDeg = 0 }: View2d,
   sizePx: SizePx
 ) {
   const edges = { top: 0, right: 0, bottom: 0, left: 0, ...coveredPx };
-  const { zoom } = fitCamera({ bounds }, { sizePx, coveredPx: edges });
+  const bounds = withinOneWorld(frame);
+  const widthAtZoom0Px = toWorldPx(
+    { lat: 0, lon: bounds.east - bounds.west },
+    0
+  ).x;
+  // The world is wider than a phone at the map's lowest zoom.
+  const zoom = Math.min(
+    fitCamera({ bounds }, { sizePx, coveredPx: edges }).zoom,
+    Math.log2(sizePx.width / widthAtZoom0Px)
+  );
   const northWest = toWorldPx({ lat: bounds.north, lon: bounds.west }, zoom);
   const southEast = toWorldPx({ lat: bounds.south, lon: bounds.east }, zoom);
   const squash = Math.cos(pitchDeg * RADIANS_PER_DEGREE);
@@ -66,7 +81,7 @@ export function ShapeSketch({
       accessible
       role="img"
       aria-label={label}
-      className="flex-1"
+      className="flex-1 bg-ground"
       onLayout={({ nativeEvent }) => setSizePx(nativeEvent.layout)}
     >
       <Svg width="100%" height="100%">
