@@ -67,7 +67,7 @@ export function MapPage({
         >
           <View
             pointerEvents="box-none"
-            className="flex-row items-center justify-between gap-2"
+            className="flex-row flex-wrap items-center justify-between gap-2"
           >
             {lead}
             <View className="shrink">{mapNotice}</View>

@@ -30,11 +30,13 @@ export function Notice({
       className="flex-row items-center gap-2 rounded-card border border-line bg-page px-3"
       style={floatingShadow}
     >
-      <Icon
-        size={iconPx.small}
-        color={urgent ? colors['accent-deep'] : colors['text-faint']}
-      />
-      <Text size="label" tone="soft" className="flex-1 py-2">
+      <View>
+        <Icon
+          size={iconPx.small}
+          color={urgent ? colors['accent-deep'] : colors['text-faint']}
+        />
+      </View>
+      <Text size="label" tone="soft" className="shrink grow py-2">
         {text}
       </Text>
       {action && (
