@@ -23,6 +23,7 @@ import {
   choose,
   install,
   MUNICH,
+  onboard,
   openTab,
   recordTrip,
   reviewScreen,
@@ -65,10 +66,7 @@ async function reinstall(page) {
         await root.removeEntry(name, { recursive: true });
     })
   ).toPass();
-  await page.goto('/');
-  await button(page, 'Continue').click();
-  await button(page, 'Allow location').click();
-  await expect(button(page, 'Start Trip')).toBeVisible();
+  await onboard(page);
 }
 
 test('set-up checks the passphrase, and a drive that is out of reach or a trip that is open says so', async ({

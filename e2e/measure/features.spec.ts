@@ -14,6 +14,7 @@ import {
   choose,
   figure,
   MUNICH,
+  onboard,
   openTab,
   reviewScreen,
   shown,
@@ -34,6 +35,7 @@ for (const history of ['day', 'decade']) {
   test(`features with a ${history} of history`, async ({ page }) => {
     test.setTimeout(1_200_000);
     await loadHistory(page, history);
+    await onboard(page, 'Not now');
     const figures = { history };
     async function time(name, act, result) {
       await page.waitForTimeout(1500);

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { button } from '../support/journey';
 
-/** Puts a benchmark history in place of the browser build's own, then goes through onboarding. */
+/** Puts a benchmark history in place of the browser build's own. */
 export async function loadHistory(page: Page, history: string): Promise<void> {
   const path = execFileSync(
     'node',
@@ -44,8 +44,4 @@ export async function loadHistory(page: Page, history: string): Promise<void> {
       await writer.close();
     }
   });
-  await page.goto('/');
-  await button(page, 'Continue').click();
-  await button(page, 'Not now').click();
-  await button(page, 'Start Trip').waitFor();
 }

@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { button, openTab, reviewScreen } from '../support/journey';
+import { button, onboard, openTab, reviewScreen } from '../support/journey';
 import { loadHistory } from './loadHistory';
 import { test } from './onDisk';
 
@@ -20,6 +20,7 @@ for (const history of ['day', 'decade']) {
   test(`screens with a ${history} of history`, async ({ page }) => {
     test.setTimeout(900_000);
     await loadHistory(page, history);
+    await onboard(page, 'Not now');
     const appears = (selector, pattern = '') =>
       page.waitForFunction(
         ([css, text]) =>

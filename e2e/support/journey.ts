@@ -24,6 +24,16 @@ export const openTab = (page: Page, name: string): Promise<void> =>
 export const choose = (page: Page, name: string | RegExp): Promise<void> =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
+export async function onboard(
+  page: Page,
+  answer: 'Allow location' | 'Not now' = 'Allow location'
+): Promise<void> {
+  await page.goto('/');
+  await button(page, 'Continue').click();
+  await button(page, answer).click();
+  await expect(button(page, 'Start Trip')).toBeVisible();
+}
+
 /** A fresh install, through onboarding with precise location granted. */
 export async function install(
   page: Page,
@@ -35,10 +45,7 @@ export async function install(
     .context()
     .setGeolocation({ latitude: place.lat, longitude: place.lon, accuracy: 8 });
   await page.clock.install({ time });
-  await page.goto('/');
-  await button(page, 'Continue').click();
-  await button(page, 'Allow location').click();
-  await expect(button(page, 'Start Trip')).toBeVisible();
+  await onboard(page);
 }
 
 export async function startTrip(page: Page): Promise<void> {
