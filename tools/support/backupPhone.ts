@@ -19,6 +19,8 @@ import { createFolderFiles } from './folderFiles';
 import { createNodeCopies } from './nodeConnection';
 import { openJournal, type Journal } from './testJournal';
 
+export const LIVE_DATABASE = 'live.db';
+
 /** One install of the app: a database and files in a folder, and the real backup service. */
 export interface BackupPhone {
   folder: string;
@@ -51,7 +53,7 @@ export async function openBackupPhone(
   drives: DriveChoice[]
 ): Promise<BackupPhone> {
   mkdirSync(folder, { recursive: true });
-  const journal = await openJournal(join(folder, 'live.db'));
+  const journal = await openJournal(join(folder, LIVE_DATABASE));
   const { db, clock } = journal;
   const files = createFolderFiles(folder);
   const secrets = new Map<string, string>();

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -8,6 +8,7 @@ import { createStandInDrive } from '@/shared/drive/standInDrive';
 
 import {
   choiceOf,
+  LIVE_DATABASE,
   openBackupPhone,
   sha256,
   type BackupPhone,
@@ -26,8 +27,8 @@ export interface WatchedDrive extends DriveProvider {
 /** Two drives, and any number of phones that can reach them. */
 export interface BackupWorld {
   drives: WatchedDrive[];
-  /** A fresh install, connected to that drive. */
-  newPhone(driveIndex?: number): Promise<BackupPhone>;
+  /** A fresh install, or one with a copy of this database, connected to that drive. */
+  newPhone(driveIndex?: number, databasePath?: string): Promise<BackupPhone>;
   /** With a passphrase, and a trip that has these originals. */
   usedPhone(originals?: Uint8Array[]): Promise<BackupPhone>;
   close(): Promise<void>;
@@ -69,11 +70,13 @@ export function createBackupWorld(): BackupWorld {
   );
   const phones: BackupPhone[] = [];
 
-  async function newPhone(driveIndex = 0): Promise<BackupPhone> {
-    const phone = await openBackupPhone(
-      join(root, `phone${phones.length}`),
-      choices
-    );
+  async function newPhone(
+    driveIndex = 0,
+    databasePath?: string
+  ): Promise<BackupPhone> {
+    const folder = join(root, `phone${phones.length}`);
+    if (databasePath) cpSync(databasePath, join(folder, LIVE_DATABASE));
+    const phone = await openBackupPhone(folder, choices);
     phones.push(phone);
     await phone.service.connect(choices[driveIndex], async () => false);
     return phone;

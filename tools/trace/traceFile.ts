@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { basename, extname } from 'node:path';
 
 import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
-import { readTracks } from '@/features/import/lib/readTracks';
+import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
 import type { Database } from '@/shared/db/database';
 import { openJournal } from '@tools/support/testJournal';
 
@@ -13,20 +13,26 @@ import { readTrace, type Trace } from './readTrace';
 
 const FIX_LOG_EXTENSIONS = ['.csv', '.tsv', '.txt', '.log', ''];
 
+export async function readTrackFile(path: string): Promise<TrackSet> {
+  const handle = await open(path);
+  return readTracks({
+    name: basename(path),
+    sizeBytes: statSync(path).size,
+    read: async (offset, length) =>
+      (await handle.read(Buffer.alloc(length), 0, length, offset)).buffer,
+  }).finally(() => handle.close());
+}
+
 /** What the Import screen does, with its switch off. */
 export async function importFile(
   db: Database,
   path: string,
   importedAt: number
 ): Promise<void> {
-  const handle = await open(path);
-  const tracks = await readTracks({
-    name: basename(path),
-    sizeBytes: statSync(path).size,
-    read: async (offset, length) =>
-      (await handle.read(Buffer.alloc(length), 0, length, offset)).buffer,
-  }).finally(() => handle.close());
-  await storeTracks(db, tracks, { importedAt, joinsGaps: false });
+  await storeTracks(db, await readTrackFile(path), {
+    importedAt,
+    joinsGaps: false,
+  });
   await settleImports(db);
 }
 
