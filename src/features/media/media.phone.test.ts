@@ -6,6 +6,7 @@ import { haversineM, offsetBy } from '@/shared/geo/sphere';
 import { HOUR_MS, MINUTE_MS } from '@/shared/time/clock';
 import { HOME, START_TS, walkEast } from '@tools/support/fixes';
 import { installPhotoPhone } from '@tools/support/media/fakePhotoPhone';
+import { readPicture } from '@tools/support/media/fakePhotoServices';
 import { makeGeotaggedVideo, PLACE_TEXT } from '@tools/support/media/makeVideo';
 import { openJournal } from '@tools/support/testJournal';
 
@@ -110,7 +111,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       sha256: createHash('sha256').update(video).digest('hex'),
     });
     expect(
-      [first, second].map(({ thumbUri }) => JSON.parse(stored(thumbUri)))
+      [first, second].map(({ thumbUri }) => readPicture(stored(thumbUri)))
     ).toEqual([
       { width: 768, height: 1024, format: 'jpeg' },
       { width: 576, height: 1024, format: 'jpeg' },
@@ -130,11 +131,20 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.filesIn('Documents')).toHaveLength(2);
   });
 
-  test('a full disk leaves nothing', async () => {
-    phone.addAsset('a.jpg', photo(), START_TS);
-    phone.disk.isFull = true;
-    expect(await addAll()).toHaveLength(1);
-    expect([await items(), phone.filesIn('Documents')]).toEqual([[], []]);
+  test.each(['isFull', 'fillsUpAtPicture'])(
+    'a disk that %s leaves nothing',
+    async (trouble) => {
+      phone.addAsset('a.jpg', photo(), START_TS);
+      phone.disk[trouble] = true;
+      expect(await addAll()).toHaveLength(1);
+      expect([await items(), phone.filesIn('.')]).toEqual([[], ['DCIM/a.jpg']]);
+    }
+  );
+
+  test('a video with no frame at its very start is added', async () => {
+    phone.addAsset('a.mp4', 'starts late', START_TS);
+    expect(await addAll()).toEqual([]);
+    expect(await items()).toHaveLength(1);
   });
 
   test('the share sheet gets clean copies, which are then cleared up', async () => {
@@ -152,7 +162,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       'image/jpeg',
       'video/mp4',
     ]);
-    expect(JSON.parse(still.bytes)).toEqual({
+    expect(readPicture(still.bytes)).toEqual({
       width: 3024,
       height: 4032,
       format: 'jpeg',
@@ -241,22 +251,49 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       expect(await camera.capture()).toBe('refused');
     });
 
-    if (os === 'android') {
-      test('a shot taken while the app was closed is kept, through a full disk', async () => {
-        phone.disk.isFull = true;
-        const asked = new Promise((resolve) =>
-          useOpenQuestion.subscribe(resolve)
-        );
-        const recovering = recoverCapture(kit);
-        const question = await asked;
-        expect(question.detail).toMatch(/storage is full/);
-        phone.disk.isFull = false;
-        question.answer(null);
-        await recovering;
-        expect(await items()).toHaveLength(1);
-        expect(phone.filesIn('Caches')).toEqual([]);
-      });
-    }
+    const nextQuestion = () =>
+      new Promise((resolve) => useOpenQuestion.subscribe(resolve));
+
+    test('a shot left by a killed app is kept, through a full disk', async () => {
+      phone.leaveShot('left.jpeg', photo());
+      phone.disk.isFull = true;
+      const asked = nextQuestion();
+      const recovering = recoverCapture(kit);
+      const question = await asked;
+      expect(question.detail).toMatch(/storage is full/);
+      phone.disk.isFull = false;
+      question.answer(null);
+      await recovering;
+      expect(await items()).toHaveLength(1);
+      expect(phone.filesIn('Caches')).toEqual([]);
+    });
+
+    test('each left shot is kept once, at the place of its own time', async () => {
+      phone.leaveShot('one.jpeg', photo(), START_TS + 200_000);
+      phone.leaveShot('two.mp4', 'clip');
+      phone.leaveShot('never taken.jpeg', '');
+      await Promise.all([recoverCapture(kit), recoverCapture(kit)]);
+      const [still, video, ...rest] = await items();
+      expect([still.kind, video.kind, rest]).toEqual(['photo', 'video', []]);
+      expect(haversineM(still, walkEast(200, 210)[0])).toBeLessThan(1);
+      expect(phone.assets).toHaveLength(2);
+    });
+
+    test('a shot from an earlier trip goes to the library alone', async () => {
+      phone.leaveShot('old.jpeg', photo(), START_TS);
+      const asked = nextQuestion();
+      await recoverCapture(kit);
+      const question = await asked;
+      question.answer(null);
+      expect(question.title).toBe('Saved to your library, but not to the trip');
+      expect([await items(), phone.assets.length]).toEqual([[], 1]);
+    });
+
+    test('a shot that is being saved is not recovered as well', async () => {
+      phone.shot.name = 'fresh.jpg';
+      await camera.capture();
+      expect(await camera.recover()).toEqual([]);
+    });
   });
 
   test('the file store keeps cache/ apart, and leaves other caches alone', async () => {

@@ -1,10 +1,8 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
   VideoExportPreset,
-  type ImagePickerAsset,
   type MediaType,
 } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
@@ -17,19 +15,29 @@ const MEDIA_TYPES: Record<MediaKind, MediaType> = {
   photo: 'images',
   video: 'videos',
 };
+/** All that the picker gives its camera's videos. */
+const VIDEO_EXTENSIONS = ['mov', 'mp4'];
 const ANDROID_11 = 30;
+/** Within the system's cache. A shot stays there until it is discarded. */
+const SHOTS_FOLDER = 'ImagePicker';
+
+/** The shots that this process has handed out, by file name. */
+const handedOut = new Set<string>();
+let isCameraOpen = false;
 
 async function maySaveToLibrary(): Promise<boolean> {
   if (Platform.OS === 'android' && Platform.Version >= ANDROID_11) return true;
   return (await requestPermissionsAsync(true)).granted;
 }
 
-function toCapture({ uri, type, duration }: ImagePickerAsset): Capture {
-  const file = new File(uri);
+function toCapture(file: File, duration?: number | null): Capture {
+  const { uri, name } = file;
+  const original = originalAt(uri);
   const durationMs = duration ? Math.round(duration) : null;
+  handedOut.add(name);
   return {
-    ...originalAt(uri),
-    kind: type === 'video' ? 'video' : 'photo',
+    ...original,
+    kind: VIDEO_EXTENSIONS.includes(original.extension) ? 'video' : 'photo',
     // iOS writes no date into a shot. The file was last written as the shot ended.
     captureTs: (file.lastModified ?? Date.now()) - (durationMs ?? 0),
     durationMs,
@@ -47,20 +55,32 @@ export const deviceCamera: Camera = {
   needsKind: Platform.OS === 'android',
 
   async capture(kind) {
+    // Android's picker then never answers, and reports each later call as cancelled.
+    if (isCameraOpen)
+      throw new Error(
+        'The camera has not come back from an earlier shot. Use the phone’s own camera for now, and add those shots once the trip is finished.'
+      );
     if (!(await requestCameraPermissionsAsync()).granted) return 'refused';
+    isCameraOpen = true;
     const { assets } = await launchCameraAsync({
       mediaTypes: kind ? [MEDIA_TYPES[kind]] : Object.values(MEDIA_TYPES),
       // With any other values the shot is compressed again.
       quality: 1,
       allowsEditing: false,
       videoExportPreset: VideoExportPreset.Passthrough,
-    });
-    return assets ? toCapture(assets[0]) : 'cancelled';
+    }).finally(() => (isCameraOpen = false));
+    if (!assets) return 'cancelled';
+    return toCapture(new File(assets[0].uri), assets[0].duration);
   },
 
+  // Not `getPendingResultAsync`, which files a late result under a key that nothing reads.
   async recover() {
-    const result = await getPendingResultAsync();
-    if (result && 'code' in result) throw new Error(result.message);
-    return result?.assets ? toCapture(result.assets[0]) : null;
+    const folder = new Directory(Paths.cache, SHOTS_FOLDER);
+    return (folder.exists ? folder.list() : []).flatMap((entry) =>
+      // Android makes an empty file before its camera opens.
+      entry instanceof File && entry.size > 0 && !handedOut.has(entry.name)
+        ? toCapture(entry)
+        : []
+    );
   },
 };

@@ -15,5 +15,5 @@ export const deviceCamera: Camera = {
       discard: async () => undefined,
     };
   },
-  recover: async () => null,
+  recover: async () => [],
 };

@@ -1,3 +1,4 @@
+import { copyAsync } from 'expo-file-system/legacy';
 import {
   addListener,
   Asset,
@@ -9,11 +10,36 @@ import {
   requestPermissionsAsync,
   type GranularPermission,
 } from 'expo-media-library';
+import { Platform } from 'react-native';
+
+import { deviceFileToWrite } from '@/shared/files/deviceFiles';
+import { extensionOf } from '@/shared/files/fileStore';
 
 import { originalAt } from './originalAt';
-import type { PhotoLibrary } from './photoTypes';
+import type { Original, PhotoLibrary } from './photoTypes';
 
 const PHOTOS_AND_VIDEOS: GranularPermission[] = ['photo', 'video'];
+
+function explainWithheld(cause: unknown): never {
+  throw new Error(
+    'The library could not hand over the original. Check that the phone has room for it. If it is kept in the cloud, connect to the internet and try again.',
+    { cause }
+  );
+}
+
+/**
+ * Not by `getUri`, which gives a trimmed video untrimmed, at a path that iOS 18 and
+ * later may not let the app read. Only the legacy copy takes a library id.
+ */
+async function openOnIos(id: string): Promise<Original> {
+  return {
+    extension: extensionOf(await new Asset(id).getFilename()),
+    copyTo: (path) =>
+      copyAsync({ from: id, to: deviceFileToWrite(path).uri }).catch(
+        explainWithheld
+      ),
+  };
+}
 
 export const deviceLibrary: PhotoLibrary = {
   limitedWording: {
@@ -65,19 +91,14 @@ export const deviceLibrary: PhotoLibrary = {
     try {
       return await new Asset(id).getCreationTime();
     } catch {
-      // The library's only way to say that it has no such item.
+      // This is how iOS says that it has no such item.
       return null;
     }
   },
 
-  async open(id) {
-    try {
-      return originalAt(await new Asset(id).getUri());
-    } catch (cause) {
-      throw new Error(
-        'The library could not hand over the original. If it is kept in the cloud, connect to the internet and try again.',
-        { cause }
-      );
-    }
-  },
+  open: (id) =>
+    (Platform.OS === 'ios'
+      ? openOnIos(id)
+      : new Asset(id).getUri().then(originalAt)
+    ).catch(explainWithheld),
 };

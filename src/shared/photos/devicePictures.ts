@@ -1,8 +1,13 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { Platform } from 'react-native';
 
-import { deviceFile, deviceFileToWrite } from '@/shared/files/deviceFiles';
+import {
+  deviceFile,
+  deviceFileToWrite,
+  readRange,
+} from '@/shared/files/deviceFiles';
 import { extensionOf } from '@/shared/files/fileStore';
 
 import { fitWithin } from './fitWithin';
@@ -12,6 +17,26 @@ import {
   THUMBNAIL_QUALITY,
   type Pictures,
 } from './photoTypes';
+
+const PAST_ANY_END_MS = 2 ** 31 - 1;
+const LAST_BYTES = {
+  [SaveFormat.JPEG]: [0xff, 0xd9],
+  [SaveFormat.PNG]: [0x60, 0x82],
+};
+
+/** Android reports a picture as saved when the disk filled up in mid-write. */
+function isCutShort(file: File, format: keyof typeof LAST_BYTES): boolean {
+  if (Platform.OS !== 'android') return false;
+  const end = readRange(file, Math.max(0, file.size - 2), 2);
+  return LAST_BYTES[format].some((byte, index) => byte !== end[index]);
+}
+
+/** iOS fails where no frame starts at exactly 0, and takes the nearest only for a time past the end. */
+function stillOf(videoUri: string): Promise<{ uri: string }> {
+  return getThumbnailAsync(videoUri).catch(() =>
+    getThumbnailAsync(videoUri, { time: PAST_ANY_END_MS })
+  );
+}
 
 /** The manipulator turns a picture upright as it loads it. */
 async function redraw(
@@ -32,8 +57,12 @@ async function redraw(
     }
     const format =
       extensionOf(toPath) === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-    const saved = await image.saveAsync({ format, compress });
-    await new File(saved.uri).move(deviceFileToWrite(toPath));
+    const saved = new File((await image.saveAsync({ format, compress })).uri);
+    if (isCutShort(saved, format)) {
+      saved.delete();
+      throw new Error('There is not enough space for the picture.');
+    }
+    await saved.move(deviceFileToWrite(toPath));
   } finally {
     for (const object of held) object.release();
   }
@@ -42,7 +71,7 @@ async function redraw(
 export const devicePictures: Pictures = {
   async writeThumbnail(path, kind, toPath) {
     const { uri } = deviceFile(path);
-    const still = kind === 'video' ? await getThumbnailAsync(uri) : null;
+    const still = kind === 'video' ? await stillOf(uri) : null;
     try {
       await redraw(still?.uri ?? uri, toPath, THUMBNAIL_PX, THUMBNAIL_QUALITY);
     } finally {

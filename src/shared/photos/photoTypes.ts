@@ -49,8 +49,8 @@ export interface Camera {
   /** Whether the user must choose between a photo and a video before it opens. */
   needsKind: boolean;
   capture(kind?: MediaKind): Promise<Capture | 'cancelled' | 'refused'>;
-  /** A shot taken while the system had closed the app. */
-  recover(): Promise<Capture | null>;
+  /** The shots that had no home yet when the system closed the app. Each comes once. */
+  recover(): Promise<Capture[]>;
 }
 
 export const THUMBNAIL_PX = 1024;

@@ -2,7 +2,12 @@ const fs = require('node:fs');
 const { extname, join } = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
 
-const MIME_TYPES = { '.jpg': 'image/jpeg', '.mp4': 'video/mp4' };
+const MIME_TYPES = {
+  '.jpg': 'image/jpeg',
+  '.jpeg': 'image/jpeg',
+  '.mov': 'video/quicktime',
+  '.mp4': 'video/mp4',
+};
 
 /** The native half of expo-file-system on a real folder, as strict as its Swift and Kotlin. */
 exports.createFakeFileSystem = function (root, disk) {

@@ -6,9 +6,11 @@ const { fileURLToPath, pathToFileURL } = require('node:url');
 
 const { createFakeFileSystem } = require('./fakeFileSystem');
 const {
+  createFakeLegacyFiles,
   createFakeLibrary,
   createFakeManipulator,
   createFakePicker,
+  createFakeThumbnailer,
 } = require('./fakePhotoServices');
 
 /**
@@ -22,12 +24,17 @@ exports.installPhotoPhone = function (os) {
     disk: {},
     reset() {
       for (const path of phone.filesIn('.')) fs.rmSync(join(root, path));
-      Object.assign(phone.disk, { isFull: false, openCount: 0 });
+      Object.assign(phone.disk, {
+        isFull: false,
+        fillsUpAtPicture: false,
+        openCount: 0,
+      });
       Object.assign(phone, {
         access: 'all',
         answer: 'all',
         hasCamera: true,
         assets: [],
+        selectMore: async () => {},
         shot: null,
         shared: [],
         scanCount: 0,
@@ -50,6 +57,11 @@ exports.installPhotoPhone = function (os) {
         })
         .filter((entry) => entry.isFile())
         .map(({ parentPath, name }) => relative(root, join(parentPath, name))),
+    leaveShot(name, bytes, ts = phone.nowTs) {
+      const uri = phone.writeFile(`Caches/ImagePicker/${name}`, bytes);
+      fs.utimesSync(fileURLToPath(uri), ts / 1000, ts / 1000);
+      return uri;
+    },
     addAsset(name, bytes, creationTime, more) {
       const id = `${os === 'ios' ? 'ph://' : 'content://media/'}${phone.assets.length}`;
       const mediaType = /\.(mp4|mov|webm)$/i.test(name) ? 'video' : 'image';
@@ -71,14 +83,10 @@ exports.installPhotoPhone = function (os) {
     'expo-image-manipulator/src/NativeImageManipulatorModule':
       createFakeManipulator(phone),
     'expo-image-picker/src/ExponentImagePicker': createFakePicker(phone),
-    'expo-video-thumbnails/build/ExpoVideoThumbnails': {
-      getThumbnail: async () => ({
-        uri: phone.writeFile(
-          'Caches/still.jpg',
-          '{"width":1080,"height":1920}'
-        ),
-      }),
-    },
+    'expo-video-thumbnails/build/ExpoVideoThumbnails':
+      createFakeThumbnailer(phone),
+    'expo-file-system/src/legacy/ExponentFileSystem':
+      createFakeLegacyFiles(phone),
     'expo-sharing/build/SharingNativeModule': {
       async shareAsync(uri, { mimeType }) {
         phone.shared.push({
@@ -89,6 +97,8 @@ exports.installPhotoPhone = function (os) {
     },
     'react-native-quick-crypto': require('node:crypto'),
   };
+  // The preset replaces this one with calls that do nothing.
+  jest.dontMock('expo-file-system/legacy');
   for (const [name, native] of Object.entries(natives))
     jest.doMock(
       require.resolve(

@@ -1,11 +1,45 @@
+const { Buffer } = require('node:buffer');
 const fs = require('node:fs');
-const { extname } = require('node:path');
+const { basename, extname } = require('node:path');
 const { fileURLToPath } = require('node:url');
 
 const read = (uri) => fs.readFileSync(fileURLToPath(uri));
+const rowOf = (phone, id) => phone.assets.find((row) => row.id === id);
+
+const PICTURE_ENDS = { jpeg: [0xff, 0xd9], png: [0x60, 0x82] };
+
+/** What the fake manipulator saved. */
+exports.readPicture = (bytes) => JSON.parse(bytes.subarray(0, -2));
+
+/** The native half of expo-file-system's legacy module, which copies from iOS's library. */
+exports.createFakeLegacyFiles = (phone) => ({
+  async copyAsync({ from, to }) {
+    const row = from.startsWith('ph://') && rowOf(phone, from);
+    if (!row || row.isOutOfReach || phone.disk.isFull)
+      throw new Error(`Failed to copy photo library asset: ${from}`);
+    fs.writeFileSync(fileURLToPath(to), read(row.uri), { flag: 'wx' });
+  },
+});
+
+/** The native half of expo-video-thumbnails. */
+exports.createFakeThumbnailer = (phone) => ({
+  async getThumbnail(uri, { time = 0 }) {
+    const needsExactFrame = phone.os === 'ios' && time < 3_600_000;
+    if (needsExactFrame && read(uri).includes('starts late'))
+      throw new Error('This media cannot be used.');
+    return {
+      uri: phone.writeFile(
+        'Caches/VideoThumbnails/still.jpg',
+        '{"width":1080,"height":1920}'
+      ),
+    };
+  },
+});
 
 /** The native half of expo-media-library. */
 exports.createFakeLibrary = function (phone) {
+  const listeners = new Set();
+
   function permission() {
     const granted = ['all', 'limited'].includes(phone.access);
     return {
@@ -15,8 +49,7 @@ exports.createFakeLibrary = function (phone) {
     };
   }
 
-  /** Android's default asks for audio too, which the manifest lacks. */
-  function checkKinds(writeOnly, kinds = ['audio']) {
+  function checkKinds(writeOnly, kinds = []) {
     if (phone.os === 'android' && !writeOnly && kinds.includes('audio'))
       throw new Error('It is not declared in AndroidManifest.');
   }
@@ -25,17 +58,25 @@ exports.createFakeLibrary = function (phone) {
     constructor(id) {
       this.id = id;
     }
-    get row() {
-      const row = phone.assets.find(({ id }) => id === this.id);
-      if (!row || !permission().granted) throw new Error('Asset not found');
-      return row;
+    get visibleRow() {
+      return permission().granted ? rowOf(phone, this.id) : undefined;
     }
-    getCreationTime = async () => this.row.creationTime;
-    getLocation = async () => this.row.location ?? null;
+    get row() {
+      if (!this.visibleRow) throw new Error('Asset not found');
+      return this.visibleRow;
+    }
+    getCreationTime = async () =>
+      (phone.os === 'ios' ? this.row : this.visibleRow)?.creationTime ?? null;
+    getFilename = async () => basename(fileURLToPath(this.row.uri));
+    getLocation = async () => {
+      const { mediaType, location = null } = this.row;
+      return phone.os === 'android' && mediaType === 'video' ? null : location;
+    };
     getUri = async () => {
       if (this.row.isOutOfReach) throw new Error('PHPhotosErrorDomain 3164');
+      // The right to read a video's path ends with the native call that found it.
       const isIosVideo = phone.os === 'ios' && this.row.mediaType === 'video';
-      return this.row.uri + (isIosVideo ? '#YnBsaXN0MDA=' : '');
+      return isIosVideo ? 'file:///unreadable/IMG.MOV#YnBsaXN0' : this.row.uri;
     };
     static async create(uri) {
       if (phone.os === 'ios' && !permission().granted)
@@ -71,7 +112,16 @@ exports.createFakeLibrary = function (phone) {
     Asset,
     Query,
     Album: class {},
-    addListener: () => ({ remove() {} }),
+    addListener(_, listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    /** iOS answers as its picker opens, and Android as it closes. */
+    async presentPermissionsPicker() {
+      const choosing = phone.selectMore();
+      if (phone.os === 'android') return choosing;
+      void choosing.then(() => listeners.forEach((listener) => listener()));
+    },
     async getPermissionsAsync(writeOnly, kinds) {
       checkKinds(writeOnly, kinds);
       return permission();
@@ -103,12 +153,18 @@ exports.createFakeManipulator = function (phone) {
           return held({
             width,
             height,
-            saveAsync: async ({ format }) => ({
-              uri: phone.writeFile(
-                `Caches/ImageManipulator/made.${format}`,
-                JSON.stringify({ width, height, format })
-              ),
-            }),
+            async saveAsync({ format }) {
+              const { fillsUpAtPicture } = phone.disk;
+              if (fillsUpAtPicture && phone.os === 'ios')
+                throw new Error('Writing image data to the file has failed');
+              const bytes = Buffer.concat([
+                Buffer.from(JSON.stringify({ width, height, format })),
+                // Android drops the encoder's word that it failed.
+                Buffer.from(fillsUpAtPicture ? [] : PICTURE_ENDS[format]),
+              ]);
+              const path = `Caches/ImageManipulator/made.${format}`;
+              return { uri: phone.writeFile(path, bytes) };
+            },
           });
         },
       });
@@ -119,23 +175,22 @@ exports.createFakeManipulator = function (phone) {
 
 /** The native half of expo-image-picker. */
 exports.createFakePicker = function (phone) {
-  function takeShot() {
-    const { shot } = phone;
-    phone.shot = null;
-    if (!shot) return null;
-    const { name, bytes, ...facts } = shot;
-    const uri = phone.writeFile(`Caches/ImagePicker/${name}`, bytes);
-    fs.utimesSync(fileURLToPath(uri), phone.nowTs / 1000, phone.nowTs / 1000);
-    return { canceled: false, assets: [{ uri, ...facts }] };
-  }
+  const CANCELLED = { canceled: true, assets: null };
+  let isPickerOpen = false;
   return {
     requestCameraPermissionsAsync: async () => ({ granted: phone.hasCamera }),
     async launchCameraAsync(options) {
       phone.cameraOptions = options;
-      return takeShot() ?? { canceled: true, assets: null };
+      const { shot } = phone;
+      phone.shot = null;
+      if (!shot || isPickerOpen) return CANCELLED;
+      const { name, bytes, losesActivity, ...facts } = shot;
+      const uri = phone.leaveShot(name, bytes);
+      // Android's callback goes with the activity, and the result is never pending.
+      isPickerOpen = Boolean(losesActivity);
+      if (losesActivity) await new Promise(() => {});
+      return { canceled: false, assets: [{ uri, ...facts }] };
     },
-    ...(phone.os === 'android' && {
-      getPendingResultAsync: async () => takeShot(),
-    }),
+    getPendingResultAsync: async () => null,
   };
 };

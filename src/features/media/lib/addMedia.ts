@@ -101,10 +101,13 @@ export async function keepCapture(
   const libraryId = saved.status === 'fulfilled' ? saved.value : null;
   try {
     if (!trip) throw new Error('The trip has ended.');
-    const [place = null] =
+    const points =
       trip.state === 'recording'
         ? await kit.db.read((reader) => readRouteEnd(reader, trip.id))
         : [];
+    // Newest first. The trip may have moved on since a recovered shot.
+    const endTs = capture.captureTs + (capture.durationMs ?? 0);
+    const place = points.find(({ ts }) => ts <= endTs) ?? null;
     await addOriginal(kit, trip.id, capture, { ...capture, libraryId, place });
   } catch (error) {
     return { keptIn: libraryId ? 'library' : 'neither', error };

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
@@ -39,15 +40,28 @@ async function keepOrExplain(
   await capture.discard();
 }
 
-/** Android can close the app while its camera is open. */
+/** The system can close the app while the camera is open, or before a shot is saved. */
 export async function recoverCapture(kit: MediaKit): Promise<void> {
-  const capture = await deviceCamera.recover();
-  if (capture)
-    await keepOrExplain(kit, await kit.db.read(readOpenTrip), capture);
+  for (const capture of await deviceCamera.recover()) {
+    const trip = await kit.db.read(readOpenTrip);
+    const isItsTrip = trip !== null && trip.startTs <= capture.captureTs;
+    await keepOrExplain(kit, isItsTrip ? trip : null, capture);
+  }
 }
 
 export function useCamera(trip: Trip): { run(): void; busy: boolean } {
   const kit = useMediaKit();
+  // Once for each mount of the app: Android can drop the screens alone, and then no launch work runs.
+  useQuery({
+    queryKey: ['recovered-shots'],
+    gcTime: Infinity,
+    async queryFn() {
+      await recoverCapture(kit).catch((error) =>
+        tell('Could not save an earlier shot', explainError(error))
+      );
+      return null;
+    },
+  });
   return useAction('Could not use the camera', async () => {
     const kind = deviceCamera.needsKind
       ? await ask<'photo' | 'video'>({
