@@ -22,6 +22,8 @@ export function Picture({
     <Image
       source={uri ? { uri } : null}
       contentFit={fit}
+      // A phone's screen reader skips an image that has a label alone.
+      accessible={label !== ''}
       accessibilityLabel={label}
       // A copy cached on disk would outlive the item's deletion.
       cachePolicy="memory"

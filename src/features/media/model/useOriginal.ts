@@ -3,14 +3,21 @@ import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { uniqueName } from '@/entities/media/lib/mediaFiles';
 import type { MediaItem } from '@/entities/media/lib/mediaItem';
 import { OriginalsContext } from '@/entities/media/model/OriginalsContext';
+import { isTrouble } from '@/shared/drive/driveProvider';
 import { CACHE_FOLDER, extensionOf } from '@/shared/files/fileStore';
+import { explainError } from '@/shared/ui/useAction';
 
 import { useMediaKit } from './useMediaKit';
 
 export type OriginalState =
   | { status: 'ready'; path: string }
   | { status: 'fetching' }
-  | { status: 'unavailable'; retry(): void };
+  | {
+      status: 'unavailable';
+      /** Null when the drive is out of reach. */
+      reason: string | null;
+      retry(): void;
+    };
 
 /** An offloaded original is fetched into the cache, and stays there only while it is shown. */
 export function useOriginal({
@@ -38,8 +45,12 @@ export function useOriginal({
       stop.signal.aborted || setFetched({ ...state, id });
     const fetching = fetchOriginal(path, stop.signal).then(
       () => show({ status: 'ready', path }),
-      () =>
-        show({ status: 'unavailable', retry: () => setAttempt(attempt + 1) })
+      (error) =>
+        show({
+          status: 'unavailable',
+          reason: isTrouble(error, 'unreachable') ? null : explainError(error),
+          retry: () => setAttempt(attempt + 1),
+        })
     );
     return () => {
       stop.abort();

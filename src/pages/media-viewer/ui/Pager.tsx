@@ -33,6 +33,7 @@ export function Pager({
   return (
     <>
       <View
+        testID="pager"
         className="flex-1 overflow-hidden bg-scrim"
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >

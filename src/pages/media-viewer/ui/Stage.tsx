@@ -44,8 +44,12 @@ export function Stage({ item, label, original }: Props): ReactElement {
         {original?.status === 'unavailable' && (
           <Notice
             urgent
-            icon={CloudOff}
-            text="Original unavailable offline"
+            icon={original.reason ? TriangleAlert : CloudOff}
+            text={
+              original.reason
+                ? `Original unavailable. ${original.reason}`
+                : 'Original unavailable offline'
+            }
             action={{ label: 'Try again', onPress: original.retry }}
           />
         )}
