@@ -43,7 +43,7 @@ async function openOnIos(id: string): Promise<Original> {
 
 export const deviceLibrary: PhotoLibrary = {
   limitedWording: {
-    text: 'Fog Map sees only the photos that you selected.',
+    text: 'Fog Map sees only your selected photos.',
     action: 'Select more',
   },
 

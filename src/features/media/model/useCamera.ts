@@ -77,7 +77,7 @@ export function useCamera(trip: Trip): { run(): void; busy: boolean } {
     if (capture === 'cancelled') return;
     if (capture !== 'refused') return keepOrExplain(kit, trip, capture);
     const wantsSettings = await confirm({
-      title: 'Fog Map may not use the camera',
+      title: 'Camera access is off',
       detail: 'Allow it in Settings. Your trip keeps recording.',
       label: 'Open Settings',
     });

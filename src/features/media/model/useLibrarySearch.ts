@@ -11,8 +11,13 @@ import { useMediaKit } from './useMediaKit';
 
 const FINDERS = { days: listTripDays, route: suggestPhotos };
 
+const isClosed = (access?: LibraryAccess) =>
+  access === 'unasked' || access === 'refused';
+
 export interface LibrarySearch {
   found: UseQueryResult<{ access: LibraryAccess; assets: LibraryAsset[] }>;
+  /** The library is closed to the app, so there is nothing to add. */
+  needsAccess: boolean;
   /** Null for a search that is too quick to report any. */
   progress: number | null;
   requestAccess(): void;
@@ -33,8 +38,7 @@ export function useLibrarySearch(
     gcTime: 0,
     async queryFn({ signal }) {
       const access = await library.access();
-      if (access === 'unasked' || access === 'refused')
-        return { access, assets: [] };
+      if (isClosed(access)) return { access, assets: [] };
       const assets = await FINDERS[by](kit, trip, (share) => {
         if (signal.aborted) throw new Error('The search was stopped.');
         setProgress(share);
@@ -64,5 +68,11 @@ export function useLibrarySearch(
         'Only photos and videos that this browser can show can be added.'
       );
   });
-  return { found, progress, requestAccess: request.run, chooseMore };
+  return {
+    found,
+    needsAccess: isClosed(found.data?.access),
+    progress,
+    requestAccess: request.run,
+    chooseMore,
+  };
 }

@@ -102,7 +102,7 @@ function NoAssets({
       return (
         <StateMessage
           icon={Lock}
-          title="Fog Map may not see your photos"
+          title="Photo access is off"
           detail="Allow access to photos and videos in Settings, then come back."
           action={{
             label: 'Open Settings',

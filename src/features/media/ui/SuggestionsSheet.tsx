@@ -122,12 +122,14 @@ function Suggestions({
           detail: `Photos appear here if they were taken during the trip, within ${reach} of its route.`,
         }}
       />
-      <View
-        className="gap-2 border-t border-line px-4 pt-3"
-        style={{ paddingBottom: bottomPx }}
-      >
-        <AddButton choice={choice} />
-      </View>
+      {!search.needsAccess && (
+        <View
+          className="gap-2 border-t border-line px-4 pt-3"
+          style={{ paddingBottom: bottomPx }}
+        >
+          <AddButton choice={choice} />
+        </View>
+      )}
     </View>
   );
 }

@@ -29,8 +29,10 @@ test('the library is left alone until the user allows it', async () => {
   await openPicker('unasked');
   const allow = await screen.findByText('Allow access to photos');
   expect([phone.access, phone.scanCount]).toEqual(['unasked', 0]);
+  expect(screen.queryByText('Add to trip')).toBeNull();
   fireEvent.press(allow);
   expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
+  expect(screen.getByText('Add to trip')).toBeVisible();
   expect(screen.queryByText('Select more')).toBeNull();
 });
 

@@ -36,7 +36,11 @@ function Picker({
   const search = useLibrarySearch(trip, 'days');
   const choice = useChoice(trip.id, search.found.data?.assets, onDone);
   return (
-    <Page title="Add media" back footer={<AddButton choice={choice} />}>
+    <Page
+      title="Add media"
+      back
+      footer={!search.needsAccess && <AddButton choice={choice} />}
+    >
       <Text tone="faint" className="px-4 pb-3">
         {`Photos and videos from ${dates}`}
       </Text>

@@ -77,10 +77,10 @@ const STEPS: Record<
     points: [
       [
         Footprints,
-        'With “Always” access, always-on can record with the app closed. Trips work without it.',
+        '“Always” access lets fog clear while the app is closed. Trips work without it.',
       ],
       [BatteryMedium, 'Recording in the background uses more battery.'],
-      [ToggleLeft, 'Always-on stays off until you turn it on from the map.'],
+      [ToggleLeft, 'It starts only when you turn on always-on from the map.'],
     ],
     accept: 'Allow “Always”',
   },
@@ -120,7 +120,7 @@ export function OnboardingPage(): ReactElement {
       style={{ paddingTop: top, paddingBottom: bottomPx }}
     >
       <PageBody>
-        <View className="mt-2 min-h-cover grow overflow-hidden rounded-sheet">
+        <View className="mt-2 min-h-emblem grow overflow-hidden rounded-sheet">
           <RouteCover pieces={STROLL} />
         </View>
         <View className="gap-2">
