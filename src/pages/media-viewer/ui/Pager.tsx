@@ -58,6 +58,8 @@ export function Pager({
               offset: at * width,
             })}
             onScroll={({ nativeEvent }) => {
+              // In a browser, a list that was just replaced reports once more, from 0.
+              if (nativeEvent.layoutMeasurement.width === 0) return;
               const to = Math.round(nativeEvent.contentOffset.x / width);
               if (to !== index && items[to]) onTurn(to);
             }}
