@@ -24,6 +24,7 @@ const location: Plugins = [
     },
   ],
   './plugins/withoutBackgroundFetch',
+  './plugins/withJavaScriptAtLaunch',
 ];
 
 const lockScreenTimer: Plugins = hasLockScreenTimer
