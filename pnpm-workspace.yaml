@@ -8,5 +8,6 @@ allowBuilds:
 nodeLinker: hoisted
 patchedDependencies:
   '@rnmapbox/maps': patches/@rnmapbox__maps.patch
+  expo-modules-core: patches/expo-modules-core.patch
   expo-sqlite: patches/expo-sqlite.patch
 verifyDepsBeforeRun: install
