@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { assertSameSet } from './assertSameSet';
-import { checkLocalModules, linkedAndroidFolders } from './autolinking';
+import { checkLocalModules, linkedAndroidProjects } from './autolinking';
 import { ANDROID_PERMISSIONS } from './expected';
+import { checkPatchesAreCompiled, patchedPaths } from './patches';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
@@ -35,9 +36,10 @@ export function mergedPermissions(
 
 export async function checkAndroidProject(hasTimer: boolean): Promise<void> {
   const app = await readAndroidManifestAsync(manifestIn('android/app'));
+  const projects = linkedAndroidProjects();
   const libraries = await Promise.all(
-    linkedAndroidFolders()
-      .map(manifestIn)
+    projects
+      .map(({ sourceDir }) => manifestIn(sourceDir))
       .filter(existsSync)
       .map(readAndroidManifestAsync)
   );
@@ -51,4 +53,5 @@ export async function checkAndroidProject(hasTimer: boolean): Promise<void> {
     "Android's system backup is on."
   );
   checkLocalModules('android', hasTimer);
+  checkPatchesAreCompiled(patchedPaths(), projects);
 }

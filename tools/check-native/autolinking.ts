@@ -7,16 +7,19 @@ import { readText } from './files';
 
 type Platform = 'apple' | 'android';
 
+export interface AndroidProject {
+  sourceDir: string;
+  /** A prebuilt library, which Gradle takes in place of the source. */
+  publication?: object;
+}
+
 interface ExpoModule {
   packageName: string;
-  projects?: { sourceDir: string }[];
+  projects?: AndroidProject[];
 }
 
 interface ReactNativeConfig {
-  dependencies: Record<
-    string,
-    { platforms: { android: { sourceDir: string } } }
-  >;
+  dependencies: Record<string, { platforms: { android: AndroidProject } }>;
 }
 
 /** Where each generated project tells autolinking to leave a module out. */
@@ -42,7 +45,7 @@ function linkedExpoModules(platform: Platform): ExpoModule[] {
   ]).modules;
 }
 
-export function linkedAndroidFolders(): string[] {
+export function linkedAndroidProjects(): AndroidProject[] {
   const { dependencies } = askAutolinking<ReactNativeConfig>([
     'react-native-config',
     '--platform',
@@ -51,7 +54,7 @@ export function linkedAndroidFolders(): string[] {
   return [
     ...linkedExpoModules('android').flatMap(({ projects }) => projects ?? []),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
-  ].map(({ sourceDir }) => sourceDir);
+  ];
 }
 
 export function checkLocalModules(platform: Platform, hasTimer: boolean): void {

@@ -2,6 +2,8 @@ import { mergedPermissions } from './androidProject';
 import { assertSameSet } from './assertSameSet';
 import { checkBundledModules } from './bundles';
 import { NEEDED_IN_BUNDLES } from './expected';
+import { checkJavaScriptStartsAtLaunch } from './iosLaunch';
+import { checkPatchesAreCompiled } from './patches';
 import { syntaxErrorLines } from './syntax';
 
 describe('syntax', () => {
@@ -67,4 +69,30 @@ test('a list must have all that is expected and no more', () => {
   expect(() => assertSameSet('Modes', ['fetch'], ['location'])).toThrow(
     'Modes: unexpected fetch, missing location'
   );
+});
+
+test('an iOS launch must start JavaScript before it returns', () => {
+  const start = `factory.rootViewFactory.initializeReactHost(
+    launchOptions: a, bundleConfiguration: b, devMenuConfiguration: c)`;
+  const end = 'return super.application(d, didFinishLaunchingWithOptions: a)';
+  const checking =
+    (...lines) =>
+    () =>
+      checkJavaScriptStartsAtLaunch(`func launch() {\n${lines.join('\n')}\n}`);
+  expect(checking(start, end)).not.toThrow();
+  expect(checking(end)).toThrow('does not start JavaScript');
+  expect(checking(end, start)).toThrow('does not start JavaScript');
+  expect(checking(start.replace('launchOptions', 'options'), end)).toThrow(
+    'does not declare'
+  );
+});
+
+test('a patch to Android source counts only where Gradle compiles it', () => {
+  const checking = (projects) => () =>
+    checkPatchesAreCompiled(['/a/android/B.kt', '/a/web/c.js'], projects);
+  expect(checking([{ sourceDir: '/a/android' }])).not.toThrow();
+  expect(checking([{ sourceDir: '/a/android', publication: {} }])).toThrow(
+    'B.kt'
+  );
+  expect(checking([{ sourceDir: '/a/and' }])).toThrow('B.kt');
 });

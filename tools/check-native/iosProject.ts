@@ -12,6 +12,7 @@ import {
   TIMER_WIDGET_TARGET,
 } from './expected';
 import { filesUnder, readText } from './files';
+import { checkJavaScriptStartsAtLaunch } from './iosLaunch';
 
 const readPlist = (path: string) => plist.parse(readText(path));
 
@@ -53,6 +54,9 @@ function checkExtensions(hasTimer: boolean): void {
 
 export function checkIosProject(hasTimer: boolean): void {
   checkInfoPlist(hasTimer);
+  checkJavaScriptStartsAtLaunch(
+    readText(IOSConfig.Paths.getAppDelegateFilePath(process.cwd()))
+  );
   checkExtensions(hasTimer);
   assertSameSet(
     'iOS entitlements',
