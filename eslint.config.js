@@ -46,6 +46,12 @@ module.exports = defineConfig([
             'MemberExpression[property.name=/^to(Sorted|Reversed|Spliced)$/]',
           message: 'Hermes lacks this method.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Text|[a-z]+)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message:
+            'A phone cannot draw text outside Text, though a browser can.',
+        },
       ],
     },
   },

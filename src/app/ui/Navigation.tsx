@@ -14,13 +14,11 @@ import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import { clearLibraryCaches } from '@/shared/files/clearLibraryCaches';
-import { clearMapCache } from '@/shared/map/clearMapCache';
 import type { TabRoutes } from '@/shared/navigation/routes';
 import { colors } from '@/shared/ui/tokens';
 
+import { eraseApp } from '../eraseApp';
 import { Demo } from '../platform';
-import { getServices } from '../runtime';
 import { WIRINGS } from '../wiring';
 import { Stack } from './stack';
 import { TabBar } from './TabBar';
@@ -38,13 +36,6 @@ const STACK_OPTIONS = {
 };
 const BACK_IN_TRIP = { routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }] };
 
-async function eraseFiles(): Promise<void> {
-  const services = await getServices();
-  await Promise.all(WIRINGS.map(({ onErase }) => onErase?.(services)));
-  clearLibraryCaches();
-  await clearMapCache();
-}
-
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
@@ -57,7 +48,7 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Trips" component={TripListPage} />
       <Tab.Screen name="Footprints" component={FootprintMapPage} />
       <Tab.Screen name="Settings">
-        {() => <SettingsPage eraseFiles={eraseFiles} />}
+        {() => <SettingsPage onErase={eraseApp} />}
       </Tab.Screen>
     </Tab.Navigator>
   );

@@ -57,7 +57,6 @@ const mapWith = ({
   ...props
 } = {}) => (
   <Freeze freeze={frozen}>
-    {' '}
     <MapView label="Map" initialCamera={LONDON} {...props}>
       <MapSource
         id="route"

@@ -3,6 +3,7 @@ import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { useOpenQuestion } from './dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { useBottomEdgePx } from './useBottomClearancePx';
 
@@ -24,7 +25,10 @@ export function DialogHost(): ReactNode {
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <View className="flex-1 justify-end bg-scrim/40">
+      <DoubleTapGuard
+        step={question}
+        className="flex-1 justify-end bg-scrim/40"
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -59,7 +63,7 @@ export function DialogHost(): ReactNode {
             </View>
           </ScrollView>
         </View>
-      </View>
+      </DoubleTapGuard>
     </Modal>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 const ROOMY_WIDTH_PX = 360;
-const STACKED_FONT_SCALE = 1.4;
 
 interface FigureProps {
   label: string;
@@ -50,7 +50,7 @@ export function FigureStrip({
   figures: Omit<FigureProps, 'size'>[];
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const stacked = fontScale >= STACKED_FONT_SCALE;
+  const stacked = useIsCramped();
   const divider = stacked ? 'border-t border-line' : 'border-l border-line';
   return (
     <View

@@ -30,12 +30,10 @@ export function Notice({
       className="flex-row items-center gap-2 rounded-card border border-line bg-page px-3"
       style={floatingShadow}
     >
-      <View>
-        <Icon
-          size={iconPx.small}
-          color={urgent ? colors['accent-deep'] : colors['text-faint']}
-        />
-      </View>
+      <Icon
+        size={iconPx.small}
+        color={urgent ? colors['accent-deep'] : colors['text-faint']}
+      />
       <Text size="label" tone="soft" className="shrink grow py-2">
         {text}
       </Text>

@@ -19,7 +19,7 @@ export function ProgressBar({
       className="h-1 overflow-hidden rounded-full bg-line"
     >
       <View
-        className="h-1 rounded-full bg-accent"
+        className={`h-1 rounded-full bg-accent ${share > 0 ? 'min-w-1' : 'min-w-0'}`}
         style={{ width: `${percent}%` }}
       />
     </View>

@@ -4,6 +4,7 @@ import { Pressable, Switch, View } from 'react-native';
 
 import { Text } from './Text';
 import { colors, iconPx } from './tokens';
+import { useIsCramped } from './useIsCramped';
 
 export function RowGroup({
   title,
@@ -34,8 +35,9 @@ interface RowProps {
   label: string;
   detail?: string;
   icon?: LucideIcon;
-  value?: string;
-  /** A control at the row's end. */
+  /** A figure or a wide control. At large text sizes it goes under the label. */
+  value?: string | ReactElement;
+  /** A small control at the row's end. */
   children?: ReactNode;
 }
 
@@ -46,6 +48,15 @@ export function Row({
   value,
   children,
 }: RowProps): ReactElement {
+  const stacked = useIsCramped();
+  const shownValue =
+    typeof value === 'string' ? (
+      <Text size="lead" figure>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   return (
     <View className="min-h-button flex-row items-center gap-3 py-2">
       {Icon && <Icon size={iconPx.regular} color={colors['text-faint']} />}
@@ -56,12 +67,9 @@ export function Row({
             {detail}
           </Text>
         )}
+        {stacked && shownValue}
       </View>
-      {value && (
-        <Text size="lead" figure>
-          {value}
-        </Text>
-      )}
+      {!stacked && shownValue}
       {children}
     </View>
   );

@@ -4,7 +4,7 @@ import { tell } from './dialog';
 
 export function explainError(error: unknown): string {
   const message = error instanceof Error ? error.message : String(error);
-  return /disk is full|no space left|not enough space|ENOSPC|quota/i.test(
+  return /disk is full|no space left|enough space|out of space|ENOSPC|quota/i.test(
     message
   )
     ? 'The phone’s storage is full. Free some space and try again.'

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/shared/ui/Button';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
 
@@ -25,7 +26,7 @@ export function JobProgress({
   onCancel(kind: JobKind): void;
 }): ReactElement {
   return (
-    <View className="gap-2">
+    <DoubleTapGuard className="gap-2">
       <View className="flex-row gap-3">
         <Text size="lead" className="flex-1">
           {LABELS[kind]}
@@ -39,6 +40,6 @@ export function JobProgress({
         disabled={kind === 'tidy'}
         onPress={() => onCancel(kind)}
       />
-    </View>
+    </DoubleTapGuard>
   );
 }

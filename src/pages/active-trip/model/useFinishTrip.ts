@@ -31,7 +31,7 @@ export function useFinishTrip(
       formats
     );
     return {
-      detail: `You have not moved for ${formatDuration(clock.now() + trip.clockShiftMs - restTs)}. The trip can end when you stopped.`,
+      detail: `No movement has been recorded for ${formatDuration(clock.now() + trip.clockShiftMs - restTs)}. The trip can end when you last moved.`,
       choices: [
         { label: `End at last movement, ${restTime}`, value: { atTs: restTs } },
         { label: 'End now', value: {}, kind: 'outline' },

@@ -16,6 +16,7 @@ import type { PageProps } from '@/shared/navigation/routes';
 import { BackButton } from '@/shared/ui/BackButton';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { Figure } from '@/shared/ui/Figure';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
@@ -24,6 +25,7 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed } from '@/shared/ui/StateMessage';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
+import { useIsCramped } from '@/shared/ui/useIsCramped';
 
 import { useFinishTrip } from '../model/useFinishTrip';
 import { LiveMap } from './LiveMap';
@@ -65,6 +67,8 @@ function OpenTrip({ trip }: { trip: Trip }): ReactElement {
     paused ? service.resumeTrip : service.pauseTrip
   );
   const finish = useFinishTrip(trip, formats);
+  const stacked = useIsCramped();
+  const half = stacked ? '' : 'flex-1';
 
   return (
     <MapPage
@@ -107,11 +111,11 @@ function OpenTrip({ trip }: { trip: Trip }): ReactElement {
           <GpsBadge />
         )}
       </View>
-      <View className="flex-row">
-        <View className="flex-1">
+      <View className={stacked ? 'flex-col gap-2' : 'flex-row'}>
+        <View className={half}>
           <Elapsed trip={trip} />
         </View>
-        <View className="flex-1 border-l border-line">
+        <View className={`${half} ${stacked ? '' : 'border-l border-line'}`}>
           <Figure
             label="Distance"
             value={formatDistance(trip.distanceM, formats)}
@@ -119,23 +123,27 @@ function OpenTrip({ trip }: { trip: Trip }): ReactElement {
           />
         </View>
       </View>
-      <View className="flex-row gap-3">
+      <DoubleTapGuard
+        step={trip.state}
+        className={`gap-3 ${stacked ? 'flex-col' : 'flex-row'}`}
+      >
         <Button
-          className="flex-1"
+          className={half}
           kind={paused ? 'filled' : 'outline'}
           icon={paused ? Play : Pause}
           label={paused ? 'Resume' : 'Pause'}
+          busy={toggle.busy}
           onPress={toggle.run}
         />
         <Button
-          className="flex-1"
+          className={half}
           kind={paused ? 'outline' : 'filled'}
           icon={Flag}
           label="Finish"
           busy={finish.busy}
           onPress={finish.run}
         />
-      </View>
+      </DoubleTapGuard>
     </MapPage>
   );
 }

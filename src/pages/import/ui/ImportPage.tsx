@@ -12,6 +12,7 @@ import {
 import { TrackPreview } from '@/features/import/ui/TrackPreview';
 import { formatCount } from '@/shared/format/counts';
 import { Button } from '@/shared/ui/Button';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { Page, PageBody } from '@/shared/ui/Page';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { StateMessage } from '@/shared/ui/StateMessage';
@@ -58,7 +59,9 @@ export function ImportPage(): ReactElement {
         <Frame
           footer={
             state.step !== 'clearing' && (
-              <Button kind="outline" label="Cancel" onPress={cancel} />
+              <DoubleTapGuard>
+                <Button kind="outline" label="Cancel" onPress={cancel} />
+              </DoubleTapGuard>
             )
           }
         >
@@ -92,14 +95,14 @@ export function ImportPage(): ReactElement {
       return (
         <Frame
           footer={
-            <>
+            <DoubleTapGuard className="gap-2">
               <Button label="Done" onPress={navigation.goBack} />
               <Button
                 kind="quiet"
                 label="Import another file"
                 onPress={choose}
               />
-            </>
+            </DoubleTapGuard>
           }
         >
           <StateMessage

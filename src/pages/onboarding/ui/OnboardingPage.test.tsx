@@ -7,8 +7,18 @@ import { openJournal } from '@tools/support/testJournal';
 
 import { OnboardingPage } from './OnboardingPage';
 
-const press = async (label) =>
-  fireEventAsync.press(await screen.findByText(label));
+async function press(label) {
+  await screen.findByText(label);
+  // Each step's buttons ignore the second tap of a double tap.
+  await waitFor(
+    () =>
+      expect(
+        screen.UNSAFE_queryAllByProps({ pointerEvents: 'box-only' })
+      ).toHaveLength(0),
+    { timeout: 5000 }
+  );
+  await fireEventAsync.press(screen.getByText(label));
+}
 
 /** Through the request for precise location, on a phone whose user gives these answers. */
 async function begin(answers) {

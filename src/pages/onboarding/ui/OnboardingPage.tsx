@@ -17,6 +17,7 @@ import type { RoutePiece } from '@/entities/trip/lib/routePieces';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
 import { useRecording } from '@/features/recording/model/RecordingContext';
 import { Button } from '@/shared/ui/Button';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { PageBody } from '@/shared/ui/Page';
 import { Row } from '@/shared/ui/Rows';
 import { Text } from '@/shared/ui/Text';
@@ -134,7 +135,7 @@ export function OnboardingPage(): ReactElement {
           </View>
         </View>
       </PageBody>
-      <View className="gap-1 px-4">
+      <DoubleTapGuard step={step} className="gap-1 px-4">
         <Button
           label={accept}
           busy={advance.busy}
@@ -147,7 +148,7 @@ export function OnboardingPage(): ReactElement {
             onPress={() => advance.run(false)}
           />
         )}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -7,11 +7,8 @@ import {
   useFormats,
   useSettings,
 } from '@/entities/settings/model/useSettings';
-import { eraseAllData } from '@/features/erase/lib/eraseAllData';
-import { useRecording } from '@/features/recording/model/RecordingContext';
 import { useEveryday } from '@/features/recording/model/useEveryday';
 import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
-import { useDatabase } from '@/shared/db/DatabaseContext';
 import { Button } from '@/shared/ui/Button';
 import { confirm, tell } from '@/shared/ui/dialog';
 import { Page, PageBody } from '@/shared/ui/Page';
@@ -27,13 +24,11 @@ const UNITS = [
 ] as const;
 
 export function SettingsPage({
-  eraseFiles,
+  onErase,
 }: {
-  eraseFiles(): Promise<void>;
+  onErase(): Promise<void>;
 }): ReactElement {
   const navigation = useNavigation();
-  const db = useDatabase();
-  const { service } = useRecording();
   const { suggestionsOn } = useSettings();
   const { units } = useFormats();
   const changeSettings = useChangeSettings();
@@ -47,7 +42,7 @@ export function SettingsPage({
       label: 'Delete everything',
     });
     if (!sure) return;
-    await eraseAllData(db, eraseFiles).finally(service.align);
+    await onErase();
     void tell('All data deleted', 'Your map is back in fog.');
   });
 
@@ -72,14 +67,17 @@ export function SettingsPage({
             on={suggestionsOn}
             onChange={(on) => changeSettings({ suggestionsOn: on })}
           />
-          <Row label="Units">
-            <Segmented
-              label="Units"
-              options={UNITS}
-              value={units}
-              onChange={(chosen) => changeSettings({ units: chosen })}
-            />
-          </Row>
+          <Row
+            label="Units"
+            value={
+              <Segmented
+                label="Units"
+                options={UNITS}
+                value={units}
+                onChange={(chosen) => changeSettings({ units: chosen })}
+              />
+            }
+          />
         </RowGroup>
         <RowGroup title="Your data">
           <LinkRow
