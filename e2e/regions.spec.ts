@@ -7,12 +7,13 @@ import {
   button,
   choose,
   install,
+  MUNICH,
   openTab,
   recordTrip,
   reviewScreen,
   shown,
 } from './support/journey';
-import { pixelOf } from './support/mapPixels';
+import { pixelOf, showsRoute } from './support/mapPixels';
 
 const TIMES_SQUARE = { lat: 40.758, lon: -73.9855 };
 const SHIBUYA = { lat: 35.6595, lon: 139.7005 };
@@ -138,4 +139,17 @@ test('points wait for boundaries that cannot be read, and a deleted trip puts it
   await openTab(page, 'Footprints');
   await expect(shown(page, '0 of 249 countries and regions')).toBeVisible();
   await reviewScreen(page, 'footprints-empty');
+});
+
+test('a short walk shows on an island as large as a province', async ({
+  page,
+}) => {
+  await install(page);
+  await recordTrip(page, roundTheCorner(MUNICH, 120), 30);
+  await openFootprints(page);
+  await button(page, /^Germany/).click();
+  await button(page, 'Bavaria').click();
+  await expect(page.getByLabel(/as an island/)).toBeVisible();
+  await expect.poll(() => showsRoute(page)).toBe(true);
+  await reviewScreen(page, 'island-short-walk');
 });

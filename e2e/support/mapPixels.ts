@@ -24,6 +24,8 @@ const isFog = (color: Rgb) =>
 /** Fog and ground lean to blue, so only a park stays green under them. */
 const isPark = ([red, green, blue]: Rgb) => green > red + 10 && green > blue;
 
+const isCoral = ([red, green]: Rgb) => red > 240 && green < 110;
+
 /** The map that the user sees, and sample points of it that nothing covers. */
 function readMap(page: Page) {
   return page.evaluate((stepPx) => {
@@ -116,4 +118,15 @@ export function foggedShare(page: Page): Promise<number> {
 /** Whether the tile server's town is drawn, under fog or not. */
 export async function showsTiles(page: Page): Promise<boolean> {
   return (await shareOfMap(page, isPark)) > 0.01;
+}
+
+/** Whether a route's coral shows anywhere on the map, however small. */
+export async function showsRoute(page: Page): Promise<boolean> {
+  const { map, colorAt } = await photograph(page);
+  const steps = Array.from({ length: SAMPLE_STEP_PX }, (_, px) => px);
+  return map.openPoints.some(({ x, y }) =>
+    steps.some((right) =>
+      steps.some((down) => isCoral(colorAt({ x: x + right, y: y + down })))
+    )
+  );
 }

@@ -8,20 +8,24 @@ import type { Ink, ShapeMapProps } from './shapeMapTypes';
 import { ShapeSketch } from './ShapeSketch';
 
 function toLayer(
-  { kind, color, opacity = 1, widthPx, downPx = 0 }: Ink,
+  { kind, color, opacity = 1, widthPx, dotted, downPx = 0 }: Ink,
   index: number
 ): LayerStyle {
-  const type = widthPx ? 'line' : 'fill';
+  const type = dotted ? 'circle' : widthPx ? 'line' : 'fill';
   return {
     id: `region-${index}`,
     type,
     filter: ['==', ['get', 'kind'], kind],
-    layout: widthPx ? { 'line-cap': 'round', 'line-join': 'round' } : {},
+    layout:
+      type === 'line' ? { 'line-cap': 'round', 'line-join': 'round' } : {},
     paint: {
       [`${type}-color`]: color,
       [`${type}-opacity`]: opacity,
       [`${type}-translate`]: [0, downPx],
-      ...(widthPx && { 'line-width': widthPx }),
+      ...(widthPx &&
+        (dotted
+          ? { 'circle-radius': widthPx / 2 }
+          : { 'line-width': widthPx })),
     },
   };
 }

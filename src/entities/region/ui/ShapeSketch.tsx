@@ -55,7 +55,9 @@ function sketch(
     const lines =
       geometry.type === 'MultiPolygon'
         ? geometry.coordinates.flat()
-        : geometry.coordinates;
+        : geometry.type === 'MultiPoint'
+          ? geometry.coordinates.map((point) => [point, point])
+          : geometry.coordinates;
     const path = lines.map((line) => `M${line.map(place).join('L')}`).join('');
     return { path, properties };
   });

@@ -2,6 +2,7 @@ import type {
   FeatureCollection,
   GeoJsonProperties,
   MultiLineString,
+  MultiPoint,
   MultiPolygon,
 } from 'geojson';
 
@@ -11,7 +12,7 @@ import type { EdgesPx } from '@/shared/map/mapTypes';
 export interface ShapeMapProps {
   label: string;
   /** Each feature's `kind` chooses its inks. */
-  shape: FeatureCollection<MultiPolygon | MultiLineString>;
+  shape: FeatureCollection<MultiPolygon | MultiLineString | MultiPoint>;
   inks: readonly Ink[];
   bounds: Bounds;
   coveredPx: Partial<EdgesPx>;
@@ -26,5 +27,7 @@ export interface Ink {
   opacity?: number;
   /** Makes it a line. Otherwise it is a fill. */
   widthPx?: number;
+  /** For points: a dot of that width on each. */
+  dotted?: boolean;
   downPx?: number;
 }

@@ -15,6 +15,12 @@ const PITCH_DEG = 35;
 const CLIFF_PX = spacingPx[3];
 const CLIFF_STEP_PX = 2;
 
+/** A map drops a line that is shorter than a pixel, so each also has a dot at its start. */
+const streetInks = (color: string, widthPx: number): Ink[] => [
+  { kind: 'street', color, widthPx },
+  { kind: 'street-start', color, widthPx, dotted: true },
+];
+
 // A map's lines cannot climb onto an extrusion, so the top stays on the ground and the cliff hangs below it.
 const INKS: Ink[] = [
   {
@@ -30,11 +36,9 @@ const INKS: Ink[] = [
   })),
   { kind: 'land', color: colors.page },
   { kind: 'land', color: colors.fog, widthPx: spacingPx.px },
-  {
-    kind: 'street',
-    color: colors.accent,
-    widthPx: ROUTE_PX.gap + spacingPx.px,
-  },
+  // The wash lets one short walk be found in a whole province.
+  ...streetInks(colors['accent-wash'], spacingPx[4]),
+  ...streetInks(colors.accent, ROUTE_PX.gap + spacingPx.px),
 ];
 
 interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
@@ -61,6 +65,14 @@ export function IslandMap({ island, streets, coveredPx }: Props): ReactElement {
             type: 'Feature',
             properties: { kind: 'street' },
             geometry: { type: 'MultiLineString', coordinates: lines },
+          },
+          {
+            type: 'Feature',
+            properties: { kind: 'street-start' },
+            geometry: {
+              type: 'MultiPoint',
+              coordinates: lines.map(([start]) => start),
+            },
           },
         ],
       },
