@@ -83,7 +83,7 @@ test('check 4: ten minutes, a five-minute pause and five more make 15 min', asyn
   await install(page);
   await startTrip(page);
   await page.clock.fastForward('10:00');
-  await expect(shown(page, /No GPS fix for 10 min/)).toBeVisible();
+  await expect(shown(page, /No GPS signal for 10 min/)).toBeVisible();
   await button(page, 'Pause').click();
   await expect(button(page, 'Resume')).toBeVisible();
   await page.clock.fastForward('05:00');
@@ -158,7 +158,7 @@ test('a forgotten trip can end at the last movement', async ({ page }) => {
   await page.clock.fastForward('03:00:00');
   await button(page, 'Finish').click();
   await expect(page.getByRole('dialog')).toContainText(
-    'You have not moved for 3 h'
+    'No movement has been recorded for 3 h'
   );
   await reviewScreen(page, 'finish');
   await choose(page, /^End at last movement/);

@@ -143,7 +143,7 @@ test('a trip with no usable fix, over midnight, gets a sensible card', async ({
   await expect(figure(page, 'Distance')).toHaveText('0 m');
   await expect(shown(page, '9 Jun – 10 Jun 2026')).toBeVisible();
   await expect(
-    shown(page, '100% of GPS fixes were too poor to use.')
+    shown(page, '100% of GPS readings were too poor to use.')
   ).toBeVisible();
   await expect(button(page, 'Play replay')).toHaveCount(0);
   await reviewScreen(page, 'card-empty');

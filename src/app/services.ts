@@ -35,5 +35,6 @@ export async function openServices(): Promise<Services> {
     lockScreen: createLockScreenTimer(clock),
     onStatus: whenVisible<RecordingStatus>(status.setState),
   });
+  await location.watchAccess?.(() => void service.align());
   return { db, recording: { service, location, status } };
 }

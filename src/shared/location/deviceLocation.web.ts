@@ -8,6 +8,9 @@ import type {
 
 const ONE_POSITION = { maximumAge: MINUTE_MS, timeout: 10 * SECOND_MS };
 
+const queryPermission = () =>
+  navigator.permissions.query({ name: 'geolocation' });
+
 export function createDeviceLocation(clock: Clock): LocationSource {
   let listener: FixListener | null = null;
   let watchId: number | null = null;
@@ -15,9 +18,7 @@ export function createDeviceLocation(clock: Clock): LocationSource {
   let answerThisVisit: LocationAccess['grant'] = 'unasked';
 
   async function readGrant(): Promise<LocationAccess['grant']> {
-    const { state } = await navigator.permissions.query({
-      name: 'geolocation',
-    });
+    const { state } = await queryPermission();
     if (state === 'prompt') return answerThisVisit;
     answerThisVisit = 'unasked';
     return state === 'granted' ? 'precise' : 'denied';
@@ -34,6 +35,9 @@ export function createDeviceLocation(clock: Clock): LocationSource {
       always: false,
       servicesOn: true,
     }),
+    async watchAccess(onChange) {
+      (await queryPermission()).addEventListener('change', onChange);
+    },
     async requestPrecise() {
       if ((await readGrant()) !== 'unasked') return;
       answerThisVisit = await new Promise((resolve) =>

@@ -21,6 +21,8 @@ export type FixListener = (fixes: Fix[]) => Promise<void>;
 
 export interface LocationSource {
   readAccess(): Promise<LocationAccess>;
+  /** Where access can change while the app stays in front, as in a browser. */
+  watchAccess?(onChange: () => void): Promise<void>;
   requestPrecise(): Promise<void>;
   requestAlways(): Promise<void>;
   /** Null where the app cannot open them, as in a browser. */

@@ -10,9 +10,11 @@ import {
   formatSpeed,
   type Formats,
 } from '@/shared/format/measures';
+import { MINUTE_MS } from '@/shared/time/clock';
 
 import { averageSpeedMps, durationMs, type Trip } from './trip';
 
+const NOTICEABLE_SHARE = 0.05;
 const WEEKDAYS = [
   'Sunday',
   'Monday',
@@ -100,11 +102,20 @@ function caveatOf(trip: Trip, formats: Formats): string | null {
     sentences.push(
       `${formatDistance(gapM, formats)} of the distance is a straight line across lost GPS.`
     );
+  const unrecordedMs = durationMs(trip) - trip.recordedMs;
+  // Otherwise the three figures would seem not to agree.
+  if (
+    averageSpeedMps(trip) !== null &&
+    unrecordedMs >= Math.max(MINUTE_MS, durationMs(trip) * NOTICEABLE_SHARE)
+  )
+    sentences.push(
+      `The average leaves out ${formatDuration(unrecordedMs)} without GPS.`
+    );
   const unusedShare = (poorFixCount + fastFixCount) / fixCount;
   if (unusedShare > 0.5) {
     const why = poorFixCount >= fastFixCount ? 'too poor' : 'too fast';
     sentences.push(
-      `${Math.floor(unusedShare * 100)}% of GPS fixes were ${why} to use.`
+      `${Math.floor(unusedShare * 100)}% of GPS readings were ${why} to use.`
     );
   } else if (pointCount === 1)
     sentences.push('Only one position was recorded.');

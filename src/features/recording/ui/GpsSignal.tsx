@@ -1,4 +1,9 @@
-import { SatelliteDish, Signal, SignalLow } from 'lucide-react-native';
+import {
+  MapPinOff,
+  SatelliteDish,
+  Signal,
+  SignalLow,
+} from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { formatDuration } from '@/shared/format/measures';
@@ -14,6 +19,11 @@ const SEARCHING: BadgeProps = {
   tone: 'soft',
   icon: SatelliteDish,
 };
+const REFUSED: BadgeProps = {
+  label: 'No location',
+  tone: 'accent',
+  icon: MapPinOff,
+};
 const BADGES: Record<GpsState['kind'], BadgeProps> = {
   good: { label: 'GPS good', tone: 'good', icon: Signal },
   weak: { label: 'GPS weak', tone: 'accent', icon: SignalLow },
@@ -23,11 +33,9 @@ const BADGES: Record<GpsState['kind'], BadgeProps> = {
 
 export function GpsBadge(): ReactElement {
   const status = useRecordingStatus((all) => all);
-  return (
-    <Badge
-      {...BADGES[useClockReading((nowTs) => gpsStateAt(status, nowTs).kind)]}
-    />
-  );
+  const kind = useClockReading((nowTs) => gpsStateAt(status, nowTs).kind);
+  const isRefused = status.access && status.access.grant !== 'precise';
+  return <Badge {...(isRefused ? REFUSED : BADGES[kind])} />;
 }
 
 export function GpsSilenceNotice(): ReactNode {
@@ -45,7 +53,7 @@ export function GpsSilenceNotice(): ReactNode {
       <Notice
         icon={SatelliteDish}
         urgent
-        text={`No GPS fix for ${silence}. The timer is still running.`}
+        text={`No GPS signal for ${silence}. The timer is still running.`}
       />
     )
   );

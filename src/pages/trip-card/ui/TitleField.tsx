@@ -73,6 +73,8 @@ export function TitleField({
         placeholder={defaultTitle}
         placeholderTextColor={colors['text-faint']}
         onChangeText={change}
+        // The default is a suggestion, so it makes way, and stays as the placeholder.
+        onFocus={() => text === defaultTitle && setText('')}
         onBlur={() => text.trim() === '' && setText(defaultTitle)}
         className="absolute inset-0 overflow-hidden rounded-card py-2 pl-2 pr-8 outline-none focus:bg-panel font-strong text-title text-text-main"
       />
