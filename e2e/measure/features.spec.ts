@@ -8,6 +8,7 @@ import {
   setPassphrase,
 } from '../support/backingUp';
 
+import { standAt } from '../support/fixtures';
 import { chooseFile, openFromSettings } from '../support/importing';
 import {
   button,
@@ -109,6 +110,25 @@ for (const history of ['day', 'decade']) {
       shown(page, /^Backup restored|^Could not/)
     );
     await shown(page, 'Backup restored').waitFor();
+    await choose(page, 'OK');
+    await button(page, 'Back').click();
+
+    await page.context().grantPermissions(['geolocation']);
+    await standAt(page, MUNICH);
+    await openTab(page, 'Map');
+    await time('startMs', tapping('Start Trip'), button(page, 'Pause'));
+    await time(
+      'fixMs',
+      () => standAt(page, offsetBy(MUNICH, 20, 0)),
+      shown(page, /^20 m$/)
+    );
+    await time('pauseMs', tapping('Pause'), button(page, 'Resume'));
+    await button(page, 'Finish').click();
+    await time(
+      'finishMs',
+      () => choose(page, 'Finish trip'),
+      page.getByLabel('Trip title')
+    );
     console.log(JSON.stringify(figures));
   });
 }
