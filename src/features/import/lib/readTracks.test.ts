@@ -65,6 +65,15 @@ test('skips and counts what is no place, and never reads it as 0,0', async () =>
   expect(kml.points.skippedCount).toBe(3);
 });
 
+function rowsInSlices(text, size) {
+  const listener = new TrackListener();
+  const xml = new XmlSlices(listener);
+  for (let at = 0; at < text.length; at += size)
+    xml.write(text.slice(at, at + size));
+  xml.end();
+  return rowsOf(listener);
+}
+
 const KNOTTY = `\n\n<?xml version="1.0"?><!-- <LineString> -->
 <k:kml a="x > y"><Folder><Placemark>
   <description><![CDATA[<coordinates>9,9</coordinates> <!-- ]]]></description>
@@ -86,17 +95,28 @@ test('gives the same points wherever the slices are cut', async () => {
   ];
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 300 }), (size) => {
-      const listener = new TrackListener();
-      const xml = new XmlSlices(listener);
-      for (let at = 0; at < KNOTTY.length; at += size)
-        xml.write(KNOTTY.slice(at, at + size));
-      xml.end();
-      expect(rowsOf(listener)).toEqual(expected);
+      expect(rowsInSlices(KNOTTY, size)).toEqual(expected);
     })
   );
   expect((await read(KNOTTY)).firstTracks).toEqual([
     { name: 'Tea & <cake> & more', pointCount: 32 },
   ]);
+});
+
+test('a GPX point has the same time however it is written or cut', () => {
+  const time = '<time>2020-05-06T12:00:00Z</time>';
+  const gpx = `<gpx><trk><trkseg>
+    <trkpt lat="1" lon="2">${time}</trkpt>
+    <trkpt lon='2' lat='1'> <ele>5</ele> ${time} </trkpt>
+    <trkpt lat="1" lon="2" >${time}<name>$1</name></trkpt>
+    <trkpt lat="1" lon="2"><name>a</name>${time}</trkpt>
+    <trkpt lat="1" lon="2" time="2020-05-06T12:00:00Z"/>
+    <trkpt lat="1" lon="2"><time>" lat="9</time></trkpt>
+  </trkseg></trk></gpx>`;
+  for (let size = 1; size <= gpx.length; size++)
+    expect(rowsInSlices(gpx, size)).toEqual(
+      [NOON, NOON, NOON, NOON, NO_TIME, NO_TIME].map((ts) => [1, 2, ts])
+    );
 });
 
 test.each([

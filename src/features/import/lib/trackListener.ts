@@ -3,7 +3,7 @@ import type { ImportFormat } from '@/entities/footprint/lib/importStore';
 import { Refusal } from './refusal';
 import { TrackPoints } from './trackPoints';
 import { NO_TIME, readDegrees, readTime, readTuples } from './values';
-import type { Attributes, XmlListener } from './xmlSlices';
+import { FOLDED_TIME, type Attributes, type XmlListener } from './xmlSlices';
 
 /** A GPX `trk`, or a KML `Placemark` with lines. */
 export interface Track {
@@ -39,7 +39,7 @@ export class TrackListener implements XmlListener {
     switch (name) {
       case 'trkpt':
         this.gpxPoint = attributes;
-        this.gpxTs = NO_TIME;
+        this.gpxTs = readTime(attributes?.[FOLDED_TIME] ?? '');
         return;
       case 'time':
         return this.readIf(parent === 'trkpt', name);

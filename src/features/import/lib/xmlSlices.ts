@@ -23,6 +23,12 @@ const UNUSED =
   /<(ele|speed|course|[hvp]dop|sat|gx:value|gx:angles)>[^<]*<\/\1>|<extensions>(?:[^<]*<(?!\/?extensions))*[^<]*<\/extensions>/g;
 const INDENTATION = />\s+</g;
 
+// A GPX point with only a time is one tag to the parser this way, not four.
+const TIMED_POINT =
+  /(<trkpt [^<>]*["'])><time>([^<>"]{0,64})<\/time><\/trkpt>/g;
+/** The attribute that then holds the time. XML allows no such name, so no file has its own. */
+export const FOLDED_TIME = '#time';
+
 const parser = new XMLParser({
   preserveOrder: true,
   removeNSPrefix: true,
@@ -67,7 +73,8 @@ export class XmlSlices {
   write(slice: string): void {
     const xml = this.takeWholeTags(this.carried + slice)
       .replace(UNUSED, '')
-      .replace(INDENTATION, '><');
+      .replace(INDENTATION, '><')
+      .replace(TIMED_POINT, `$1 ${FOLDED_TIME}="$2"/>`);
     const reopened = this.path.map((name) => `<${name}>`).join('');
     this.reopenedCount = this.path.length;
     this.walk(parse(`${reopened}${xml}<cut/>`), true);
