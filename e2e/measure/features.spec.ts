@@ -117,11 +117,15 @@ for (const history of ['day', 'decade']) {
     await standAt(page, MUNICH);
     await openTab(page, 'Map');
     await time('startMs', tapping('Start Trip'), button(page, 'Pause'));
-    await time(
-      'fixMs',
-      () => standAt(page, offsetBy(MUNICH, 20, 0)),
-      shown(page, /^20 m$/)
-    );
+    for (const [name, eastM] of Object.entries({
+      firstStepMs: 20,
+      nextStepMs: 40,
+    }))
+      await time(
+        name,
+        () => standAt(page, offsetBy(MUNICH, eastM, 0)),
+        shown(page, new RegExp(`^${eastM} m$`))
+      );
     await time('pauseMs', tapping('Pause'), button(page, 'Resume'));
     await button(page, 'Finish').click();
     await time(
