@@ -3,6 +3,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { readSettings, type Settings } from '@/entities/settings/lib/settings';
+import type { BackupReport } from '@/features/backup/lib/makeBackup';
 import { DriveError, type DriveProvider } from '@/shared/drive/driveProvider';
 import { createStandInDrive } from '@/shared/drive/standInDrive';
 
@@ -14,7 +16,7 @@ import {
   type BackupPhone,
 } from './backupPhone';
 import { folderShelf, testCrypto } from './drives/folderDrive';
-import { walkEast } from './fixes';
+import { START_TS, walkEast } from './fixes';
 
 export const PASSPHRASE = 'crème brûlée 東京';
 
@@ -97,6 +99,17 @@ export function createBackupWorld(): BackupWorld {
       rmSync(root, { recursive: true, force: true });
     },
   };
+}
+
+export const settingsOf = ({ journal }: BackupPhone): Promise<Settings> =>
+  journal.db.read(readSettings);
+
+export function backUpAt(
+  phone: BackupPhone,
+  seconds: number
+): Promise<BackupReport | null> {
+  phone.journal.at(START_TS + seconds * 1000);
+  return phone.service.backUp();
 }
 
 export async function restoreNewest(

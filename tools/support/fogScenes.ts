@@ -14,6 +14,8 @@ import { viewportOf } from '@/shared/map/projection';
 
 import { openNodeConnection } from './nodeConnection';
 
+export const CELL_LAT = 180 / 2 ** 20;
+export const CELL_LON = 360 / 2 ** 20;
 export const OSLO = { lat: 59.91, lon: 10.75 };
 export const ON_180 = { lat: -16.8, lon: 180 };
 

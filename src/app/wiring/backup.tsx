@@ -28,7 +28,6 @@ import { adoptBackup, DEVICE_TABLES } from '../storage/adoptBackup';
 import { Stack } from '../ui/stack';
 import { imports } from './imports';
 import { media } from './media';
-
 import type { Wiring } from './wiring';
 
 let backups: Backups | undefined;

@@ -60,7 +60,6 @@ export interface BackupService {
   cancel(kind: JobKind): void;
   /** Cancels every job, waits for its end, and clears what any left behind. */
   stop(): Promise<void>;
-
   /** Signs out and drops the keys. A backup's passphrase recovers all that it needs from the drive. */
   forget(): Promise<void>;
 }
