@@ -1,12 +1,15 @@
 import type { FeatureCollection, MultiPoint, MultiPolygon } from 'geojson';
 
 import { openStorage } from '@/app/storage/openStorage';
-import { beginEdits, saveEdits } from '@/entities/fog/lib/fogCells';
-import type { FogPart } from '@/entities/fog/lib/fogShape';
-import { createFogView } from '@/entities/fog/lib/fogView';
-import { extendFog } from '@/entities/fog/lib/fogWriter';
+import {
+  beginCellChanges,
+  saveCellChanges,
+} from '@/entities/fog/lib/storing/fogCells';
+import type { FogPart } from '@/entities/fog/lib/drawing/fogShape';
+import { createFogView } from '@/entities/fog/lib/drawing/fogView';
+import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { cellAt, tileKeyOfCell } from '@/entities/fog/lib/grid';
-import { noise } from '@/entities/fog/lib/noise';
+import { noise } from '@/entities/fog/lib/drawing/noise';
 import type { Database } from '@/shared/db/database';
 import type { LatLon } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
@@ -71,9 +74,9 @@ export async function speckle(
     }
   }
   await db.write(async (tx) => {
-    const edits = await beginEdits(tx, slotsByTile);
+    const edits = await beginCellChanges(tx, slotsByTile);
     const after = { firstTs: 0, lastTs: 0, firstTripId: 0 };
-    await saveEdits(
+    await saveCellChanges(
       tx,
       edits.map((edit) => ({ ...edit, after }))
     );

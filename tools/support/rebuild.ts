@@ -1,5 +1,5 @@
-import { readCells } from '@/entities/fog/lib/fogCells';
-import { readNewGroundM2 } from '@/entities/fog/lib/newGround';
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
+import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import { deriveFromPaths } from '@/entities/footprint/lib/derivedData';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
 import { readPath } from '@/entities/footprint/lib/pointReader';

@@ -1,4 +1,4 @@
-import { readCells } from '@/entities/fog/lib/fogCells';
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import type { Point } from '@/entities/footprint/lib/footprint';
 import type { Region } from '@/entities/region/lib/region';
 import { readVisits } from '@/entities/region/lib/visitStore';

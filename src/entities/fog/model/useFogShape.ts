@@ -8,9 +8,9 @@ import { tell } from '@/shared/ui/dialog';
 import { explainError } from '@/shared/ui/useAction';
 import { isForeground } from '@/shared/react/whenVisible';
 
-import { createFogWatch } from '../lib/fogWatch';
-import { FULL_FOG } from '../lib/fogShape';
-import type { FogPicture } from '../lib/fogView';
+import { createFogWatch } from '../lib/drawing/fogWatch';
+import { FULL_FOG } from '../lib/drawing/fogShape';
+import type { FogPicture } from '../lib/drawing/fogView';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);

@@ -9,8 +9,8 @@ import { ViewportContext } from '@/shared/map/viewport';
 import { nativeCalls } from '@tools/support/fakeMapbox';
 import { openNodeConnection } from '@tools/support/nodeConnection';
 
-import { FULL_FOG } from '../lib/fogShape';
-import { extendFog } from '../lib/fogWriter';
+import { FULL_FOG } from '../lib/drawing/fogShape';
+import { extendFog } from '../lib/storing/fogWriter';
 import { FogLayer } from './FogLayer';
 
 jest.mock('@rnmapbox/maps', () =>

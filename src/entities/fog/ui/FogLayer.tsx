@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { MapSource } from '@/shared/map/MapSource';
 import { useViewport } from '@/shared/map/viewport';
 
-import { mistBlockOf, mistShapeOf, NO_MIST } from '../lib/mist';
+import { mistBlockOf, mistShapeOf, NO_MIST } from '../lib/drawing/mist';
 import { useFogShape } from '../model/useFogShape';
 import { FOG_LAYERS, MIST_LAYERS } from './fogStyle';
 

@@ -2,7 +2,7 @@ import { MAX_ZOOM } from '@/shared/map/fitCamera';
 import type { LayerStyle } from '@/shared/map/mapTypes';
 import { colors, FOG_OPACITY } from '@/shared/ui/tokens';
 
-import type { FogPart } from '../lib/fogShape';
+import type { FogPart } from '../lib/drawing/fogShape';
 
 type Expression = unknown[];
 

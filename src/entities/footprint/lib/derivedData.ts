@@ -2,7 +2,7 @@ import {
   extendFog,
   restoreFog,
   type PathPoint,
-} from '@/entities/fog/lib/fogWriter';
+} from '@/entities/fog/lib/storing/fogWriter';
 import type { Transaction } from '@/shared/db/database';
 
 import { FOOTPRINTS_TOPIC } from './footprint';

@@ -1,4 +1,4 @@
-import type { PathPoint } from '@/entities/fog/lib/fogWriter';
+import type { PathPoint } from '@/entities/fog/lib/storing/fogWriter';
 import type { Transaction } from '@/shared/db/database';
 import { nextId } from '@/shared/db/insertRows';
 import { firstRow, type SqlReader } from '@/shared/db/sql';

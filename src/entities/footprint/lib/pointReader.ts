@@ -1,4 +1,4 @@
-import type { PathPoint } from '@/entities/fog/lib/fogWriter';
+import type { PathPoint } from '@/entities/fog/lib/storing/fogWriter';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import type { LatLon } from '@/shared/geo/sphere';

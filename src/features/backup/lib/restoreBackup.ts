@@ -1,4 +1,4 @@
-import { FOG_TOPIC } from '@/entities/fog/lib/summary';
+import { FOG_TOPIC } from '@/entities/fog/lib/storing/summary';
 import {
   holdingMediaFiles,
   MEDIA_FOLDER,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { readCells } from '@/entities/fog/lib/fogCells';
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { saveEdits } from '@/entities/footprint/lib/editWriter';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM, offsetBy } from '@/shared/geo/sphere';

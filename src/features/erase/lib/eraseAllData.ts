@@ -1,4 +1,4 @@
-import { FOG_TOPIC } from '@/entities/fog/lib/summary';
+import { FOG_TOPIC } from '@/entities/fog/lib/storing/summary';
 import { EVERYTHING_TOPIC, type Database } from '@/shared/db/database';
 
 /** These hold no places, and the app needs their rows. */

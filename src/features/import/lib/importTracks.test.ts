@@ -1,4 +1,4 @@
-import { readCells } from '@/entities/fog/lib/fogCells';
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import {
   discardStagedImports,
   readEarlierImport,

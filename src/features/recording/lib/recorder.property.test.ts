@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import ngeohash from 'ngeohash';
 
-import { readCells } from '@/entities/fog/lib/fogCells';
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { deleteTrip } from '@/entities/footprint/lib/tripFootprint';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM } from '@/shared/geo/sphere';

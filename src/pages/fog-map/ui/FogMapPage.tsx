@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { formatExploredShare } from '@/entities/fog/lib/exploredShare';
+import { formatExploredShare } from '@/entities/fog/lib/drawing/exploredShare';
 import { FogLayer } from '@/entities/fog/ui/FogLayer';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';

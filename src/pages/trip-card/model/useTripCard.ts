@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { readNewGroundM2 } from '@/entities/fog/lib/newGround';
+import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import {
   TRIPS_TOPIC,
   type Trip,

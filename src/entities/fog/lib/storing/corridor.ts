@@ -5,7 +5,7 @@ import {
   COLS_PER_DEGREE,
   rowNarrowing,
   ROWS_PER_DEGREE,
-} from './grid';
+} from '../grid';
 
 export interface PathPoint extends LatLon {
   id: number;

@@ -2,8 +2,8 @@ import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
 import type { CellTimes } from './clearing';
-import { cellAreaDm2, cellIdInTile, cellInTile, tileIdOf } from './grid';
-import { emptyMask, flipSlot } from './mask';
+import { cellAreaDm2, cellIdInTile, cellInTile, tileIdOf } from '../grid';
+import { emptyMask, flipSlot } from '../mask';
 import { addNewGround } from './newGround';
 import { type TileChange, updateSummary } from './summary';
 
@@ -14,7 +14,7 @@ export interface FogCell {
 }
 
 /** One cell as it is stored and as it should be. Null is fog. */
-export interface CellEdit {
+export interface CellChange {
   tileKey: number;
   slot: number;
   cellId: string;
@@ -28,36 +28,36 @@ export function readCells(reader: SqlReader): Promise<FogCell[]> {
   );
 }
 
-/** Reads the given cells as edits that change nothing yet. */
-export async function beginEdits(
+/** Reads the given cells, each with `after` as it is stored. */
+export async function beginCellChanges(
   reader: SqlReader,
   slotsByTile: Iterable<[tileKey: number, slots: Iterable<number>]>
-): Promise<CellEdit[]> {
-  const edits: CellEdit[] = [];
+): Promise<CellChange[]> {
+  const changes: CellChange[] = [];
   for (const [tileKey, slots] of slotsByTile) {
     const tileId = tileIdOf(tileKey);
     for (const slot of slots) {
       const cellId = cellIdInTile(tileId, slot);
-      edits.push({ tileKey, slot, cellId, before: null, after: null });
+      changes.push({ tileKey, slot, cellId, before: null, after: null });
     }
   }
   const rows = await reader.all<CellTimes & { key: number }>(
     `SELECT key, firstTs, lastTs, firstTripId
      FROM json_each(?) CROSS JOIN fog_cells ON cellId = value`,
-    [JSON.stringify(edits.map(({ cellId }) => cellId))]
+    [JSON.stringify(changes.map(({ cellId }) => cellId))]
   );
   for (const row of rows) {
     const { key, firstTs, lastTs, firstTripId } = row;
-    edits[key].before = row;
-    edits[key].after = { firstTs, lastTs, firstTripId };
+    changes[key].before = row;
+    changes[key].after = { firstTs, lastTs, firstTripId };
   }
-  return edits;
+  return changes;
 }
 
-/** Stores the edits, with the summary and each trip's new ground. */
-export async function saveEdits(
+/** Stores the changes, with the summary and each trip's new ground. */
+export async function saveCellChanges(
   tx: Transaction,
-  edits: readonly CellEdit[]
+  changes: readonly CellChange[]
 ): Promise<void> {
   const written: (string | number)[][] = [];
   const fogged: string[] = [];
@@ -71,7 +71,7 @@ export async function saveEdits(
     );
   };
 
-  for (const { tileKey, slot, cellId, before, after } of edits) {
+  for (const { tileKey, slot, cellId, before, after } of changes) {
     const isSameTrip = before?.firstTripId === after?.firstTripId;
     if (
       isSameTrip &&
@@ -88,13 +88,13 @@ export async function saveEdits(
     credit(before, -areaDm2);
     credit(after, areaDm2);
     if (before && after) continue;
-    const change = tileChanges.get(tileKey) ?? {
+    const tile = tileChanges.get(tileKey) ?? {
       flipped: emptyMask(),
       areaDm2: 0,
     };
-    flipSlot(change.flipped, slot);
-    change.areaDm2 += after ? areaDm2 : -areaDm2;
-    tileChanges.set(tileKey, change);
+    flipSlot(tile.flipped, slot);
+    tile.areaDm2 += after ? areaDm2 : -areaDm2;
+    tileChanges.set(tileKey, tile);
   }
 
   if (written.length > 0) {

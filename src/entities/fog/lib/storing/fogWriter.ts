@@ -7,18 +7,18 @@ import {
   clearPath,
   emptyClearing,
   type FogPath,
-  type Visit,
+  type Stamp,
 } from './clearing';
 import type { PathPoint } from './corridor';
-import { beginEdits, type CellEdit, saveEdits } from './fogCells';
-import { slotsOf } from './mask';
+import { beginCellChanges, type CellChange, saveCellChanges } from './fogCells';
+import { slotsOf } from '../mask';
 import { retimeCells } from './retime';
 import {
-  saveVisits,
+  saveStamps,
   type SegmentCut,
-  takeCutVisits,
-  widenVisit,
-} from './visits';
+  takeCutStamps,
+  widenStamp,
+} from './stamps';
 
 export type { FogPath, PathPoint, SegmentCut };
 
@@ -33,21 +33,21 @@ const CELLS_PER_SAVE = 10_000;
 
 async function saveClearing(
   tx: Transaction,
-  { tiles, visits }: Clearing
+  { tiles, stamps }: Clearing
 ): Promise<void> {
   if (tiles.size === 0) return;
-  const edits = await beginEdits(
+  const changes = await beginCellChanges(
     tx,
     [...tiles].map(([tileKey, cells]) => [tileKey, cells.keys()])
   );
-  for (const edit of edits) {
-    const cell = tiles.get(edit.tileKey)!.get(edit.slot)!;
-    if (edit.after)
-      addTimes(edit.after, cell.firstTs, cell.lastTs, cell.firstTripId);
-    else edit.after = cell;
+  for (const change of changes) {
+    const cell = tiles.get(change.tileKey)!.get(change.slot)!;
+    if (change.after)
+      addTimes(change.after, cell.firstTs, cell.lastTs, cell.firstTripId);
+    else change.after = cell;
   }
-  await saveEdits(tx, edits);
-  await saveVisits(tx, visits);
+  await saveCellChanges(tx, changes);
+  await saveStamps(tx, stamps);
 }
 
 /**
@@ -70,16 +70,16 @@ export async function extendFog(
   await saveClearing(tx, clearing);
 }
 
-/** Gathers visits that share a key into one that spans them all. */
+/** Gathers stamps that share a key into one that spans them all. */
 function mergeBy(
-  visits: readonly Visit[],
+  stamps: readonly Stamp[],
   key: 'segmentId' | 'tileKey'
-): Map<number, Visit> {
-  const merged = new Map<number, Visit>();
-  for (const visit of visits) {
-    const known = merged.get(visit[key]);
-    if (known) widenVisit(known, visit);
-    else merged.set(visit[key], { ...visit, mask: visit.mask.slice() });
+): Map<number, Stamp> {
+  const merged = new Map<number, Stamp>();
+  for (const stamp of stamps) {
+    const known = merged.get(stamp[key]);
+    if (known) widenStamp(known, stamp);
+    else merged.set(stamp[key], { ...stamp, mask: stamp.mask.slice() });
   }
   return merged;
 }
@@ -96,30 +96,32 @@ export async function restoreFog(
     tripId,
     fromPointId,
     toPointId,
-  }: Visit): Promise<Clearing> =>
+  }: Stamp): Promise<Clearing> =>
     clearPath({
       segmentId,
       tripId,
       points: await readPoints(segmentId, fromPointId, toPointId),
     });
 
-  const lostVisits = await takeCutVisits(tx, cuts);
-  const lostBySegment = mergeBy(lostVisits, 'segmentId');
+  const lostStamps = await takeCutStamps(tx, cuts);
+  const lostBySegment = mergeBy(lostStamps, 'segmentId');
   for (const { segmentId, fromPointId } of cuts) {
     const lost = lostBySegment.get(segmentId);
     if (!lost || lost.fromPointId >= fromPointId) continue;
     const kept = await retrace({ ...lost, toPointId: fromPointId - 1 });
-    await saveVisits(tx, kept.visits);
+    await saveStamps(tx, kept.stamps);
   }
 
-  let edits: CellEdit[] = [];
-  for (const [tileKey, lost] of mergeBy(lostVisits, 'tileKey')) {
-    const tileEdits = await beginEdits(tx, [[tileKey, slotsOf(lost.mask)]]);
-    await retimeCells(tx, retrace, tileEdits, lost);
-    edits.push(...tileEdits);
-    if (edits.length < CELLS_PER_SAVE) continue;
-    await saveEdits(tx, edits);
-    edits = [];
+  let changes: CellChange[] = [];
+  for (const [tileKey, lost] of mergeBy(lostStamps, 'tileKey')) {
+    const tileChanges = await beginCellChanges(tx, [
+      [tileKey, slotsOf(lost.mask)],
+    ]);
+    await retimeCells(tx, retrace, tileChanges, lost);
+    changes.push(...tileChanges);
+    if (changes.length < CELLS_PER_SAVE) continue;
+    await saveCellChanges(tx, changes);
+    changes = [];
   }
-  await saveEdits(tx, edits);
+  await saveCellChanges(tx, changes);
 }

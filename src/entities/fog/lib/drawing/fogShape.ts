@@ -5,7 +5,7 @@ import type {
   Position,
 } from 'geojson';
 
-import { type Tile, TILE_SIDE } from './grid';
+import { type Tile, TILE_SIDE } from '../grid';
 import {
   cellSizePx,
   latOfSquare,

@@ -13,9 +13,9 @@ import {
 } from '@tools/support/fogScenes';
 
 import { traceFog } from './contour';
-import { readCells } from './fogCells';
+import { readCells } from '../storing/fogCells';
 import { FULL_FOG } from './fogShape';
-import { cellAt, cellCenter, cellIdOf } from './grid';
+import { cellAt, cellCenter, cellIdOf } from '../grid';
 
 function isInRing(ring, lon, lat) {
   let inside = false;

@@ -6,9 +6,9 @@ import { clamp } from '@/shared/map/projection';
 
 import { readExploredShare } from './exploredShare';
 import { type DrawnTile, fogShapeOf, FULL_FOG } from './fogShape';
-import { type Tile, TILE_SIDE, tileOfKey } from './grid';
+import { type Tile, TILE_SIDE, tileOfKey } from '../grid';
 import { isSamePatch, type Patch, patchOf } from './patch';
-import { TOP_LEVEL } from './summary';
+import { TOP_LEVEL } from '../storing/summary';
 import { createTileCache, type TileCache } from './tileCache';
 import {
   cellSizePx,

@@ -4,7 +4,12 @@ import { RADIANS_PER_DEGREE } from '@/shared/geo/sphere';
 import { toWorldPx } from '@/shared/map/projection';
 
 import { type Line, type Outline, traceFog } from './contour';
-import { COLS_PER_DEGREE, ROWS_PER_DEGREE, type Tile, TILE_SIDE } from './grid';
+import {
+  COLS_PER_DEGREE,
+  ROWS_PER_DEGREE,
+  type Tile,
+  TILE_SIDE,
+} from '../grid';
 import { noise } from './noise';
 import type { Patch } from './patch';
 import { cutCorners, spaceAlong, thinOut } from './smooth';

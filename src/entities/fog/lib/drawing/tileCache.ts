@@ -1,7 +1,7 @@
 import type { SqlReader } from '@/shared/db/sql';
 
-import { countEdges } from './mask';
-import { readTiles, type SummaryTile } from './summary';
+import { countEdges } from '../mask';
+import { readTiles, type SummaryTile } from '../storing/summary';
 
 interface CachedTile extends SummaryTile {
   edgeCount: number;

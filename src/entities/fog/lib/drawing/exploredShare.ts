@@ -1,9 +1,9 @@
 import type { SqlReader } from '@/shared/db/sql';
 import type { Bounds } from '@/shared/geo/sphere';
 
-import { bandAreaDm2, cellAreaDm2, type Tile, TILE_SIDE } from './grid';
-import { countBits, type Mask } from './mask';
-import { TOP_LEVEL } from './summary';
+import { bandAreaDm2, cellAreaDm2, type Tile, TILE_SIDE } from '../grid';
+import { countBits, type Mask } from '../mask';
+import { TOP_LEVEL } from '../storing/summary';
 import type { TileCache } from './tileCache';
 import { type CellBox, cellBoxOf, keyOfTile, tilesIn } from './tileRange';
 

@@ -1,6 +1,6 @@
 import { type PathPoint, traceCorridor } from './corridor';
-import { TILE_BITS, TILE_SIDE, tileKeyOf } from './grid';
-import { emptyMask, type Mask } from './mask';
+import { TILE_BITS, TILE_SIDE, tileKeyOf } from '../grid';
+import { emptyMask, type Mask } from '../mask';
 
 export const NO_TRIP = 0;
 
@@ -18,7 +18,7 @@ export interface CellTimes {
 }
 
 /** What one block of a segment's points cleared in one tile: the index of points by place. */
-export interface Visit {
+export interface Stamp {
   segmentId: number;
   block: number;
   tileKey: number;
@@ -33,11 +33,11 @@ export interface Visit {
 /** Cleared cells in memory, by tile key and slot. */
 export interface Clearing {
   tiles: Map<number, Map<number, CellTimes>>;
-  visits: Visit[];
+  stamps: Stamp[];
   cellCount: number;
 }
 
-/** Bounds how many points are read again to check one visit, however long its segment. */
+/** Bounds how many points are read again to check one stamp, however long its segment. */
 const POINT_IDS_PER_BLOCK = 256;
 /** Long lines count too, so that a block of them never fills the memory. */
 const MOST_DEGREES_AT_ONCE = 1;
@@ -47,7 +47,7 @@ export function blockOf(pointId: number): number {
 }
 
 export function emptyClearing(): Clearing {
-  return { tiles: new Map(), visits: [], cellCount: 0 };
+  return { tiles: new Map(), stamps: [], cellCount: 0 };
 }
 
 export function addTimes(
@@ -89,7 +89,7 @@ export function clearPart(
   const end = endOfPart(points, start);
   const block = blockOf(points[start].id);
   const tripId = tripOrNull ?? NO_TRIP;
-  const visits = new Map<number, Visit>();
+  const stamps = new Map<number, Stamp>();
 
   traceCorridor(points, start, end, (span) => {
     const { row, westCol, eastCol, firstStep, lastStep } = span;
@@ -99,10 +99,10 @@ export function clearPart(
     const rowInTile = row % TILE_SIDE;
     for (let col = westCol; col <= eastCol;) {
       const tileKey = tileKeyOf(0, col >> TILE_BITS, row >> TILE_BITS);
-      let visit = visits.get(tileKey);
-      if (!visit) {
+      let stamp = stamps.get(tileKey);
+      if (!stamp) {
         const mask = emptyMask();
-        visit = {
+        stamp = {
           segmentId,
           block,
           tileKey,
@@ -113,20 +113,20 @@ export function clearPart(
           lastTs,
           mask,
         };
-        visits.set(tileKey, visit);
-        clearing.visits.push(visit);
+        stamps.set(tileKey, stamp);
+        clearing.stamps.push(stamp);
         if (!clearing.tiles.has(tileKey))
           clearing.tiles.set(tileKey, new Map());
       }
-      if (fromPointId < visit.fromPointId) visit.fromPointId = fromPointId;
-      if (toPointId > visit.toPointId) visit.toPointId = toPointId;
-      if (firstTs < visit.firstTs) visit.firstTs = firstTs;
-      if (lastTs > visit.lastTs) visit.lastTs = lastTs;
+      if (fromPointId < stamp.fromPointId) stamp.fromPointId = fromPointId;
+      if (toPointId > stamp.toPointId) stamp.toPointId = toPointId;
+      if (firstTs < stamp.firstTs) stamp.firstTs = firstTs;
+      if (lastTs > stamp.lastTs) stamp.lastTs = lastTs;
 
       const cells = clearing.tiles.get(tileKey)!;
       const lastCol = Math.min(eastCol, col | (TILE_SIDE - 1));
       for (; col <= lastCol; col++) {
-        visit.mask[rowInTile] |= 1 << col;
+        stamp.mask[rowInTile] |= 1 << col;
         const slot = rowInTile * TILE_SIDE + (col & (TILE_SIDE - 1));
         const cell = cells.get(slot);
         if (cell) {

@@ -1,7 +1,7 @@
 import { firstRow, type SqlReader, type SqlWriter } from '@/shared/db/sql';
 
 import { NO_TRIP } from './clearing';
-import { DM2_PER_M2 } from './grid';
+import { DM2_PER_M2 } from '../grid';
 
 /** The area of the cells that this trip was the first to clear. */
 export async function readNewGroundM2(

@@ -1,4 +1,4 @@
-import { TILE_SIDE } from './grid';
+import { TILE_SIDE } from '../grid';
 import { APRON, type Patch, PATCH_SIDE, unpackPatch } from './patch';
 
 /** x and y by turns, in squares from the centre of the tile's south-west one. */

@@ -7,7 +7,7 @@ import { BERLIN, places, steps, walk } from '@tools/support/randomWalks';
 
 import { readCells } from './fogCells';
 import { extendFog, restoreFog } from './fogWriter';
-import { cellAt, tileOfKey } from './grid';
+import { cellAt, tileOfKey } from '../grid';
 import { readNewGroundM2 } from './newGround';
 import { TOP_LEVEL } from './summary';
 

@@ -2,7 +2,7 @@ import type { Database } from '@/shared/db/database';
 import type { Viewport } from '@/shared/map/mapTypes';
 
 import { createFogView, type FogPicture } from './fogView';
-import { FOG_TOPIC } from './summary';
+import { FOG_TOPIC } from '../storing/summary';
 
 export interface FogWatch {
   /** Follows the database until the returned function is called. */

@@ -7,7 +7,7 @@ import {
   type Tile,
   TILE_SIDE,
   tileKeyOf,
-} from './grid';
+} from '../grid';
 
 /** A rectangle in columns and rows of cells. East may lie in the next copy of the world. */
 export type CellBox = Bounds;

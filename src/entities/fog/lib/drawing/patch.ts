@@ -1,4 +1,4 @@
-import { type Tile, TILE_SIDE, tileKeyOf } from './grid';
+import { type Tile, TILE_SIDE, tileKeyOf } from '../grid';
 import type { TileCache } from './tileCache';
 import { tilesPerAxis } from './tileRange';
 

@@ -11,7 +11,7 @@ import {
 
 import { FULL_FOG } from './fogShape';
 import { createFogWatch } from './fogWatch';
-import { restoreFog } from './fogWriter';
+import { restoreFog } from '../storing/fogWriter';
 
 async function watchOslo() {
   const db = await openDb();

@@ -12,7 +12,7 @@ import {
 } from '@tools/support/fogScenes';
 
 import { formatExploredShare } from './exploredShare';
-import { readCells } from './fogCells';
+import { readCells } from '../storing/fogCells';
 
 test('the explored share is the cleared area in view over the area of the view', async () => {
   const sin = (lat) => Math.sin((lat * Math.PI) / 180);

@@ -2,14 +2,14 @@ import type { Transaction } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader } from '@/shared/db/sql';
 
-import { tileKeyOf, tileOfKey } from './grid';
+import { tileKeyOf, tileOfKey } from '../grid';
 import {
   emptyMask,
   type Mask,
   maskFromBlob,
   maskToBlob,
   shrinkInto,
-} from './mask';
+} from '../mask';
 
 export const FOG_TOPIC = 'fog';
 /** Here the world is 256 squares wide, which is enough for the farthest zoom. */

@@ -7,7 +7,7 @@ import { between, places, steps, walk } from '@tools/support/randomWalks';
 
 import { readCells } from './fogCells';
 import { extendFog } from './fogWriter';
-import { cellAt, cellIdOf } from './grid';
+import { cellAt, cellIdOf } from '../grid';
 
 // Globals are slow to reach in Jest, and the oracle is all arithmetic.
 const { cos, hypot, max, PI } = Math;

@@ -1,8 +1,8 @@
 import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader, SqlWriter } from '@/shared/db/sql';
 
-import { blockOf, type Visit } from './clearing';
-import { addMask, maskFromBlob, maskToBlob } from './mask';
+import { blockOf, type Stamp } from './clearing';
+import { addMask, maskFromBlob, maskToBlob } from '../mask';
 
 /** A segment has lost its points from this id on. */
 export interface SegmentCut {
@@ -12,8 +12,9 @@ export interface SegmentCut {
 
 export type TimeEnd = 'firstTs' | 'lastTs';
 
-type VisitRow = Omit<Visit, 'mask'> & { mask: Uint8Array };
+type StampRow = Omit<Stamp, 'mask'> & { mask: Uint8Array };
 
+/** Stamps are the rows of `fog_visits`. */
 const COLUMNS = [
   'segmentId',
   'block',
@@ -26,60 +27,60 @@ const COLUMNS = [
   'mask',
 ] as const;
 
-async function selectVisits(
+async function selectStamps(
   reader: SqlReader,
   clauses: string,
   params: (string | number)[]
-): Promise<Visit[]> {
-  const rows = await reader.all<VisitRow>(
+): Promise<Stamp[]> {
+  const rows = await reader.all<StampRow>(
     `SELECT fog_visits.* FROM ${clauses}`,
     params
   );
   return rows.map((row) => ({ ...row, mask: maskFromBlob(row.mask) }));
 }
 
-export function widenVisit(visit: Visit, other: Visit): void {
-  visit.fromPointId = Math.min(visit.fromPointId, other.fromPointId);
-  visit.toPointId = Math.max(visit.toPointId, other.toPointId);
-  visit.firstTs = Math.min(visit.firstTs, other.firstTs);
-  visit.lastTs = Math.max(visit.lastTs, other.lastTs);
-  addMask(visit.mask, other.mask);
+export function widenStamp(stamp: Stamp, other: Stamp): void {
+  stamp.fromPointId = Math.min(stamp.fromPointId, other.fromPointId);
+  stamp.toPointId = Math.max(stamp.toPointId, other.toPointId);
+  stamp.firstTs = Math.min(stamp.firstTs, other.firstTs);
+  stamp.lastTs = Math.max(stamp.lastTs, other.lastTs);
+  addMask(stamp.mask, other.mask);
 }
 
 /** Adds these to what is stored. */
-export async function saveVisits(
+export async function saveStamps(
   writer: SqlWriter,
-  visits: readonly Visit[]
+  stamps: readonly Stamp[]
 ): Promise<void> {
-  if (visits.length === 0) return;
-  const keyOf = (visit: Visit): string =>
-    `[${visit.segmentId},${visit.block},${visit.tileKey}]`;
-  const stored = await selectVisits(
+  if (stamps.length === 0) return;
+  const keyOf = (stamp: Stamp): string =>
+    `[${stamp.segmentId},${stamp.block},${stamp.tileKey}]`;
+  const stored = await selectStamps(
     writer,
     `json_each(?) CROSS JOIN fog_visits
      ON segmentId = value ->> 0 AND block = value ->> 1 AND tileKey = value ->> 2`,
-    [`[${visits.map(keyOf).join()}]`]
+    [`[${stamps.map(keyOf).join()}]`]
   );
-  const merged = new Map<string, Visit>();
-  for (const visit of [...stored, ...visits]) {
-    const key = keyOf(visit);
+  const merged = new Map<string, Stamp>();
+  for (const stamp of [...stored, ...stamps]) {
+    const key = keyOf(stamp);
     const known = merged.get(key);
-    if (known) widenVisit(known, visit);
-    else merged.set(key, visit);
+    if (known) widenStamp(known, stamp);
+    else merged.set(key, stamp);
   }
-  const rows = [...merged.values()].map((visit) => ({
-    ...visit,
-    mask: maskToBlob(visit.mask),
+  const rows = [...merged.values()].map((stamp) => ({
+    ...stamp,
+    mask: maskToBlob(stamp.mask),
   }));
   await insertRows(writer, 'fog_visits', COLUMNS, rows);
 }
 
-/** Removes and returns the visits that the lost points had a part in. */
-export async function takeCutVisits(
+/** Removes and returns the stamps that the lost points had a part in. */
+export async function takeCutStamps(
   writer: SqlWriter,
   cuts: readonly SegmentCut[]
-): Promise<Visit[]> {
-  const cutVisits = `json_each(?) CROSS JOIN fog_visits
+): Promise<Stamp[]> {
+  const cutStamps = `json_each(?) CROSS JOIN fog_visits
     ON segmentId = value ->> 0 AND block >= value ->> 1 AND toPointId >= value ->> 2`;
   const json = JSON.stringify(
     cuts.map(({ segmentId, fromPointId }) => [
@@ -88,28 +89,28 @@ export async function takeCutVisits(
       fromPointId,
     ])
   );
-  const visits = await selectVisits(writer, cutVisits, [json]);
+  const stamps = await selectStamps(writer, cutStamps, [json]);
   await writer.run(
     `DELETE FROM fog_visits WHERE (segmentId, block, tileKey) IN
-     (SELECT segmentId, block, tileKey FROM ${cutVisits})`,
+     (SELECT segmentId, block, tileKey FROM ${cutStamps})`,
     [json]
   );
-  return visits;
+  return stamps;
 }
 
-/** A page of a tile's visits that overlap a period: the earliest first, or the latest. */
-export function readVisitsFrom(
+/** A page of a tile's stamps that overlap a period: the earliest first, or the latest. */
+export function readStampsFrom(
   reader: SqlReader,
   end: TimeEnd,
   tileKey: number,
   period: { firstTs: number; lastTs: number },
   page: { offset: number; limit: number }
-): Promise<Visit[]> {
+): Promise<Stamp[]> {
   const [index, order] =
     end === 'firstTs'
       ? ['fog_visits_by_first', 'firstTs']
       : ['fog_visits_by_last', 'lastTs DESC'];
-  return selectVisits(
+  return selectStamps(
     reader,
     `fog_visits INDEXED BY ${index}
      WHERE tileKey = ? AND lastTs >= ? AND firstTs <= ?

@@ -1,0 +1,92 @@
+import type { SqlReader } from '@/shared/db/sql';
+
+import {
+  addTimes,
+  type CellTimes,
+  type Clearing,
+  type Stamp,
+} from './clearing';
+import type { CellChange } from './fogCells';
+import { hasSlot } from '../mask';
+import { readStampsFrom, type TimeEnd } from './stamps';
+
+/** Clears a stamp's points again, in memory. */
+export type Retrace = (stamp: Stamp) => Promise<Clearing>;
+
+interface Doubt {
+  slot: number;
+  times: CellTimes;
+}
+
+const FIRST_PAGE_SIZE = 8;
+const LARGEST_PAGE_SIZE = 1024;
+
+/** Walks a tile's stamps inward from one end of time, until none can better any cell's time. */
+async function settle(
+  reader: SqlReader,
+  retrace: Retrace,
+  end: TimeEnd,
+  changes: readonly CellChange[]
+): Promise<void> {
+  if (changes.length === 0) return;
+  const { tileKey } = changes[0];
+  // Whatever else covers a cell did so between its old first and last times.
+  const period = {
+    firstTs: Math.min(...changes.map(({ before }) => before!.firstTs)),
+    lastTs: Math.max(...changes.map(({ before }) => before!.lastTs)),
+  };
+  let doubts: Doubt[] = changes.map(({ slot, after }) => ({
+    slot,
+    times: after!,
+  }));
+  const couldBetter = (stamp: Stamp, { times }: Doubt): boolean =>
+    end === 'firstTs'
+      ? stamp.firstTs <= times.firstTs
+      : stamp.lastTs > times.lastTs;
+
+  const page = { offset: 0, limit: FIRST_PAGE_SIZE };
+  while (doubts.length > 0) {
+    const stamps = await readStampsFrom(reader, end, tileKey, period, page);
+    for (const stamp of stamps) {
+      doubts = doubts.filter((doubt) => couldBetter(stamp, doubt));
+      if (!doubts.some(({ slot }) => hasSlot(stamp.mask, slot))) continue;
+      const cells = (await retrace(stamp)).tiles.get(tileKey);
+      for (const { slot, times } of doubts) {
+        const cell = cells?.get(slot);
+        if (cell) addTimes(times, cell.firstTs, cell.lastTs, cell.firstTripId);
+      }
+    }
+    if (stamps.length < page.limit) return;
+    page.offset += page.limit;
+    page.limit = Math.min(LARGEST_PAGE_SIZE, page.limit * 4);
+  }
+}
+
+/** Works out what is left of one tile's cells, now that stamps of the `lost` period are gone. */
+export async function retimeCells(
+  reader: SqlReader,
+  retrace: Retrace,
+  changes: readonly CellChange[],
+  lost: { firstTs: number; lastTs: number }
+): Promise<void> {
+  const inDoubt = (end: TimeEnd): CellChange[] =>
+    changes.filter(
+      ({ before }) =>
+        before && before[end] >= lost.firstTs && before[end] <= lost.lastTs
+    );
+  const firsts = inDoubt('firstTs');
+  const lasts = inDoubt('lastTs');
+  for (const { after } of firsts) after!.firstTs = Infinity;
+  for (const { after } of lasts) after!.lastTs = -Infinity;
+
+  await settle(reader, retrace, 'firstTs', firsts);
+  for (const change of firsts) {
+    if (change.after!.firstTs === Infinity) change.after = null;
+  }
+  await settle(
+    reader,
+    retrace,
+    'lastTs',
+    lasts.filter(({ after }) => after)
+  );
+}
