@@ -5,17 +5,17 @@ import {
 } from '@/shared/files/clearLibraryCaches';
 import { clearMapCache } from '@/shared/map/clearMapCache';
 
-import { getServices } from './runtime';
-import { WIRINGS } from './wiring';
+import { clearStrayFiles } from './earlierWork';
+import { launchApp } from './launchApp';
 
 /** Delete all data, in the database and outside it. */
 export async function eraseApp(): Promise<void> {
-  const services = await getServices();
-  await Promise.all(WIRINGS.map(({ beforeErase }) => beforeErase?.(services)));
-  await eraseAllData(services.db, async () => {
-    await Promise.all(WIRINGS.map(({ onErase }) => onErase?.(services)));
+  const { db, recording, backups } = await launchApp();
+  await backups.service.stop();
+  await eraseAllData(db, async () => {
+    await Promise.all([clearStrayFiles(db), backups.service.forget()]);
     clearLibraryCaches();
     clearSystemCopies();
     await clearMapCache();
-  }).finally(services.recording.service.align);
+  }).finally(recording.service.align);
 }

@@ -3,10 +3,10 @@ import { AppState, Platform } from 'react-native';
 import type { Fix } from '@/shared/location/locationSource';
 import { isForeground } from '@/shared/react/whenVisible';
 
+import { onceItWorks } from './onceItWorks';
 import { location } from './platform';
 import { openServices, type Services } from './services';
 
-let opening: Promise<Services> | null = null;
 /** Fixes that came while the database would not open. */
 const waitingFixes: Fix[] = [];
 
@@ -25,14 +25,8 @@ async function launch(): Promise<Services> {
   return services;
 }
 
-/** Opens once for the screens and the background task. After a failure, the next call tries again. */
-export function getServices(): Promise<Services> {
-  opening ??= launch().catch((error) => {
-    opening = null;
-    throw error;
-  });
-  return opening;
-}
+/** Opens once for the screens and the background task. */
+export const getServices = onceItWorks(launch);
 
 // At import, because the system may start the app for a batch alone, with nothing mounted.
 location.listen((fixes) =>

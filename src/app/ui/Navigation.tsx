@@ -1,28 +1,35 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useSettings } from '@/entities/settings/model/useSettings';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { ActiveTripPage } from '@/pages/active-trip/ui/ActiveTripPage';
+import { BackupPage } from '@/pages/backup/ui/BackupPage';
+import { EditFootprintsPage } from '@/pages/edit-footprints/ui/EditFootprintsPage';
 import { FogMapPage } from '@/pages/fog-map/ui/FogMapPage';
 import { FootprintMapPage } from '@/pages/footprint-map/ui/FootprintMapPage';
+import { RegionPage } from '@/pages/footprint-map/ui/RegionPage';
+import { ImportPage } from '@/pages/import/ui/ImportPage';
+import { IslandPage } from '@/pages/island/ui/IslandPage';
+import { MediaPickerPage } from '@/pages/media-picker/ui/MediaPickerPage';
+import { MediaViewerPage } from '@/pages/media-viewer/ui/MediaViewerPage';
 import { OnboardingPage } from '@/pages/onboarding/ui/OnboardingPage';
 import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import type { TabRoutes } from '@/shared/navigation/routes';
+import type { StackRoutes, TabRoutes } from '@/shared/navigation/routes';
 import { colors } from '@/shared/ui/tokens';
 
 import { eraseApp } from '../eraseApp';
 import { Demo } from '../platform';
-import { WIRINGS } from '../wiring';
-import { Stack } from './stack';
 import { TabBar } from './TabBar';
 
+const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const THEME = {
@@ -74,9 +81,18 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ActiveTrip" component={ActiveTripPage} />
             <Stack.Screen name="TripCard" component={TripCardPage} />
-            {WIRINGS.map(({ screens }, index) => (
-              <Fragment key={index}>{screens}</Fragment>
-            ))}
+            <Stack.Screen name="MediaPicker" component={MediaPickerPage} />
+            <Stack.Screen name="MediaViewer" component={MediaViewerPage} />
+            <Stack.Screen name="Region" component={RegionPage} />
+            <Stack.Screen name="Island" component={IslandPage} />
+            <Stack.Screen name="Import" component={ImportPage} />
+            <Stack.Screen name="Backup" component={BackupPage} />
+            <Stack.Screen
+              name="EditFootprints"
+              component={EditFootprintsPage}
+              // The swipe back would take strokes of the lasso.
+              options={{ gestureEnabled: false }}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />
