@@ -3,11 +3,12 @@ import { resolve } from 'node:path';
 import { cases } from './cases';
 import { media } from './media';
 import { places } from './places';
+import { released } from './released';
 import type { Suite } from './suite';
 import { tracks } from './tracks';
 import { trips } from './trips';
 
-const SUITES: Suite[] = [cases, trips, places, tracks, media];
+const SUITES: Suite[] = [cases, trips, places, tracks, media, released];
 
 async function main(): Promise<void> {
   const [given, only = ''] = process.argv.slice(2);

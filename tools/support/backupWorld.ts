@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -7,6 +7,7 @@ import { readSettings, type Settings } from '@/entities/settings/lib/settings';
 import type { BackupReport } from '@/features/backup/lib/makeBackup';
 import { DriveError, type DriveProvider } from '@/shared/drive/driveProvider';
 import { createStandInDrive } from '@/shared/drive/standInDrive';
+import { copyDatabase } from '@tools/trace/databaseCopy';
 
 import {
   choiceOf,
@@ -77,7 +78,9 @@ export function createBackupWorld(): BackupWorld {
     databasePath?: string
   ): Promise<BackupPhone> {
     const folder = join(root, `phone${phones.length}`);
-    if (databasePath) cpSync(databasePath, join(folder, LIVE_DATABASE));
+    mkdirSync(folder);
+    if (databasePath)
+      await copyDatabase(databasePath, join(folder, LIVE_DATABASE));
     const phone = await openBackupPhone(folder, choices);
     phones.push(phone);
     await phone.service.connect(choices[driveIndex], async () => false);

@@ -1,33 +1,53 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { durationMs } from '@/entities/trip/lib/trip';
+import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
+import { formatUtcOffset } from '@/shared/format/dates';
 
 import type { Trace } from './readTrace';
 import { traceFile } from './traceFile';
 
 const USAGE = 'Usage: pnpm trace [--json] FILE...';
 
-function asJson(file: string, { trip, ...rest }: Trace): string {
-  const card = trip && {
+const FORMATS = { units: 'metric', locale: 'en-GB' } as const;
+
+function figuresOf(trip: Trip) {
+  return {
     startTs: trip.startTs,
     endTs: trip.endTs,
     pausedMs: trip.pausedMs,
     durationMs: durationMs(trip),
     distanceM: trip.distanceM,
   };
-  return JSON.stringify({ file, trip: card, ...rest });
 }
 
-function asCard(file: string, { trip, points, cells, regions }: Trace): string {
+function asJson(file: string, { trip, trips, ...rest }: Trace): string {
+  const cards = trip
+    ? { trip: figuresOf(trip) }
+    : {
+        trips: trips.map((each) => ({ title: each.title, ...figuresOf(each) })),
+      };
+  return JSON.stringify({ file, ...cards, ...rest });
+}
+
+function cardLines(trip: Trip): (string | null)[] {
+  const text = describeTrip(trip, FORMATS);
+  return [
+    text.title,
+    `${text.dates}, ${text.startTime} to ${text.endTime} ${formatUtcOffset(trip.startUtcOffsetMin)}`,
+    `${text.distance} · ${text.duration} · ${text.speed}`,
+    text.caveat,
+  ];
+}
+
+function asCard(
+  file: string,
+  { trips, points, cells, regions }: Trace
+): string {
   const acceptedCount = points.filter(({ accepted }) => accepted).length;
-  const text = trip && describeTrip(trip, { units: 'metric', locale: 'en-GB' });
   const lines = [
-    text?.title,
-    text && `${text.dates}, ${text.startTime} to ${text.endTime} UTC`,
-    text && `${text.distance} · ${text.duration} · ${text.speed}`,
-    text?.caveat,
+    ...trips.flatMap(cardLines),
     `${acceptedCount} points accepted, ${points.length - acceptedCount} rejected, ${cells.length} cells cleared`,
     regions.map(({ name }) => name).join(', '),
   ];

@@ -7,7 +7,10 @@ import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import type { SqlReader } from '@/shared/db/sql';
 
 export interface Trace {
+  /** The one trip of a fix log. */
   trip?: Trip;
+  /** Every finished trip, oldest first. */
+  trips: Trip[];
   points: (Pick<Point, 'ts' | 'lat' | 'lon' | 'segmentId'> & {
     accepted: boolean;
   })[];
@@ -15,14 +18,23 @@ export interface Trace {
   regions: Pick<Region, 'id' | 'level' | 'name'>[];
 }
 
+export async function readEveryFinishedTrip(
+  reader: SqlReader
+): Promise<Trip[]> {
+  const trips: Trip[] = [];
+  for (;;) {
+    const page = await readFinishedTrips(reader, trips.at(-1));
+    if (page.length === 0) return trips.reverse();
+    trips.push(...page);
+  }
+}
+
 export async function readTrace(reader: SqlReader): Promise<Trace> {
-  const trips = await readFinishedTrips(reader);
-  if (trips.length > 1) throw new Error('The log holds more than one trip');
   const points = await reader.all<Point>(
     'SELECT ts, lat, lon, accepted, segmentId FROM points ORDER BY ts, id'
   );
   return {
-    trip: trips[0],
+    trips: await readEveryFinishedTrip(reader),
     points: points.map((point) => ({
       ...point,
       accepted: point.accepted === 1,

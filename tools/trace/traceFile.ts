@@ -1,17 +1,23 @@
 import { readFileSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
-import { basename, extname } from 'node:path';
+import { basename, extname, join } from 'node:path';
 
+import { discardStagedImports } from '@/entities/footprint/lib/importStore';
+import { catchUpRegions } from '@/entities/footprint/lib/regionBacklog';
 import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
 import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
 import type { Database } from '@/shared/db/database';
+import { withTemporaryFolder } from '@tools/support/temporaryFolder';
 import { openJournal } from '@tools/support/testJournal';
 
+import boundaries from '../../assets/boundaries/version.json';
+import { copyDatabase } from './databaseCopy';
 import { parseFixLog } from './fixLog';
 import { playLog } from './playLog';
 import { readTrace, type Trace } from './readTrace';
 
 const FIX_LOG_EXTENSIONS = ['.csv', '.tsv', '.txt', '.log', ''];
+const DATABASE_EXTENSIONS = ['.db', '.sqlite', '.sqlite3'];
 
 export async function readTrackFile(path: string): Promise<TrackSet> {
   const handle = await open(path);
@@ -36,18 +42,53 @@ export async function importFile(
   await settleImports(db);
 }
 
-/** Runs a file through the app's own code into a fresh database, and reads the result back. */
+/** What the app does behind its first screen. */
+export async function finishLaunchWork(db: Database): Promise<void> {
+  await db.write(discardStagedImports);
+  await settleImports(db);
+  await catchUpRegions(db, boundaries.version);
+}
+
+function kindOf(path: string): 'log' | 'database' | 'tracks' {
+  const extension = extname(path).toLowerCase();
+  if (FIX_LOG_EXTENSIONS.includes(extension)) return 'log';
+  return DATABASE_EXTENSIONS.includes(extension) ? 'database' : 'tracks';
+}
+
+/** Runs a file through the app's own code into a database that lasts as long as `work` does. */
+export async function withFileLoaded<T>(
+  path: string,
+  work: (db: Database) => Promise<T>,
+  importedAt = Date.now()
+): Promise<T> {
+  const kind = kindOf(path);
+  return withTemporaryFolder(async (folder) => {
+    const copyPath = kind === 'database' ? join(folder, 'copy.db') : undefined;
+    if (copyPath) await copyDatabase(path, copyPath);
+    const journal = await openJournal(copyPath);
+    try {
+      if (kind === 'log')
+        await playLog(journal, parseFixLog(readFileSync(path)));
+      if (kind === 'tracks') await importFile(journal.db, path, importedAt);
+      await finishLaunchWork(journal.db);
+      return await work(journal.db);
+    } finally {
+      await journal.db.close();
+    }
+  });
+}
+
 export async function traceFile(
   path: string,
-  importedAt = Date.now()
+  importedAt?: number
 ): Promise<Trace> {
-  const journal = await openJournal();
-  try {
-    if (FIX_LOG_EXTENSIONS.includes(extname(path).toLowerCase()))
-      await playLog(journal, parseFixLog(readFileSync(path)));
-    else await importFile(journal.db, path, importedAt);
-    return await journal.db.read(readTrace);
-  } finally {
-    await journal.db.close();
-  }
+  const trace = await withFileLoaded(
+    path,
+    (db) => db.read(readTrace),
+    importedAt
+  );
+  if (kindOf(path) !== 'log') return trace;
+  if (trace.trips.length > 1)
+    throw new Error('The log holds more than one trip');
+  return { trip: trace.trips[0], ...trace };
 }
