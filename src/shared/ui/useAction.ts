@@ -11,11 +11,14 @@ export function explainError(error: unknown): string {
     : message;
 }
 
-/** Work that a tap starts. If it fails, the user is told under this title. */
+/** Work that a tap starts. */
+export type Work<Input = void> = { run(input: Input): void; busy: boolean };
+
+/** If the work fails, the user is told under this title. */
 export function useAction<Input = void>(
   failureTitle: string,
   work: (input: Input) => Promise<unknown>
-): { run(input: Input): void; busy: boolean } {
+): Work<Input> {
   const { mutate, isPending } = useMutation({
     mutationFn: work,
     onError: (error) => void tell(failureTitle, explainError(error)),

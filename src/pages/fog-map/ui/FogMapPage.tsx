@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { LocateFixed, Play } from 'lucide-react-native';
+import { LocateFixed } from 'lucide-react-native';
 import {
   useEffect,
   useRef,
@@ -7,13 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 
-import { formatExploredShare } from '@/entities/fog/lib/drawing/exploredShare';
 import { FogLayer } from '@/entities/fog/ui/FogLayer';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
-import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
 import { RouteMarks } from '@/entities/trip/ui/RouteLayers';
 import {
   useRecording,
@@ -28,12 +25,12 @@ import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import type { MapHandle } from '@/shared/map/mapTypes';
 import { CAN_DRAW_MAP, MapView } from '@/shared/map/MapView';
-import { Button } from '@/shared/ui/Button';
 import { tell } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
-import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
+
+import { HomeSheet } from './HomeSheet';
 
 const NEIGHBOURHOOD_ZOOM = 14.5;
 
@@ -105,34 +102,18 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
         )
       }
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {CAN_DRAW_MAP && (
-          <View accessible>
-            <Text testID="explored-share" size="title" figure>
-              {formatExploredShare(exploredShare)}
-            </Text>
-            <Text size="caption" tone="faint">
-              of this view explored
-            </Text>
-          </View>
-        )}
-        {!openTrip && demo}
-      </View>
-      {openTrip ? (
-        <OpenTripBar
-          trip={openTrip}
-          formats={formats}
-          onPress={() => navigation.navigate('ActiveTrip')}
-        />
-      ) : (
-        <Button
-          label="Start Trip"
-          icon={Play}
-          busy={start.busy}
-          disabled={refused}
-          onPress={start.run}
-        />
-      )}
+      <HomeSheet
+        state={
+          openTrip
+            ? { kind: 'on-trip', trip: openTrip }
+            : { kind: refused ? 'refused' : 'ready' }
+        }
+        exploredShare={CAN_DRAW_MAP ? exploredShare : null}
+        formats={formats}
+        demo={demo}
+        start={start}
+        onOpenTrip={() => navigation.navigate('ActiveTrip')}
+      />
     </MapPage>
   );
 }

@@ -1,6 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
+import { REGIONS_TOPIC } from '@/entities/region/lib/region';
+import { describePlaces } from '@/entities/region/lib/regionText';
+import { readTripPlaces } from '@/entities/region/lib/visitStore';
 import {
   TRIPS_TOPIC,
   type Trip,
@@ -9,22 +10,34 @@ import {
 import { readPauses, readTrip } from '@/entities/trip/lib/tripStore';
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
 import { useStored } from '@/shared/db/useStored';
+import { unreadOf, type Unread } from '@/shared/ui/UnreadPage';
 
 export interface TripCard {
   trip: Trip;
   pauses: TripPause[];
 }
 
-export function useTripCard(tripId: number): UseQueryResult<TripCard | null> {
-  return useStored([TRIPS_TOPIC, 'card', tripId], async (reader) => {
+type CardState =
+  Unread | { kind: 'deleted' } | { kind: 'ready'; card: TripCard };
+
+export function useTripCard(tripId: number): CardState {
+  const query = useStored([TRIPS_TOPIC, 'card', tripId], async (reader) => {
     const trip = await readTrip(reader, tripId);
     return trip && { trip, pauses: await readPauses(reader, tripId) };
   });
+  if (query.data === undefined) return unreadOf(query);
+  return query.data ? { kind: 'ready', card: query.data } : { kind: 'deleted' };
 }
 
 /** It changes with other footprints too, such as an import of an earlier walk. */
 export function useNewGroundM2(tripId: number): number | undefined {
   return useStored([FOOTPRINTS_TOPIC, 'new-ground', tripId], (reader) =>
     readNewGroundM2(reader, tripId)
+  ).data;
+}
+
+export function useTripPlaces(tripId: number): string | null | undefined {
+  return useStored([REGIONS_TOPIC, 'trip', tripId], async (reader) =>
+    describePlaces(await readTripPlaces(reader, tripId))
   ).data;
 }

@@ -32,15 +32,16 @@ import { Button } from '@/shared/ui/Button';
 import { confirm } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
-import { Page, PageBody } from '@/shared/ui/Page';
+import { Page } from '@/shared/ui/Page';
 import { Row, RowGroup } from '@/shared/ui/Rows';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { ReadFailed, StateMessage } from '@/shared/ui/StateMessage';
+import { StateMessage } from '@/shared/ui/StateMessage';
+import { UnreadPage } from '@/shared/ui/UnreadPage';
 import { useAction } from '@/shared/ui/useAction';
 
 import {
   useNewGroundM2,
   useTripCard,
+  useTripPlaces,
   type TripCard,
 } from '../model/useTripCard';
 import { CardMap } from './CardMap';
@@ -53,24 +54,24 @@ export function TripCardPage({
   route,
   navigation,
 }: PageProps<'TripCard'>): ReactElement {
-  const { data: card, isError, refetch } = useTripCard(route.params.tripId);
-  if (card)
-    return <Card key={card.trip.id} {...card} onDeleted={navigation.goBack} />;
+  const state = useTripCard(route.params.tripId);
+  if (state.kind === 'ready')
+    return (
+      <Card
+        key={state.card.trip.id}
+        {...state.card}
+        onDeleted={navigation.goBack}
+      />
+    );
+  if (state.kind !== 'deleted')
+    return <UnreadPage state={state} what="the trip" />;
   return (
     <Page title="" back>
-      <PageBody>
-        {isError ? (
-          <ReadFailed what="the trip" onRetry={refetch} />
-        ) : card === null ? (
-          <StateMessage
-            icon={MapPinOff}
-            title="This trip was deleted"
-            detail="Go back to see your other trips."
-          />
-        ) : (
-          <Skeleton blocks={['h-cover', 'h-8 w-2/3', 'h-emblem']} />
-        )}
-      </PageBody>
+      <StateMessage
+        icon={MapPinOff}
+        title="This trip was deleted"
+        detail="Go back to see your other trips."
+      />
     </Page>
   );
 }
@@ -83,6 +84,7 @@ function Card({
   const db = useDatabase();
   const formats = useFormats();
   const newGroundM2 = useNewGroundM2(trip.id);
+  const places = useTripPlaces(trip.id);
   const overview = useMemo(
     () => decodeRoute(trip.routePolyline),
     [trip.routePolyline]
@@ -155,7 +157,7 @@ function Card({
           defaultTitle={defaultTitle(trip)}
           onSave={rename.run}
         />
-        <TripSummary tripId={trip.id} text={describeTrip(trip, formats)} />
+        <TripSummary places={places} text={describeTrip(trip, formats)} />
       </View>
       {trip.pointCount > 1 && (
         <ReplayControls replay={replay} formats={formats} />

@@ -8,20 +8,18 @@ import { FigureStrip } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
 import { colors, iconPx } from '@/shared/ui/tokens';
 
-import { TripPlaces } from './TripPlaces';
-
 export function TripSummary({
-  tripId,
+  places,
   text,
 }: {
-  tripId: number;
+  places?: string | null;
   text: TripText;
 }): ReactElement {
   return (
     <View className="gap-3">
       <View className="gap-1">
         <Text tone="soft">{text.dates}</Text>
-        <TripPlaces tripId={tripId} />
+        {places ? <Text tone="faint">{places}</Text> : null}
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
           <Moment
             label="Start"
