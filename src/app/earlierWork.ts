@@ -1,5 +1,5 @@
-import { discardStagedImports } from '@/entities/footprint/lib/importStore';
 import { sweepMediaFiles } from '@/entities/media/lib/mediaFiles';
+import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports } from '@/features/import/lib/importTracks';
 import { recoverCapture } from '@/features/media/model/useCamera';
 import { createDeviceKit } from '@/features/media/model/useMediaKit';

@@ -4,13 +4,17 @@ import { excludeFromSystemBackup } from '@modules/backup-exclusion';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 
-import { keepRegionsCaughtUp } from '@/entities/footprint/lib/regionBacklog';
-import { keepBoundariesForOffline } from '@/entities/region/model/boundaryFiles';
+import { createAtlas, type Atlas } from '@/entities/region/lib/atlas';
+import {
+  keepBoundariesForOffline,
+  readBoundaryFile,
+} from '@/entities/region/model/boundaryFiles';
 import type { Backups } from '@/features/backup/model/BackupContext';
+import { keepRegionsCaughtUp } from '@/features/regions/lib/regionBacklog';
+import { whenVisible } from '@/shared/react/whenVisible';
 import { tell } from '@/shared/ui/dialog';
 import { explainError } from '@/shared/ui/useAction';
 
-import boundaries from '../../assets/boundaries/version.json';
 import { createBackups } from './backups';
 import { finishEarlierWork } from './earlierWork';
 import { onceItWorks } from './onceItWorks';
@@ -19,6 +23,7 @@ import { getServices } from './runtime';
 import type { Services } from './services';
 
 export interface LaunchedApp extends Services {
+  atlas: Atlas;
   backups: Backups;
   queryClient: QueryClient;
 }
@@ -35,11 +40,12 @@ export const launchApp = onceItWorks(async (): Promise<LaunchedApp> => {
     excludeFromSystemBackup(),
   ]);
   const { db } = services;
+  const atlas = createAtlas(readBoundaryFile);
   const backups = createBackups(services);
 
   keepBoundariesForOffline();
-  keepRegionsCaughtUp(db, boundaries.version);
+  keepRegionsCaughtUp(db, atlas, whenVisible);
   finishEarlierWork(db, onError);
   backups.service.stop().catch(onError);
-  return { ...services, backups, queryClient: createQueryClient(db) };
+  return { ...services, atlas, backups, queryClient: createQueryClient(db) };
 });

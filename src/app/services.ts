@@ -1,7 +1,5 @@
 import { createStore } from 'zustand';
 
-import { provideBoundaries } from '@/entities/region/lib/bundledAtlas';
-import { readBoundaryFile } from '@/entities/region/model/boundaryFiles';
 import {
   createRecordingService,
   IDLE_STATUS,
@@ -25,7 +23,6 @@ export interface Services {
 
 /** All that recording needs, with or without a screen. */
 export async function openServices(): Promise<Services> {
-  provideBoundaries(readBoundaryFile);
   const db = await openStorage(await openExpoConnection(DATABASE_FILE));
   const status = createStore(() => IDLE_STATUS);
   const service = createRecordingService({

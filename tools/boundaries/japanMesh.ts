@@ -12,7 +12,7 @@ const NEIGHBOUR_STEPS = [-1, 0, 1];
 /** How quickly a neighbouring square's say fades, in squares. */
 const SPREAD = 0.7;
 
-type Piece = [x: number, y: number];
+type Square = [x: number, y: number];
 
 /** A mesh code gives the row and column in three ever finer steps. */
 export function squareKey(meshCode: string): number {
@@ -36,9 +36,9 @@ function weigh(mesh: Mesh, key: number, code: string, x: number, y: number) {
   return weight;
 }
 
-/** Splits each square, and gives each piece to the candidate that weighs most there. */
-function shareOut(mesh: Mesh): Map<string, Piece[]> {
-  const pieces = new Map<string, Piece[]>();
+/** Splits each square, and gives each square to the candidate that weighs most there. */
+function shareOut(mesh: Mesh): Map<string, Square[]> {
+  const squares = new Map<string, Square[]>();
   const fromMiddle = (step: number) => (step + 0.5) / PIECES_PER_SIDE - 0.5;
   for (const [key, codes] of mesh) {
     for (let y = 0; y < PIECES_PER_SIDE; y++) {
@@ -49,8 +49,8 @@ function shareOut(mesh: Mesh): Map<string, Piece[]> {
             : 1
         );
         const owner = codes[weights.indexOf(Math.max(...weights))];
-        if (!pieces.has(owner)) pieces.set(owner, []);
-        pieces
+        if (!squares.has(owner)) squares.set(owner, []);
+        squares
           .get(owner)!
           .push([
             (key % KEYS_PER_ROW) * PIECES_PER_SIDE + x,
@@ -59,17 +59,17 @@ function shareOut(mesh: Mesh): Map<string, Piece[]> {
       }
     }
   }
-  return pieces;
+  return squares;
 }
 
-function outlineOf(pieces: Piece[]): MultiPolygon {
+function outlineOf(squares: Square[]): MultiPolygon {
   const [[west, east], [south, north]] = [0, 1].map((axis) => {
-    const sorted = Int32Array.from(pieces, (piece) => piece[axis]).sort();
+    const sorted = Int32Array.from(squares, (square) => square[axis]).sort();
     return [sorted[0], sorted[sorted.length - 1]];
   });
   const size = [east - west + 1, north - south + 1];
   const filled = new Uint8Array(size[0] * size[1]);
-  for (const [x, y] of pieces) filled[(y - south) * size[0] + x - west] = 1;
+  for (const [x, y] of squares) filled[(y - south) * size[0] + x - west] = 1;
   const { coordinates }: MultiPolygon = loadTool('d3-contour')
     .contours()
     .size(size)
@@ -90,6 +90,6 @@ function outlineOf(pieces: Piece[]): MultiPolygon {
 
 export function outlinesOfMesh(mesh: Mesh): Map<string, MultiPolygon> {
   return new Map(
-    [...shareOut(mesh)].map(([code, pieces]) => [code, outlineOf(pieces)])
+    [...shareOut(mesh)].map(([code, squares]) => [code, outlineOf(squares)])
   );
 }

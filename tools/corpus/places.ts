@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 
 import type { RegionVisit } from '@/entities/region/lib/region';
 import { readVisits } from '@/entities/region/lib/visitStore';
+import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import type { LatLon } from '@/shared/geo/sphere';
+import { atlas } from '@tools/support/boundaryFiles';
 import { fixAt } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
 
@@ -21,6 +23,7 @@ const ALLOWED_WRONG_LOCALS = 1;
 async function visit(place: LatLon): Promise<RegionVisit[]> {
   const journal = await openJournal();
   await journal.recordTrip([fixAt(0, 0, 0, place)]);
+  await catchUpRegions(journal.db, atlas);
   return journal.db.read(readVisits).finally(() => journal.db.close());
 }
 

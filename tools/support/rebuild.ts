@@ -1,19 +1,21 @@
+import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
-import { deriveFromPaths } from '@/entities/footprint/lib/derivedData';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
 import { readPath } from '@/entities/footprint/lib/pointReader';
 import {
-  insertPoints,
-  insertSegments,
+  POINT_COLUMNS,
+  SEGMENT_COLUMNS,
 } from '@/entities/footprint/lib/pointWriter';
 import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import type { TripPause, TripTotals } from '@/entities/trip/lib/trip';
+import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import type { Database } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader } from '@/shared/db/sql';
 
+import { atlas } from './boundaryFiles';
 import { openJournal } from './testJournal';
 
 const SELECT_TRIPS =
@@ -41,6 +43,7 @@ export async function storedAndRebuilt(
   db: Database
 ): Promise<{ stored: object; rebuilt: object }> {
   const { db: fresh } = await openJournal();
+  await catchUpRegions(db, atlas);
   return db.read(async (reader) => {
     const trips = await reader.all<TripRow>(SELECT_TRIPS);
     const segments = await reader.all<Segment>('SELECT * FROM segments');
@@ -49,21 +52,25 @@ export async function storedAndRebuilt(
       'SELECT * FROM trip_pauses'
     );
     await fresh.maintain((writer) => writer.exec('PRAGMA foreign_keys = OFF'));
-    const rebuilt = await fresh.write(async (tx) => {
+    const measuredTrips = await fresh.write(async (tx) => {
       await insertRows(tx, 'trip_pauses', ['tripId', 'fromTs', 'toTs'], pauses);
-      await insertSegments(tx, segments);
-      await insertPoints(tx, points);
+      await insertRows(tx, 'segments', SEGMENT_COLUMNS, segments);
+      await insertRows(tx, 'points', POINT_COLUMNS, points);
       for (const { id, tripId } of segments) {
         const path = await readPath(tx, id);
         if (path.length > 0)
-          await deriveFromPaths(tx, [{ segmentId: id, tripId, points: path }]);
+          await extendFog(tx, [{ segmentId: id, tripId, points: path }]);
       }
       const measured = trips.map(async ({ id }) => ({
         id,
         ...(await measureTrip(tx, id)).totals,
       }));
-      return readDerived(tx, await Promise.all(measured));
+      return Promise.all(measured);
     });
+    await catchUpRegions(fresh, atlas);
+    const rebuilt = await fresh.read((other) =>
+      readDerived(other, measuredTrips)
+    );
     await fresh.close();
     return { stored: await readDerived(reader, trips), rebuilt };
   });

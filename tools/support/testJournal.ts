@@ -1,5 +1,4 @@
 import { openStorage } from '@/app/storage/openStorage';
-import { provideBoundaries } from '@/entities/region/lib/bundledAtlas';
 import {
   createRecorder,
   type Recorder,
@@ -8,10 +7,7 @@ import type { Database } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 import type { Clock } from '@/shared/time/clock';
 
-import { readBoundaryFile } from './boundaryFiles';
 import { openNodeConnection } from './nodeConnection';
-
-provideBoundaries(readBoundaryFile);
 
 export interface SettableClock extends Clock {
   ts: number;

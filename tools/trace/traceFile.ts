@@ -2,15 +2,15 @@ import { readFileSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { basename, extname, join } from 'node:path';
 
-import { discardStagedImports } from '@/entities/footprint/lib/importStore';
-import { catchUpRegions } from '@/entities/footprint/lib/regionBacklog';
+import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
 import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
+import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import type { Database } from '@/shared/db/database';
+import { atlas } from '@tools/support/boundaryFiles';
 import { withTemporaryFolder } from '@tools/support/temporaryFolder';
 import { openJournal } from '@tools/support/testJournal';
 
-import boundaries from '../../assets/boundaries/version.json';
 import { copyDatabase } from './databaseCopy';
 import { parseFixLog } from './fixLog';
 import { playLog } from './playLog';
@@ -46,7 +46,7 @@ export async function importFile(
 export async function finishLaunchWork(db: Database): Promise<void> {
   await db.write(discardStagedImports);
   await settleImports(db);
-  await catchUpRegions(db, boundaries.version);
+  await catchUpRegions(db, atlas);
 }
 
 function kindOf(path: string): 'log' | 'database' | 'tracks' {

@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OriginalsContext } from '@/entities/media/model/OriginalsContext';
+import { AtlasContext } from '@/entities/region/model/useRegions';
 import { BackupContext } from '@/features/backup/model/BackupContext';
 import { useStorageSaver } from '@/features/backup/model/useStorageSaver';
 import { RecordingContext } from '@/features/recording/model/RecordingContext';
@@ -35,7 +36,7 @@ function Screens({
 }: {
   launching: Promise<LaunchedApp>;
 }): ReactElement {
-  const { db, recording, backups, queryClient } = use(launching);
+  const { db, atlas, recording, backups, queryClient } = use(launching);
   useStorageSaver(db, backups.service);
   return (
     <QueryClientProvider client={queryClient}>
@@ -44,9 +45,11 @@ function Screens({
           <RecordingContext value={recording}>
             <BackupContext value={backups}>
               <OriginalsContext value={backups.service.fetchOriginal}>
-                <BottomSheetModalProvider>
-                  <Navigation />
-                </BottomSheetModalProvider>
+                <AtlasContext value={atlas}>
+                  <BottomSheetModalProvider>
+                    <Navigation />
+                  </BottomSheetModalProvider>
+                </AtlasContext>
               </OriginalsContext>
             </BackupContext>
           </RecordingContext>

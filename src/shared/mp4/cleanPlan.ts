@@ -17,7 +17,7 @@ import {
 import { readTrack, type Track } from './tracks';
 
 /** Bytes that reach the copy. Of an emptied box, only the size does. */
-export interface Piece extends Range {
+export interface KeptRange extends Range {
   emptied?: Box;
   nalFormat?: NalFormat;
 }
@@ -48,7 +48,7 @@ const KEPT_BODY_BYTES = new Map([
 ]);
 
 interface Kept {
-  pieces: Piece[];
+  pieces: KeptRange[];
   /** Where the tracks that stay, and their parts of fragments, start. */
   trackStarts: Set<number>;
 }
@@ -118,7 +118,7 @@ async function keepBoxes(
 /** What to copy, in order. The copy ends with the last box, so a trailer is cut off. */
 export async function planCleanCopy(
   source: ByteSource
-): Promise<{ pieces: Piece[]; sizeBytes: number }> {
+): Promise<{ pieces: KeptRange[]; sizeBytes: number }> {
   const top = await readBoxes(source);
   const kept = await keepSamples(source, top);
   await keepBoxes(source, '', top, kept);

@@ -16,10 +16,9 @@ import { updateTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
-import type { Cut } from './derivedData';
 import { routeTopic } from './footprint';
 import { readRoutePage } from './pointReader';
-import { cutSegments } from './pointWriter';
+import { cutSegments, type Cut } from './pointWriter';
 
 const BEFORE_ALL_TS = Number.MIN_SAFE_INTEGER;
 

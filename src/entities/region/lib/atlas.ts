@@ -1,5 +1,6 @@
 import type { LatLon } from '@/shared/geo/sphere';
 
+import bundled from '../../../../assets/boundaries/version.json';
 import type {
   AreaFile,
   AreaRow,
@@ -23,6 +24,8 @@ export interface Interior {
 
 /** The bundled boundaries. Each file is read when it is first needed. */
 export interface Atlas {
+  /** Changes whenever the files do. */
+  version: string;
   world(): Promise<BoundaryContent['world']>;
   /** That of the country which is or holds this region. */
   interiorAround(regionId: string): Promise<Interior>;
@@ -91,7 +94,10 @@ export const countryRegion = (id: string, name: string): Region => ({
   countryCode: id,
 });
 
-export function createAtlas(readFile: ReadBoundaryFile): Atlas {
+export function createAtlas(
+  readFile: ReadBoundaryFile,
+  version: string = bundled.version
+): Atlas {
   const parsed = remembered(async (name: BoundaryFile) =>
     JSON.parse(await readFile(name))
   );
@@ -113,6 +119,7 @@ export function createAtlas(readFile: ReadBoundaryFile): Atlas {
   });
 
   return {
+    version,
     world: () => read('world'),
     async interiorAround(regionId) {
       const world = await read('world');

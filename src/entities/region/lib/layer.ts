@@ -17,7 +17,7 @@ import {
   type Polygon,
 } from './polygon';
 
-interface Piece extends Bounds {
+interface AreaPart extends Bounds {
   id: string;
   rings: ArcRings;
   polygon?: Polygon;
@@ -84,8 +84,8 @@ function boxAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   };
 }
 
-/** The point in the copy of the world that the piece is in, for those either side of 180°. */
-const beside = ({ west, east }: Piece, { lat, lon }: LatLon): LatLon => ({
+/** The point in the copy of the world that the part is in, for those either side of 180°. */
+const beside = ({ west, east }: AreaPart, { lat, lon }: LatLon): LatLon => ({
   lat,
   lon: unwrapLon(lon, (west + east) / 2),
 });
@@ -97,35 +97,35 @@ export function createLayer(
   rows: readonly AreaRow[],
   arcs: readonly Line[]
 ): Layer {
-  const pieces: Piece[] = [];
+  const parts: AreaPart[] = [];
   for (const row of rows) {
     for (const [west, south, east, north, rings] of row[3])
-      pieces.push({ id: row[0], west, south, east, north, rings });
+      parts.push({ id: row[0], west, south, east, north, rings });
   }
-  const polygonOf = (piece: Piece) =>
-    (piece.polygon ??= decodePolygon(piece.rings, arcs));
+  const polygonOf = (part: AreaPart) =>
+    (part.polygon ??= decodePolygon(part.rings, arcs));
 
-  const piecesOver = cachedByCell(1, (cell) =>
-    pieces.filter((piece) => overlap(piece, cell))
+  const partsOver = cachedByCell(1, (cell) =>
+    parts.filter((part) => overlap(part, cell))
   );
-  const piecesInReach = cachedByCell(1, (cell, middle) => {
+  const partsInReach = cachedByCell(1, (cell, middle) => {
     const radiusM = 2 * (cornerDistanceM(cell, middle) + REACH_M);
-    return pieces.filter((piece) =>
-      overlap(piece, boxAround(beside(piece, middle), radiusM))
+    return parts.filter((part) =>
+      overlap(part, boxAround(beside(part, middle), radiusM))
     );
   });
 
   const surveyAt = cachedByCell(SURVEY_CELLS_PER_DEGREE, (cell, middle) => {
     const survey: Survey = { crossing: [], coveringId: null };
-    for (const piece of piecesOver(middle)) {
-      if (!overlap(piece, cell)) continue;
-      const polygon = sliceBetween(polygonOf(piece), cell);
+    for (const part of partsOver(middle)) {
+      if (!overlap(part, cell)) continue;
+      const polygon = sliceBetween(polygonOf(part), cell);
       // A little over, since the two distances are not measured alike.
       const radiusM = 1.05 * cornerDistanceM(cell, middle);
       if (edgeDistanceM(polygon, middle, cell) <= radiusM)
-        survey.crossing.push({ id: piece.id, polygon });
+        survey.crossing.push({ id: part.id, polygon });
       else if (holds(polygon, middle))
-        return { ...survey, coveringId: piece.id };
+        return { ...survey, coveringId: part.id };
     }
     return survey;
   });
@@ -140,13 +140,13 @@ export function createLayer(
     },
     nearest: cachedByCell(NEAREST_CELLS_PER_DEGREE, (_, middle) => {
       let nearest: Nearest | null = null;
-      for (const piece of piecesInReach(middle)) {
+      for (const part of partsInReach(middle)) {
         const limitM: number = nearest?.distanceM ?? REACH_M;
-        const from = beside(piece, middle);
+        const from = beside(part, middle);
         const box = boxAround(from, limitM);
-        if (!overlap(piece, box)) continue;
-        const distanceM = edgeDistanceM(polygonOf(piece), from, box);
-        if (distanceM < limitM) nearest = { id: piece.id, distanceM };
+        if (!overlap(part, box)) continue;
+        const distanceM = edgeDistanceM(polygonOf(part), from, box);
+        if (distanceM < limitM) nearest = { id: part.id, distanceM };
       }
       return nearest;
     }),

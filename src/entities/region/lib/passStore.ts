@@ -1,6 +1,7 @@
 import type { Transaction } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 
+import type { BacklogEntry } from './backlogStore';
 import type { Place } from './region';
 import { narrowVisits, widenVisits, type Gain } from './visitStore';
 
@@ -140,17 +141,18 @@ export async function savePasses(
   await widenVisits(tx, gains);
 }
 
-/** Removes each segment's passes from a block on, with all that they counted for. */
+/** Removes each segment's passes that reach a point id or beyond, with all that they counted for. */
 export async function takePasses(
   tx: Transaction,
-  starts: readonly [segmentId: number, block: number][]
+  entries: readonly BacklogEntry[]
 ): Promise<PassRow[]> {
   const rows = await tx.all<PassRow>(
     `DELETE FROM region_passes WHERE id IN (
        SELECT pass.id FROM json_each(?) CROSS JOIN region_passes pass
-       ON segmentId = value ->> 0 AND block >= value ->> 1)
+       ON segmentId = value ->> 'segmentId' AND toPointId >= value ->> 'fromPointId'
+         AND block >= (value ->> 'fromPointId') / ${POINT_IDS_PER_BLOCK})
      RETURNING *`,
-    [JSON.stringify(starts)]
+    [JSON.stringify(entries)]
   );
   const cellsByRegion = new Map<string, number[]>();
   for (const { regionId, cells } of rows) {

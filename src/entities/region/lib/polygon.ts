@@ -12,27 +12,27 @@ import type { ArcRings, Line } from './boundaryFormat';
 export type Corner = [lat: number, lon: number];
 
 /** A run of a ring's edges, with a box that lets most tests skip it. */
-interface Stretch extends Bounds {
+interface EdgeRun extends Bounds {
   corners: Corner[];
 }
 
-export type Polygon = Stretch[];
+export type Polygon = EdgeRun[];
 
-const EDGES_PER_STRETCH = 32;
+const EDGES_PER_RUN = 32;
 
 export const decodeLine = (line: Line): Corner[] =>
   polyline.decode(line.slice(1), Number(line[0]));
 
 /** Its edges are in no order, which no test here needs. */
 export function decodePolygon(rings: ArcRings, arcs: readonly Line[]): Polygon {
-  const stretches: Polygon = [];
+  const runs: Polygon = [];
   for (const arc of rings.flat()) {
     const line = decodeLine(arcs[arc < 0 ? ~arc : arc]);
-    for (let from = 0; from < line.length - 1; from += EDGES_PER_STRETCH) {
-      const corners = line.slice(from, from + EDGES_PER_STRETCH + 1);
+    for (let from = 0; from < line.length - 1; from += EDGES_PER_RUN) {
+      const corners = line.slice(from, from + EDGES_PER_RUN + 1);
       const lats = corners.map((corner) => corner[0]);
       const lons = corners.map((corner) => corner[1]);
-      stretches.push({
+      runs.push({
         corners,
         west: Math.min(...lons),
         south: Math.min(...lats),
@@ -41,7 +41,7 @@ export function decodePolygon(rings: ArcRings, arcs: readonly Line[]): Polygon {
       });
     }
   }
-  return stretches;
+  return runs;
 }
 
 export const overlap = (a: Bounds, b: Bounds): boolean =>
@@ -50,12 +50,11 @@ export const overlap = (a: Bounds, b: Bounds): boolean =>
   a.west <= b.east &&
   a.east >= b.west;
 
-/** The stretches that can matter to a point between these latitudes. */
+/** The runs that can matter to a point between these latitudes. */
 export const sliceBetween = (
   polygon: Polygon,
   { south, north }: Bounds
-): Polygon =>
-  polygon.filter((stretch) => stretch.south <= north && stretch.north >= south);
+): Polygon => polygon.filter((run) => run.south <= north && run.north >= south);
 
 /** Counts the edges due east of the point. */
 export function holds(polygon: Polygon, { lat, lon }: LatLon): boolean {
@@ -81,9 +80,9 @@ export function edgeDistanceM(
 ): number {
   const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
   let leastSquare = Infinity;
-  for (const stretch of polygon) {
-    if (!overlap(stretch, box)) continue;
-    const { corners } = stretch;
+  for (const run of polygon) {
+    if (!overlap(run, box)) continue;
+    const { corners } = run;
     for (let index = 1; index < corners.length; index++) {
       const x = (corners[index - 1][1] - lon) * narrowing;
       const y = corners[index - 1][0] - lat;

@@ -1,8 +1,11 @@
 /** A region was visited for the first time or no longer is, or a visit changed. */
 export const REGIONS_TOPIC = 'regions';
 
-/** Points were stored that could not be looked up. */
+/** Points were stored or removed, and their regions are yet to follow. */
 export const BACKLOG_TOPIC = 'region-backlog';
+
+/** The user is waiting for regions, so the backlog is worked off now. */
+export const REGIONS_WANTED_TOPIC = 'regions-wanted';
 
 export type RegionLevel =
   'country' | 'state' | 'county' | 'prefecture' | 'municipality';

@@ -64,7 +64,7 @@ export function readVisits(reader: SqlReader): Promise<RegionVisit[]> {
   );
 }
 
-/** The places that a trip passed through, in the order in which it reached them. */
+/** The places that a trip passed through, in the order in which it reached them. None until all are known. */
 export async function readTripPlaces(
   reader: SqlReader,
   tripId: number
@@ -81,19 +81,12 @@ export async function readTripPlaces(
          FROM passed UNION ALL
          SELECT step, parentId, depth + 1, reachedTs FROM chain JOIN region_visits USING (id))
      SELECT step, region_visits.* FROM chain CROSS JOIN region_visits USING (id)
+     WHERE NOT EXISTS (SELECT 1 FROM segments s CROSS JOIN region_backlog ON segmentId = s.id WHERE s.tripId = ?)
      ORDER BY reachedTs, step, depth`,
-    [tripId, tripId]
+    [tripId, tripId, tripId]
   );
   const places = new Map<string, RegionVisit[]>();
   for (const { step, ...region } of rows)
     places.set(step, [...(places.get(step) ?? []), region]);
   return [...places.values()];
-}
-
-/** How many segments have points that are yet to be looked up. */
-export async function countBacklog(reader: SqlReader): Promise<number> {
-  const [{ count }] = await reader.all<{ count: number }>(
-    'SELECT count(*) AS count FROM region_backlog JOIN segments ON id = segmentId'
-  );
-  return count;
 }

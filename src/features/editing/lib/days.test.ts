@@ -1,9 +1,6 @@
-import { Link, stageBatch } from '@/entities/footprint/lib/importBatches';
-import {
-  beginImport,
-  publishImport,
-} from '@/entities/footprint/lib/importStore';
-import { advanceImports } from '@/entities/footprint/lib/importWriter';
+import { StagedLink, stageBatch } from '@/features/import/lib/importBatches';
+import { beginImport, publishImport } from '@/features/import/lib/importStore';
+import { advanceImports } from '@/features/import/lib/importWriter';
 import { DAY_MS, HOUR_MS } from '@/shared/time/clock';
 import { HOME, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
@@ -23,7 +20,11 @@ async function journalOf(...lines: number[][]) {
       pointCount: lines.flat().length,
     });
     const points = lines.flatMap((times) =>
-      times.map((ts, at) => ({ ...HOME, ts, link: at ? Link.line : Link.none }))
+      times.map((ts, at) => ({
+        ...HOME,
+        ts,
+        link: at ? StagedLink.line : StagedLink.none,
+      }))
     );
     await stageBatch(tx, importId, points);
     await publishImport(tx, importId);

@@ -4,12 +4,13 @@ import {
   readPointsBySegment,
   type Period,
 } from '@/entities/footprint/lib/dayReader';
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import { wallClock } from '@/shared/format/dates';
 import { MINUTE_MS, type Clock } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
+
+import type { Piece } from './editWriter';
 
 export type Unit = 'year' | 'month' | 'day';
 

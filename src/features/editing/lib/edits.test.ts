@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
-import { saveEdits } from '@/entities/footprint/lib/editWriter';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM, offsetBy } from '@/shared/geo/sphere';
 import { fixAt, HOME, START_TS, unrulyFixes } from '@tools/support/fixes';
@@ -16,6 +15,7 @@ import {
   planJoin,
   splitSelected,
 } from './edits';
+import { saveDraft } from './editWriter';
 import { selectWithin } from './lasso';
 
 /** A fix each 10 s and 20 m, from `fromM` east of HOME. */
@@ -48,7 +48,7 @@ async function edit(journal, change, loop, meanwhile = async () => {}) {
   const before = await piecesOf(journal);
   const after = change(before, selectWithin(before, loop));
   await meanwhile();
-  await journal.db.write((tx) => saveEdits(tx, before, after));
+  await journal.db.write((tx) => saveDraft(tx, before, after));
 }
 
 async function expectRebuildable({ db }: Journal) {
@@ -244,7 +244,7 @@ test('any edits store what the draft showed, and equal a rebuild', () =>
           draft = apply(draft, step as never);
           continue;
         }
-        await journal.db.write((tx) => saveEdits(tx, before, draft));
+        await journal.db.write((tx) => saveDraft(tx, before, draft));
         before = await piecesOf(journal);
         expect(linesOf(before)).toEqual(linesOf(draft));
         expect((await tripOf(journal, id)).distanceM).toBeCloseTo(

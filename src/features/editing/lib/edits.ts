@@ -1,7 +1,7 @@
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import type { Point } from '@/entities/footprint/lib/footprint';
 import { haversineM } from '@/shared/geo/sphere';
 
+import type { Piece } from './editWriter';
 import type { Selection } from './lasso';
 
 export const MAX_JOIN_M = 50_000;

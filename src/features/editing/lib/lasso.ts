@@ -1,6 +1,7 @@
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import type { Point } from '@/entities/footprint/lib/footprint';
 import { unwrapLon, type LatLon } from '@/shared/geo/sphere';
+
+import type { Piece } from './editWriter';
 
 /** The chosen points of each piece that has any, in the piece's order. */
 export type Selection = ReadonlyMap<Piece, readonly Point[]>;

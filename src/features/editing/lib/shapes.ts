@@ -1,12 +1,13 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import {
   boundsOf,
   type LonLat,
   type RoutePiece,
 } from '@/entities/trip/lib/routePieces';
 import { unwrapLon, type Bounds, type LatLon } from '@/shared/geo/sphere';
+
+import type { Piece } from './editWriter';
 
 const MOST_DOTS = 1500;
 

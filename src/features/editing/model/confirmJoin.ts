@@ -1,8 +1,8 @@
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import { formatDistance, type Formats } from '@/shared/format/measures';
 import { confirm, tell } from '@/shared/ui/dialog';
 
 import { MAX_JOIN_M, type Join } from '../lib/edits';
+import type { Piece } from '../lib/editWriter';
 
 /** Gives the joined pieces once the user agrees, or tells why there can be no such join. */
 export async function confirmJoin(

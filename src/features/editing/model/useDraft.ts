@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import type { LatLon } from '@/shared/geo/sphere';
 
+import type { Piece } from '../lib/editWriter';
 import { NO_SELECTION, selectWithin, type Selection } from '../lib/lasso';
 
 type Pieces = readonly Piece[];

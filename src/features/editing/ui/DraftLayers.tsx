@@ -1,7 +1,6 @@
 import type { FeatureCollection } from 'geojson';
 import { useMemo, type ReactElement } from 'react';
 
-import type { Piece } from '@/entities/footprint/lib/editWriter';
 import {
   MARK_RADII_PX,
   ROUTE_PX,
@@ -12,6 +11,7 @@ import type { LayerStyle } from '@/shared/map/mapTypes';
 import { useViewport } from '@/shared/map/viewport';
 import { colors, type ColorToken } from '@/shared/ui/tokens';
 
+import type { Piece } from '../lib/editWriter';
 import type { Selection } from '../lib/lasso';
 import { dotsOf, linesOf } from '../lib/shapes';
 

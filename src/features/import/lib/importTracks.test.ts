@@ -1,16 +1,13 @@
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
-import {
-  discardStagedImports,
-  readEarlierImport,
-} from '@/entities/footprint/lib/importStore';
-import { advanceImports } from '@/entities/footprint/lib/importWriter';
 import { readLatestPlace } from '@/entities/footprint/lib/pointReader';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
 import { fileOf, gpxOf } from '@tools/support/trackFiles';
 
+import { discardStagedImports, readEarlierImport } from './importStore';
 import { settleImports, storeTracks } from './importTracks';
+import { advanceImports } from './importWriter';
 import { readTracks } from './readTracks';
 
 const CHOICES = { importedAt: START_TS + 1e9, joinsGaps: false };

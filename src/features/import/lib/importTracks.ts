@@ -1,22 +1,11 @@
-import {
-  Link,
-  stageBatch,
-  type ImportedPoint,
-} from '@/entities/footprint/lib/importBatches';
-import {
-  beginImport,
-  discardImport,
-  publishImport,
-} from '@/entities/footprint/lib/importStore';
-import {
-  advanceImports,
-  countPendingBatches,
-} from '@/entities/footprint/lib/importWriter';
 import type { Database } from '@/shared/db/database';
 import { haversineM } from '@/shared/geo/sphere';
 import { createPace } from '@/shared/time/pace';
 
 import { stepTo } from './gaps';
+import { StagedLink, stageBatch, type ImportedPoint } from './importBatches';
+import { beginImport, discardImport, publishImport } from './importStore';
+import { advanceImports, countPendingBatches } from './importWriter';
 import type { Job, TrackSet } from './readTracks';
 import type { TrackPoint } from './trackPoints';
 import { NO_TIME } from './values';
@@ -36,10 +25,10 @@ function* toBatches(
   { importedAt, joinsGaps }: Choices
 ): Generator<ImportedPoint[]> {
   const links = {
-    break: Link.none,
-    line: Link.line,
-    'short-gap': joinsGaps ? Link.join : Link.none,
-    'long-gap': Link.none,
+    break: StagedLink.none,
+    line: StagedLink.line,
+    'short-gap': joinsGaps ? StagedLink.join : StagedLink.none,
+    'long-gap': StagedLink.none,
   };
   let batch: ImportedPoint[] = [];
   let effort = 0;
@@ -50,7 +39,7 @@ function* toBatches(
       const link = links[stepTo(point, previous)];
       batch.push({ lat, lon, ts: ts === NO_TIME ? importedAt : ts, link });
       effort +=
-        link === Link.none
+        link === StagedLink.none
           ? SEGMENT_EFFORT
           : 1 + haversineM(previous!, point) / LINE_M_PER_EFFORT;
       previous = point;

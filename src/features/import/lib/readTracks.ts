@@ -5,11 +5,11 @@ import {
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 
-import type { ImportFormat } from '@/entities/footprint/lib/importStore';
 import { createPace } from '@/shared/time/pace';
 
 import { readSlices, type TrackFile } from './fileSlices';
 import { stepTo } from './gaps';
+import type { ImportFormat } from './importStore';
 import { Refusal } from './refusal';
 import { TrackListener, type Track } from './trackListener';
 import type { TrackPoint, TrackPoints } from './trackPoints';

@@ -1,12 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, useRef, useState } from 'react';
 
-import { readEarlierImport } from '@/entities/footprint/lib/importStore';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { useClock } from '@/shared/time/useClock';
 import { tell } from '@/shared/ui/dialog';
 import { explainError, useAction } from '@/shared/ui/useAction';
 
+import { readEarlierImport } from '../lib/importStore';
 import { settleImports, storeTracks } from '../lib/importTracks';
 import { readTracks, type Job, type TrackSet } from '../lib/readTracks';
 import { Refusal } from '../lib/refusal';

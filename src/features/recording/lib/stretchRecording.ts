@@ -4,13 +4,13 @@ import {
   saveStretch,
   type Stretch,
 } from '@/entities/footprint/lib/stretchStore';
-import { recordSteps } from '@/entities/footprint/lib/stretchWriter';
 import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
 import { addToTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 
 import { FRESH_MEMORY, judgeFixes, type Memory } from './acceptance';
+import { recordSteps } from './stretchWriter';
 
 /** Gives each fix to the recording that its own timestamp falls in, if any. */
 export async function recordFixes(

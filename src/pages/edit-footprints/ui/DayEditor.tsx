@@ -3,9 +3,9 @@ import { Lock, Undo2 } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { saveEdits } from '@/entities/footprint/lib/editWriter';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import type { Day } from '@/features/editing/lib/days';
+import { saveDraft } from '@/features/editing/lib/editWriter';
 import { useDraft } from '@/features/editing/model/useDraft';
 import { DayBar } from '@/features/editing/ui/DayBar';
 import { DayList } from '@/features/editing/ui/DayList';
@@ -47,7 +47,7 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
   const [isListOpen, setListOpen] = useState(false);
 
   const save = useAction('Could not save the edits', async () => {
-    await db.write((tx) => saveEdits(tx, day.pieces, draft.pieces));
+    await db.write((tx) => saveDraft(tx, day.pieces, draft.pieces));
     onOpenDay(day.fromTs);
   });
   const isBusy = save.busy || isLoading;

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
-import type { Street } from '@/entities/footprint/lib/regionStreets';
 import { cornersOf } from '@/entities/region/lib/drawing';
-import { boundsAround } from '@/shared/geo/bounds';
 import { ShapeMap } from '@/entities/region/ui/ShapeMap';
 import type { Ink, ShapeMapProps } from '@/entities/region/ui/shapeMapTypes';
 import { ROUTE_PX } from '@/entities/trip/ui/routeStyle';
+import type { Street } from '@/features/regions/lib/regionStreets';
+import { boundsAround } from '@/shared/geo/bounds';
 import { unwrapLon } from '@/shared/geo/sphere';
 import { colors, spacingPx } from '@/shared/ui/tokens';
 

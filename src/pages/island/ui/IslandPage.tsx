@@ -1,14 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { readStreets } from '@/entities/footprint/lib/regionStreets';
 import type { RegionVisit } from '@/entities/region/lib/region';
-import { useAtlas, useVisits } from '@/entities/region/model/useRegions';
+import {
+  AtlasContext,
+  useAtlas,
+  useVisits,
+} from '@/entities/region/model/useRegions';
 import { RegionHeading } from '@/entities/region/ui/RegionHeading';
 import { useFormats } from '@/entities/settings/model/useSettings';
+import { readStreets } from '@/features/regions/lib/regionStreets';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { formatMoment } from '@/shared/format/dates';
 import type { PageProps } from '@/shared/navigation/routes';
+import { useRequired } from '@/shared/react/useRequired';
 import { useClock } from '@/shared/time/useClock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { MapPage } from '@/shared/ui/MapPage';
@@ -24,7 +29,8 @@ import { IslandMap } from './IslandMap';
 export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
   const { regionId } = route.params;
   const db = useDatabase();
-  const island = useAtlas(['island', regionId], (atlas) =>
+  const atlas = useRequired(AtlasContext);
+  const island = useAtlas(['island', regionId], () =>
     shapeIsland(atlas, regionId)
   );
   const visits = useVisits();
@@ -32,7 +38,7 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
   // Read afresh at each opening, and not for each point that is recorded meanwhile.
   const streets = useQuery({
     queryKey: ['streets', regionId],
-    queryFn: () => readStreets(db, regionId, setStreetsShare),
+    queryFn: () => readStreets(db, atlas, regionId, setStreetsShare),
     gcTime: 0,
     structuralSharing: false,
   });

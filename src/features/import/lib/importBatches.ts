@@ -2,7 +2,7 @@ import { firstRow, type SqlWriter } from '@/shared/db/sql';
 import type { LatLon } from '@/shared/geo/sphere';
 
 /** What leads to a point from the one before. */
-export const Link = { none: 0, line: 1, join: 2 } as const;
+export const StagedLink = { none: 0, line: 1, join: 2 } as const;
 
 export interface ImportedPoint extends LatLon {
   ts: number;

@@ -1,11 +1,10 @@
-import type { SqlWriter } from '@/shared/db/sql';
-
-import type { Segment } from './footprint';
+import type { Segment } from '@/entities/footprint/lib/footprint';
 import {
   openStretch,
   readUnsealedStretches,
   type Stretch,
-} from './stretchStore';
+} from '@/entities/footprint/lib/stretchStore';
+import type { SqlWriter } from '@/shared/db/sql';
 
 /**
  * A stretch that still takes fixes remembers its last point, which an edit may remove. So those

@@ -1,17 +1,19 @@
-import type { Transaction } from '@/shared/db/database';
-import { nextId } from '@/shared/db/insertRows';
-
-import { readPointsBySegment, type DaySegment } from './dayReader';
-import { deriveFromPaths, type Cut, type Path } from './derivedData';
-import type { Point, Segment } from './footprint';
 import {
+  readPointsBySegment,
+  type DaySegment,
+} from '@/entities/footprint/lib/dayReader';
+import type { Point, Segment } from '@/entities/footprint/lib/footprint';
+import {
+  appendPoints,
   cutSegments,
-  insertPoints,
-  insertSegments,
-  retimeSegments,
-} from './pointWriter';
+  markEdited,
+  type Addition,
+} from '@/entities/footprint/lib/pointWriter';
+import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
+import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
+import type { Transaction } from '@/shared/db/database';
+
 import { closeStretchesForEdit, relabelStretches } from './stretchEdits';
-import { summariseTrip } from './tripFootprint';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
 export interface Piece {
@@ -29,7 +31,7 @@ export class StaleEditError extends Error {
 }
 
 /** Replaces the pieces that an edit changed, with their fog, regions and trips. */
-export async function saveEdits(
+export async function saveDraft(
   tx: Transaction,
   before: readonly Piece[],
   after: readonly Piece[]
@@ -43,6 +45,7 @@ export async function saveEdits(
   const added = await withLatePoints(tx, removed, without(after, before));
   await closeStretchesForEdit(tx, origins);
   await replacePieces(tx, removed, added);
+  tx.changed(REGIONS_WANTED_TOPIC);
   for (const tripId of new Set(origins.map(({ tripId }) => tripId))) {
     if (tripId === null) continue;
     const segments = await tx.all<Segment>(
@@ -98,51 +101,25 @@ async function replacePieces(
     removed.map(({ points }) => [points[0], points])
   );
   const lastKeptIds = new Map<number, number>();
-  const segments: Segment[] = [];
-  const points: Point[] = [];
-  const paths: Path[] = [];
-  let newSegmentId = await nextId(tx, 'segments');
-  let newPointId = await nextId(tx, 'points');
-
-  for (const { origin, points: wanted } of added) {
-    const stored = storedByStart.get(wanted[0]) ?? [];
+  const additions = added.map(({ origin, points }): Addition => {
+    const stored = storedByStart.get(points[0]) ?? [];
     let keptCount = 0;
-    while (keptCount < stored.length && stored[keptCount] === wanted[keptCount])
+    while (keptCount < stored.length && stored[keptCount] === points[keptCount])
       keptCount++;
-    const segmentId = keptCount > 0 ? wanted[0].segmentId : newSegmentId++;
-    if (keptCount > 0) lastKeptIds.set(segmentId, wanted[keptCount - 1].id);
-    else segments.push({ ...origin, id: segmentId, edited: 1 });
-    if (keptCount === wanted.length) continue;
-
-    const path = keptCount > 0 ? [wanted[keptCount - 1]] : [];
-    for (const point of wanted.slice(keptCount)) {
-      const inserted = { ...point, id: newPointId++, segmentId };
-      points.push(inserted);
-      path.push(inserted);
-    }
-    paths.push({ segmentId, tripId: origin.tripId, points: path });
-  }
-
-  const cuts = removed.map(({ origin: { id } }): Cut => ({
-    segmentId: id,
-    fromPointId: (lastKeptIds.get(id) ?? -1) + 1,
-  }));
-  const removedIds = JSON.stringify(cuts.map(({ segmentId }) => segmentId));
-  // Rejected fixes would keep, unseen, the places that the user has just deleted.
-  await tx.run(
-    'DELETE FROM points WHERE accepted = 0 AND segmentId IN (SELECT value FROM json_each(?))',
-    [removedIds]
-  );
-  await tx.run(
-    'UPDATE segments SET edited = 1 WHERE id IN (SELECT value FROM json_each(?))',
-    [removedIds]
-  );
-  await cutSegments(tx, cuts);
-  await insertSegments(tx, segments);
-  await insertPoints(tx, points);
-  await retimeSegments(
+    if (keptCount === 0) return { segment: { ...origin, edited: 1 }, points };
+    lastKeptIds.set(points[0].segmentId, points[keptCount - 1].id);
+    return { segment: points[0].segmentId, points: points.slice(keptCount) };
+  });
+  const removedIds = removed.map(({ origin }) => origin.id);
+  await markEdited(tx, removedIds);
+  await cutSegments(
     tx,
-    paths.map(({ segmentId }) => segmentId)
+    removedIds.map((segmentId) => ({
+      segmentId,
+      fromPointId: (lastKeptIds.get(segmentId) ?? -1) + 1,
+      // Rejected fixes would keep, unseen, the places that the user has just deleted.
+      rejectedFromId: 0,
+    }))
   );
-  await deriveFromPaths(tx, paths);
+  await appendPoints(tx, additions);
 }

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { bundledAtlas } from '@/entities/region/lib/bundledAtlas';
+import type { Atlas } from '@/entities/region/lib/atlas';
 import { unpackCells, type PassRow } from '@/entities/region/lib/passStore';
 import type { Database } from '@/shared/db/database';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
@@ -36,10 +36,11 @@ function readPassPoints(
 
 /** Lines through the points that lie in the area. A lone point is a line to itself. */
 async function toStreets(
+  atlas: Atlas,
   points: PassPoint[],
   regionId: string
 ): Promise<Street[]> {
-  const places = await bundledAtlas().placesOf(points);
+  const places = await atlas.placesOf(points);
   const runs: { x: number; y: number }[][] = [];
   let runPassId: number | null = null;
   points.forEach(({ passId, lat, lon }, index) => {
@@ -61,6 +62,7 @@ async function toStreets(
  */
 export async function readStreets(
   db: Database,
+  atlas: Atlas,
   regionId: string,
   onProgress?: (share: number) => void
 ): Promise<Street[]> {
@@ -98,7 +100,7 @@ export async function readStreets(
       );
     });
     if (!points) break;
-    streets.push(...(await toStreets(points, regionId)));
+    streets.push(...(await toStreets(atlas, points, regionId)));
     onProgress?.(covered.size / cellCount);
     await pace();
   }
