@@ -68,7 +68,7 @@ async function share(page) {
 }
 
 async function reviewCard(page, name) {
-  await button(page, 'Delete trip').scrollIntoViewIfNeeded();
+  await button(page, 'Add media').scrollIntoViewIfNeeded();
   await reviewScreen(page, name);
 }
 
@@ -224,7 +224,8 @@ test('the camera saves to a trip that goes on recording, and deleting it warns o
   await expect(tiles(page)).toHaveCount(1);
   expect(await storedHashes(page, 'media')).toContain(sha256Of(shot));
 
-  await button(page, 'Delete trip').click();
+  await button(page, 'More').click();
+  await choose(page, 'Delete trip');
   await expect(shown(page, /this deletes the only copy/)).toBeVisible();
   await choose(page, 'Delete trip');
   await expect.poll(() => storedHashes(page, 'media')).toEqual([]);

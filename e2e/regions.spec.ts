@@ -134,7 +134,8 @@ test('points wait for boundaries that cannot be read, and a deleted trip puts it
 
   await openTab(page, 'Trips');
   await button(page, /\d m/).click();
-  await button(page, 'Delete trip').click();
+  await button(page, 'More').click();
+  await choose(page, 'Delete trip');
   await choose(page, /^Delete/);
   await openTab(page, 'Footprints');
   await expect(shown(page, '0 of 249 countries and regions')).toBeVisible();

@@ -92,9 +92,11 @@ test('a title saves itself, units follow the setting, and delete restores only i
   await reviewScreen(page, 'list');
 
   await cards.first().click();
-  await button(page, 'Delete trip').click();
+  await button(page, 'More').click();
+  await choose(page, 'Delete trip');
   await choose(page, 'Cancel');
-  await button(page, 'Delete trip').click();
+  await button(page, 'More').click();
+  await choose(page, 'Delete trip');
   await choose(page, 'Delete trip');
   await expect(cards).toHaveCount(1);
   await openTab(page, 'Map');

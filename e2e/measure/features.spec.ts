@@ -94,7 +94,8 @@ for (const history of ['day', 'decade']) {
     );
     await button(page, 'Pause replay').click();
     await reviewScreen(page, `${history}-card`);
-    await button(page, 'Delete trip').click();
+    await button(page, 'More').click();
+    await choose(page, 'Delete trip');
     await time(
       'deleteMs',
       () => choose(page, 'Delete trip'),

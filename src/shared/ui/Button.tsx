@@ -28,6 +28,8 @@ interface Props {
   icon?: LucideIcon;
   busy?: boolean;
   disabled?: boolean;
+  /** As a row of a list, from the left edge. */
+  listed?: boolean;
   className?: string;
 }
 
@@ -38,6 +40,7 @@ export function Button({
   icon: Icon,
   busy,
   disabled,
+  listed,
   className = '',
 }: Props): ReactElement {
   const { frame, tone } = KINDS[kind];
@@ -48,14 +51,19 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-card py-2 active:opacity-70 ${frame} ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+      className={`flex-row items-center rounded-card py-2 active:opacity-70 ${listed ? 'gap-4' : 'justify-center gap-2'} ${frame} ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
         Icon && <Icon size={iconPx.regular} color={color} />
       )}
-      <Text size="lead" tone={tone} bold className="shrink text-center">
+      <Text
+        size="lead"
+        tone={tone}
+        bold
+        className={listed ? 'shrink' : 'shrink text-center'}
+      >
         {label}
       </Text>
     </Pressable>

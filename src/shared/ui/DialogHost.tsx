@@ -13,6 +13,7 @@ export function DialogHost(): ReactNode {
   const bottomPx = useBottomEdgePx();
   if (!question) return null;
   const { title, detail, choices, dismissLabel = 'Cancel', answer } = question;
+  const isList = choices.some(({ icon }) => icon);
   const dismiss = () => answer(null);
 
   return (
@@ -46,17 +47,21 @@ export function DialogHost(): ReactNode {
               </Text>
               {detail && <Text tone="soft">{detail}</Text>}
               <View className="gap-2 pt-3">
-                {choices.map(({ label, value, kind }) => (
+                {choices.map(({ label, value, kind, icon }) => (
                   <Button
                     key={label}
                     label={label}
-                    kind={kind}
+                    kind={
+                      isList ? (kind === 'danger' ? 'link' : 'quiet') : kind
+                    }
+                    listed={isList}
+                    icon={icon}
                     onPress={() => answer(value)}
                   />
                 ))}
                 <Button
                   label={dismissLabel}
-                  kind={choices.length > 0 ? 'quiet' : 'outline'}
+                  kind={choices.length > 0 && !isList ? 'quiet' : 'outline'}
                   onPress={dismiss}
                 />
               </View>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 
 import { colors, floatingShadow, iconPx } from './tokens';
 
@@ -15,6 +15,7 @@ interface Props {
   label: string;
   onPress(): void;
   kind?: keyof typeof FRAMES;
+  busy?: boolean;
   disabled?: boolean;
 }
 
@@ -23,21 +24,25 @@ export function IconButton({
   label,
   onPress,
   kind = 'floating',
+  busy,
   disabled,
 }: Props): ReactElement {
+  const color = kind === 'filled' ? colors.page : colors['text-main'];
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
+      aria-busy={busy}
+      disabled={disabled || busy}
       onPress={() => onPress()}
       className={`h-touch w-touch items-center justify-center rounded-full active:opacity-70 ${FRAMES[kind]} ${disabled ? 'opacity-40' : 'opacity-100'}`}
       style={kind === 'floating' ? floatingShadow : undefined}
     >
-      <Icon
-        size={iconPx.regular}
-        color={kind === 'filled' ? colors.page : colors['text-main']}
-      />
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Icon size={iconPx.regular} color={color} />
+      )}
     </Pressable>
   );
 }

@@ -13,7 +13,9 @@ interface Props {
   renderMap(coveredPx: Partial<EdgesPx>): ReactNode;
   /** At the top left: Back, or a chip. */
   lead?: ReactNode;
-  /** Beside the lead, for a short notice about the map itself. */
+  /** Round buttons at the top right. */
+  actions?: ReactNode;
+  /** A short notice about the map itself: beside the lead, or under the actions. */
   mapNotice?: ReactNode;
   notices?: ReactNode;
   /** Round buttons at the map's bottom right. */
@@ -27,6 +29,7 @@ interface Props {
 export function MapPage({
   renderMap,
   lead,
+  actions,
   mapNotice,
   notices,
   controls,
@@ -70,8 +73,13 @@ export function MapPage({
             className="flex-row flex-wrap items-center justify-between gap-2"
           >
             {lead}
-            <View className="shrink">{mapNotice}</View>
+            {actions ? (
+              <View className="flex-row gap-2">{actions}</View>
+            ) : (
+              <View className="shrink">{mapNotice}</View>
+            )}
           </View>
+          {actions && mapNotice}
           {notices}
         </View>
         <View

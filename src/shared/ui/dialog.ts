@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { create } from 'zustand';
 
 import type { ButtonKind } from './Button';
@@ -5,7 +6,13 @@ import type { ButtonKind } from './Button';
 export interface Question<Value = unknown> {
   title: string;
   detail?: string;
-  choices: { label: string; value: Value; kind?: ButtonKind }[];
+  /** Choices with icons are shown as a plain list. */
+  choices: {
+    label: string;
+    value: Value;
+    kind?: ButtonKind;
+    icon?: LucideIcon;
+  }[];
   dismissLabel?: string;
 }
 

@@ -37,7 +37,14 @@ test('a failed read can be tried again', async () => {
   expect(await screen.findByLabelText('Duration: 2 min')).toBeOnTheScreen();
 });
 
-test('a deleted trip says so', async () => {
-  await renderTripScreens(await openJournal(), { route, tripId: 7 });
+test('Delete lies behind More, and asks first', async () => {
+  const journal = await openJournal();
+  const tripId = await journal.recordTrip(walkEast(0, 120));
+  await renderTripScreens(journal, { route, tripId });
+  await press('More');
+  await press('Delete trip');
+  await screen.findByText('Delete this trip?');
+  expect(await journal.db.read((db) => readTrip(db, tripId))).not.toBeNull();
+  await press('Delete trip');
   expect(await screen.findByText('This trip was deleted')).toBeOnTheScreen();
 });

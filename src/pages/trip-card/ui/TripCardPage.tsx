@@ -1,20 +1,12 @@
-import {
-  CloudFog,
-  MapPinOff,
-  Maximize2,
-  Pause,
-  Trash2,
-} from 'lucide-react-native';
+import { CloudFog, MapPinOff, Maximize2, Pause } from 'lucide-react-native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { deleteTrip } from '@/entities/footprint/lib/tripFootprint';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { defaultTitle, describeTrip } from '@/entities/trip/lib/tripText';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
-import { useTripMediaRemoval } from '@/features/media/model/useRemoval';
 import { TripMedia } from '@/features/media/ui/TripMedia';
 import { useReplay } from '@/features/replay/model/useReplay';
 import { ReplayControls } from '@/features/replay/ui/ReplayControls';
@@ -28,8 +20,6 @@ import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import type { MapHandle } from '@/shared/map/mapTypes';
 import type { PageProps } from '@/shared/navigation/routes';
 import { BackButton } from '@/shared/ui/BackButton';
-import { Button } from '@/shared/ui/Button';
-import { confirm } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Page } from '@/shared/ui/Page';
@@ -44,25 +34,17 @@ import {
   useTripPlaces,
   type TripCard,
 } from '../model/useTripCard';
+import { CardActions } from './CardActions';
 import { CardMap } from './CardMap';
 import { TitleField } from './TitleField';
 import { TripSummary } from './TripSummary';
 
 const MAP_SHARE = 0.45;
 
-export function TripCardPage({
-  route,
-  navigation,
-}: PageProps<'TripCard'>): ReactElement {
+export function TripCardPage({ route }: PageProps<'TripCard'>): ReactElement {
   const state = useTripCard(route.params.tripId);
   if (state.kind === 'ready')
-    return (
-      <Card
-        key={state.card.trip.id}
-        {...state.card}
-        onDeleted={navigation.goBack}
-      />
-    );
+    return <Card key={state.card.trip.id} {...state.card} />;
   if (state.kind !== 'deleted')
     return <UnreadPage state={state} what="the trip" />;
   return (
@@ -76,11 +58,7 @@ export function TripCardPage({
   );
 }
 
-function Card({
-  trip,
-  pauses,
-  onDeleted,
-}: TripCard & { onDeleted(): void }): ReactElement {
+function Card({ trip, pauses }: TripCard): ReactElement {
   const db = useDatabase();
   const formats = useFormats();
   const newGroundM2 = useNewGroundM2(trip.id);
@@ -94,27 +72,10 @@ function Card({
   const [moved, setMoved] = useState(false);
   const replay = useReplay(trip, pauses, wantsDetail);
   const map = useRef<MapHandle>(null);
-  const media = useTripMediaRemoval(trip.id);
 
   const rename = useAction('Could not save the title', (title: string) =>
     db.write((tx) => renameTrip(tx, trip.id, title))
   );
-  const remove = useAction('Could not delete the trip', async () => {
-    const sure = await confirm({
-      title: 'Delete this trip?',
-      detail: [
-        'Fog returns wherever only this trip cleared it.',
-        await media.describe(),
-        'This cannot be undone.',
-      ]
-        .filter(Boolean)
-        .join(' '),
-      label: 'Delete trip',
-    });
-    if (!sure) return;
-    await media.deleteWith((tx) => deleteTrip(tx, trip.id));
-    onDeleted();
-  });
 
   function fitRoute(): void {
     if (bounds) map.current?.moveTo({ bounds });
@@ -140,6 +101,7 @@ function Card({
         )
       }
       lead={<BackButton />}
+      actions={<CardActions trip={trip} />}
       mapNotice={bounds && <BaseMapNotice />}
       controls={
         moved && (
@@ -181,13 +143,6 @@ function Card({
         />
       </RowGroup>
       <TripMedia trip={trip} />
-      <Button
-        kind="link"
-        icon={Trash2}
-        label="Delete trip"
-        busy={remove.busy}
-        onPress={remove.run}
-      />
     </MapPage>
   );
 }
