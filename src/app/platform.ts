@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { steadyNowMs } from '@modules/steady-clock';
+
 import { createDeviceLocation } from '@/shared/location/deviceLocation';
 import { systemClock } from '@/shared/time/clock';
+import { noticeSteps } from '@/shared/time/noticeSteps';
 
-export const clock = systemClock;
+export const clock = noticeSteps(systemClock, steadyNowMs);
 export const location = createDeviceLocation(clock);
 export const Demo: ComponentType | null = null;

@@ -6,8 +6,11 @@ import { useRecording } from '@/features/recording/model/RecordingContext';
 import { useEveryday } from '@/features/recording/model/useEveryday';
 import { createDeviceLocation } from '@/shared/location/deviceLocation';
 import { systemClock } from '@/shared/time/clock';
+import { noticeSteps } from '@/shared/time/noticeSteps';
+import { createPageSteadyClock } from '@/shared/time/pageSteadyClock';
 
-const stage = createDemoStage(systemClock, createDeviceLocation(systemClock));
+const realClock = noticeSteps(systemClock, createPageSteadyClock());
+const stage = createDemoStage(realClock, createDeviceLocation(realClock));
 
 export const { clock, location } = stage;
 

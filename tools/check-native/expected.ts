@@ -39,7 +39,10 @@ export const ANDROID_PERMISSIONS = [
 
 export const TIMER_MODULE = 'trip-session';
 export const TIMER_WIDGET_TARGET = 'TripTimer';
-export const OTHER_LOCAL_MODULES = { apple: ['backup-exclusion'], android: [] };
+export const OTHER_LOCAL_MODULES = {
+  apple: ['backup-exclusion', 'steady-clock'],
+  android: ['steady-clock'],
+};
 
 /** Prebuild makes these only from the app's own icon and splash screen. */
 export const GENERATED_ARTWORK = [

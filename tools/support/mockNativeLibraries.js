@@ -11,3 +11,4 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
+jest.mock('@modules/steady-clock', () => ({ steadyNowMs: () => Date.now() }));

@@ -2,6 +2,12 @@ export interface Clock {
   now(): number;
   /** Minutes that local time is ahead of UTC at that moment. */
   utcOffsetMin(ts: number): number;
+  /** Only where being set can be told from time passing. Without it, a jump forward is time passing. */
+  steps?: {
+    /** How far it had been set forward, in all, at the last `now()`. Back is negative. */
+    totalMs(): number;
+    subscribe(listener: () => void): void;
+  };
 }
 
 export const systemClock: Clock = {

@@ -47,7 +47,7 @@ export async function changeEveryday(
 }
 
 /** Opens or ends always-on's stretch to match the mode and the trip. A pause opens one ahead of time. */
-export async function alignEverydayStretch(
+export async function updateEverydayStretch(
   tx: Transaction,
   ts: number
 ): Promise<void> {

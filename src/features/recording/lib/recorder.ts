@@ -1,5 +1,7 @@
 import {
   openStretch,
+  readUnsealedStretches,
+  saveStretch,
   sealStretches,
 } from '@/entities/footprint/lib/stretchStore';
 import {
@@ -14,23 +16,33 @@ import {
 } from '@/entities/trip/lib/tripLifecycle';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Database, Transaction } from '@/shared/db/database';
+import { isStorageError } from '@/shared/db/storageError';
 import type { Fix } from '@/shared/location/locationSource';
 import { DAY_MS, HOUR_MS, SECOND_MS, type Clock } from '@/shared/time/clock';
 
-import { watchClock } from './clockWatch';
 import {
-  alignEverydayStretch,
   changeEveryday,
   readEveryday,
+  updateEverydayStretch,
   type EverydayMode,
 } from './everyday';
-import { recordBatches, toBatch, type Batch } from './inbox';
+import { saveFixes } from './fixSaver';
+import { createInbox } from './inbox';
 import { endStretch } from './stretchRecording';
 
 const LATEST_BATCH_MS = DAY_MS;
 export const RETRY_MS = 5 * SECOND_MS;
 
-/** Each call is one transaction, and a tap that does not apply is harmless. */
+export interface SaveState {
+  /** Why fixes are waiting in memory. */
+  failure: { error: unknown } | null;
+  /** Why some will never be stored, until the user has been told. */
+  loss: { error: unknown } | null;
+}
+
+export const ALL_SAVED: SaveState = { failure: null, loss: null };
+
+/** Calls take effect in their order. A tap that does not apply is harmless, and no fix can block one. */
 export interface Recorder {
   /** Gives the open trip's id, whether it is new or not. */
   start(): Promise<number>;
@@ -41,48 +53,78 @@ export interface Recorder {
   /** `paused` lasts an hour. */
   setEveryday(mode: EverydayMode): Promise<void>;
   permitEveryday(permitted: boolean): Promise<void>;
-  /** If the write fails, the batch is kept and goes in ahead of the next call's work. */
-  deliver(fixes: readonly Fix[]): Promise<void>;
+  /**
+   * Rejects unless all is stored. What failed is kept, and tried again with later calls.
+   * `onTimed` gets the fixes at once, with their times by the phone's clock.
+   */
+  deliver(
+    fixes: readonly Fix[],
+    onTimed?: (fixes: Fix[]) => void
+  ): Promise<void>;
+  saveState(): SaveState;
+  forgetLoss(): void;
+}
+
+/** The open stretches go on as if they had just begun. */
+async function forgetHeldFixes(tx: Transaction): Promise<void> {
+  for (const stretch of await readUnsealedStretches(tx))
+    if (stretch.toTs === null)
+      await saveStretch(tx, { ...stretch, memory: '' });
 }
 
 export function createRecorder(db: Database, clock: Clock): Recorder {
-  let unsaved: Batch[] = [];
+  const inbox = createInbox(db, clock);
+  let queue: Promise<unknown> = Promise.resolve();
+  let tapCount = 0;
+  let tapsDoneCount = 0;
   let failure: { ts: number; error: unknown } | null = null;
+  let loss: SaveState['loss'] = null;
 
-  async function transact<T>(
-    work: (tx: Transaction) => Promise<T>
-  ): Promise<T> {
-    const due = new Set(unsaved);
+  function inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const result = queue.then(job);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  /** All that came before the next tap, so a backlog shares its transactions. */
+  async function saveWaiting(): Promise<void> {
+    // Only at a second try, since the fault may pass.
+    const giveUp = failure && ((error: unknown) => void (loss = { error }));
     try {
-      const result = await db.write(
-        async (tx) => {
-          await recordBatches(
-            tx,
-            unsaved.filter((batch) => due.has(batch))
-          );
-          return work(tx);
-        },
-        { urgent: true }
-      );
-      unsaved = unsaved.filter((batch) => !due.has(batch));
+      await saveFixes(inbox, inbox.dueBy(tapsDoneCount), giveUp);
       failure = null;
-      return result;
     } catch (error) {
-      failure = { ts: clock.now(), error };
-      throw error;
+      failure = { ts: inbox.now(), error };
     }
   }
 
   function tap<T>(
     work: (tx: Transaction, tapTs: number) => Promise<T>
   ): Promise<T> {
-    const tapTs = clock.now();
-    return transact(async (tx) => {
-      await watchClock(tx, tapTs);
-      const result = await work(tx, tapTs);
-      await alignEverydayStretch(tx, tapTs);
-      await sealStretches(tx, tapTs - LATEST_BATCH_MS);
-      return result;
+    const steadyTs = inbox.now();
+    const attempt = (forgets: boolean) =>
+      inbox.write([], async ({ tx, toClockTs }) => {
+        const tapTs = toClockTs(steadyTs);
+        if (forgets) await forgetHeldFixes(tx);
+        const result = await work(tx, tapTs);
+        await updateEverydayStretch(tx, tapTs);
+        await sealStretches(tx, tapTs - LATEST_BATCH_MS);
+        return result;
+      });
+    tapCount += 1;
+    return inTurn(async () => {
+      if (failure || inbox.dueBy(tapsDoneCount).length > 0) await saveWaiting();
+      try {
+        return await attempt(false);
+      } catch (error) {
+        if (isStorageError(error)) throw error;
+        // Ending a stretch stores the fixes that the rules still hold, and those may be at fault.
+        const result = await attempt(true);
+        loss = { error };
+        return result;
+      } finally {
+        tapsDoneCount += 1;
+      }
     });
   }
 
@@ -144,13 +186,25 @@ export function createRecorder(db: Database, clock: Clock): Recorder {
           await changeEveryday(tx, { permitted });
       }),
 
-    async deliver(fixes) {
-      const arrivalTs = clock.now();
-      unsaved.push(toBatch(fixes, arrivalTs));
-      // Trying with every fix would keep the queue from the screens, where space can be freed.
-      if (failure && Math.abs(arrivalTs - failure.ts) < RETRY_MS)
-        throw failure.error;
-      await transact(async () => undefined);
+    async deliver(fixes, onTimed) {
+      const timed = inbox.add(fixes, tapCount);
+      onTimed?.(timed);
+      const lossBefore = loss;
+      await inTurn(async () => {
+        // Trying with every fix would keep the queue from the screens, where space can be freed.
+        const isDue = failure
+          ? inbox.now() - failure.ts >= RETRY_MS
+          : timed.length === 0 || inbox.dueBy(tapsDoneCount).length > 0;
+        if (isDue) await saveWaiting();
+        if (failure && inbox.makeRoom() > 0) loss = failure;
+      });
+      const trouble = failure ?? (loss === lossBefore ? null : loss);
+      if (trouble) throw trouble.error;
+    },
+
+    saveState: () => ({ failure, loss }),
+    forgetLoss() {
+      loss = null;
     },
   };
 }

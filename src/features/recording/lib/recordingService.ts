@@ -12,17 +12,21 @@ import type { Clock } from '@/shared/time/clock';
 
 import { readEveryday, type EverydayMode } from './everyday';
 import { isGoodFix } from './fixTests';
-import { createRecorder, RETRY_MS } from './recorder';
+import {
+  ALL_SAVED,
+  createRecorder,
+  RETRY_MS,
+  type SaveState,
+} from './recorder';
 
 /** What is true of this process and is not in the database. */
-export interface RecordingStatus {
+export interface RecordingStatus extends SaveState {
   access: LocationAccess | null;
   mode: UpdateMode | null;
   /** When updates started in this mode. */
   modeSinceTs: number;
   lastFix: Fix | null;
   lastGoodFix: Fix | null;
-  saveFailed: boolean;
   updatesFailed: boolean;
 }
 
@@ -32,7 +36,7 @@ export const IDLE_STATUS: RecordingStatus = {
   modeSinceTs: 0,
   lastFix: null,
   lastGoodFix: null,
-  saveFailed: false,
+  ...ALL_SAVED,
   updatesFailed: false,
 };
 
@@ -47,6 +51,7 @@ export interface RecordingService {
   requestPrecise(): Promise<boolean>;
   requestAlways(): Promise<void>;
   receive(fixes: Fix[]): Promise<void>;
+  dismissLoss(): void;
   setForeground(foreground: boolean): Promise<void>;
   /** Brings location updates and the lock screen in line with the database. It never rejects. */
   align(): Promise<void>;
@@ -80,13 +85,17 @@ export function createRecordingService({
 
   /** For writes that no tap is waiting on: a failure is shown and tried again. */
   async function saveInBackground(write: Promise<void>): Promise<void> {
-    const saveFailed = await write.then(
-      () => false,
-      () => true
+    const ownFailure = await write.then(
+      () => null,
+      (error: unknown) => ({ error })
     );
+    const { failure: waiting, loss } = recorder.saveState();
+    const failure =
+      waiting ?? (ownFailure?.error === loss?.error ? null : ownFailure);
     clearTimeout(retry);
-    if (saveFailed) retry = setTimeout(() => void align(), RETRY_MS);
-    if (saveFailed !== status.saveFailed) report({ saveFailed });
+    if (failure) retry = setTimeout(() => void align(), RETRY_MS);
+    if (failure?.error !== status.failure?.error || loss !== status.loss)
+      report({ failure, loss });
   }
 
   async function alignNow(renew: boolean): Promise<void> {
@@ -144,6 +153,9 @@ export function createRecordingService({
     return status.access?.grant === 'precise';
   }
 
+  // At once, so that the timer is right even when no fixes come.
+  clock.steps?.subscribe(() => void align(true));
+
   return {
     startTrip: async () =>
       (await requestPrecise()) ? aligned(recorder.start()) : null,
@@ -156,13 +168,22 @@ export function createRecordingService({
     },
     requestPrecise,
     requestAlways: () => aligned(location.requestAlways()),
-    receive(fixes) {
-      const saving = saveInBackground(recorder.deliver(fixes));
-      report({
-        lastFix: newest(status.lastFix, fixes, clock),
-        lastGoodFix: newest(status.lastGoodFix, fixes.filter(isGoodFix), clock),
-      });
-      return saving;
+    receive: (batch) =>
+      saveInBackground(
+        recorder.deliver(batch, (fixes) =>
+          report({
+            lastFix: newest(status.lastFix, fixes, clock),
+            lastGoodFix: newest(
+              status.lastGoodFix,
+              fixes.filter(isGoodFix),
+              clock
+            ),
+          })
+        )
+      ),
+    dismissLoss() {
+      recorder.forgetLoss();
+      report({ loss: null });
     },
     setForeground(isForeground) {
       foreground = isForeground;
@@ -173,12 +194,7 @@ export function createRecordingService({
 }
 
 function newest(known: Fix | null, fixes: Fix[], clock: Clock): Fix | null {
-  const nowTs = clock.now();
-  return fixes.reduce(
-    (best: Fix | null, fix) =>
-      best && best.ts > fix.ts && best.ts <= nowTs
-        ? best
-        : { ...fix, ts: Math.min(fix.ts, nowTs) },
-    known
-  );
+  const fix = fixes.at(-1);
+  const isNewer = known && fix && known.ts > fix.ts && known.ts <= clock.now();
+  return isNewer ? known : (fix ?? known);
 }

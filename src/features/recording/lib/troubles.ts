@@ -2,6 +2,7 @@ import type { RecordingStatus } from './recordingService';
 
 export type Trouble =
   | 'save-failed'
+  | 'fixes-lost'
   | 'unasked'
   | 'denied'
   | 'approximate'
@@ -11,10 +12,11 @@ export type Trouble =
 
 /** What keeps fixes from being recorded, for the user to hear about. */
 export function troublesOf(
-  { access, saveFailed, updatesFailed }: RecordingStatus,
+  { access, failure, loss, updatesFailed }: RecordingStatus,
   wanted: { trip: boolean; everyday: boolean }
 ): Trouble[] {
-  const troubles: Trouble[] = saveFailed ? ['save-failed'] : [];
+  const troubles: Trouble[] = failure ? ['save-failed'] : [];
+  if (loss) troubles.push('fixes-lost');
   const wantsFixes = wanted.trip || wanted.everyday;
   if (!access) return troubles;
   // First, because iOS reports the permission as denied while location is switched off.
@@ -26,4 +28,9 @@ export function troublesOf(
   else if (wanted.everyday && !wanted.trip && !access.always)
     troubles.push('only-while-open');
   return troubles;
+}
+
+/** Whether the phone would give no fixes, so that nothing may claim to be recording. */
+export function isLocationBlocked({ access }: RecordingStatus): boolean {
+  return access !== null && (access.grant !== 'precise' || !access.servicesOn);
 }

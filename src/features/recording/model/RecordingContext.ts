@@ -8,6 +8,7 @@ import type {
   RecordingService,
   RecordingStatus,
 } from '../lib/recordingService';
+import { isLocationBlocked } from '../lib/troubles';
 
 export interface Recording {
   service: RecordingService;
@@ -24,3 +25,6 @@ export function useRecordingStatus<T>(
 ): T {
   return useStore(useRecording().status, select);
 }
+
+export const useIsLocationBlocked = (): boolean =>
+  useRecordingStatus(isLocationBlocked);

@@ -6,6 +6,7 @@ import { ask } from '@/shared/ui/dialog';
 import { Text } from '@/shared/ui/Text';
 import { colors, floatingShadow, iconPx } from '@/shared/ui/tokens';
 
+import { useIsLocationBlocked } from '../model/RecordingContext';
 import { useEveryday } from '../model/useEveryday';
 
 const TURN_ON = { label: 'Turn on', value: 'on' } as const;
@@ -18,7 +19,10 @@ const MODES = {
 };
 
 export function EverydayChip(): ReactElement {
-  const { mode, label, setMode } = useEveryday();
+  const { mode, label: chosenLabel, setMode } = useEveryday();
+  const isBlocked = useIsLocationBlocked() && mode === 'on';
+  const label = isBlocked ? 'Needs location' : chosenLabel;
+  const dot = isBlocked ? 'bg-accent' : MODES[mode].dot;
 
   async function openMenu(): Promise<void> {
     const chosen = await ask({
@@ -38,7 +42,7 @@ export function EverydayChip(): ReactElement {
       className="min-h-touch shrink flex-row items-center gap-2 rounded-full bg-page pl-4 pr-3 active:opacity-70"
       style={floatingShadow}
     >
-      <View className={`h-2 w-2 rounded-full ${MODES[mode].dot}`} />
+      <View className={`h-2 w-2 rounded-full ${dot}`} />
       <View className="shrink">
         <Text size="micro" tone="faint">
           Always-on

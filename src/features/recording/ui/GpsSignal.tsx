@@ -12,6 +12,7 @@ import { Badge, type BadgeProps } from '@/shared/ui/Badge';
 import { Notice } from '@/shared/ui/Notice';
 
 import { gpsStateAt, type GpsState } from '../lib/gpsState';
+import { isLocationBlocked } from '../lib/troubles';
 import { useRecordingStatus } from '../model/RecordingContext';
 
 const SEARCHING: BadgeProps = {
@@ -34,8 +35,7 @@ const BADGES: Record<GpsState['kind'], BadgeProps> = {
 export function GpsBadge(): ReactElement {
   const status = useRecordingStatus((all) => all);
   const kind = useClockReading((nowTs) => gpsStateAt(status, nowTs).kind);
-  const isRefused = status.access && status.access.grant !== 'precise';
-  return <Badge {...(isRefused ? REFUSED : BADGES[kind])} />;
+  return <Badge {...(isLocationBlocked(status) ? REFUSED : BADGES[kind])} />;
 }
 
 export function GpsSilenceNotice(): ReactNode {

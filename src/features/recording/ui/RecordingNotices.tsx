@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { confirm } from '@/shared/ui/dialog';
 import { Notice } from '@/shared/ui/Notice';
-import { useAction } from '@/shared/ui/useAction';
+import { explainError, useAction } from '@/shared/ui/useAction';
 
 import { troublesOf, type Trouble } from '../lib/troubles';
 import { useRecording, useRecordingStatus } from '../model/RecordingContext';
@@ -20,6 +20,8 @@ export function RecordingNotices(): ReactNode {
   const troubles = useRecordingStatus(
     useShallow((status) => troublesOf(status, wanted))
   );
+  const failure = useRecordingStatus((status) => status.failure);
+  const loss = useRecordingStatus((status) => status.loss);
   const { run } = useAction(
     'That did not work',
     (work: () => Promise<unknown>) => work()
@@ -50,8 +52,13 @@ export function RecordingNotices(): ReactNode {
   > = {
     'save-failed': {
       icon: HardDrive,
-      text: 'Can’t save your route. Free some storage and keep the app open; nothing is lost yet.',
+      text: `Can’t save your route just now, so keep the app open. ${explainError(failure?.error)}`,
       action: retry,
+    },
+    'fixes-lost': {
+      icon: HardDrive,
+      text: `Some GPS readings could not be saved. ${explainError(loss?.error)}`,
+      action: { label: 'OK', onPress: service.dismissLoss },
     },
     unasked: {
       text: 'Recording is off until you allow precise location.',
