@@ -18,7 +18,7 @@ import { MAPBOX_TOKEN } from './mapbox';
 import { groundStyle, MapFrame, type RendererProps } from './MapFrame';
 import type { MapViewProps } from './mapTypes';
 import type { Pose } from './projection';
-import { StyleScout } from './StyleScout';
+import { StylePrefetcher } from './StylePrefetcher';
 import { usePhoneStyle } from './usePhoneStyle';
 
 /** A blank token crashes Android as soon as a map is created. */
@@ -120,7 +120,7 @@ function MapboxMap({
 
   return (
     <>
-      {style.needsScout && <StyleScout onLoaded={style.onScouted} />}
+      {style.needsPrefetch && <StylePrefetcher onLoaded={style.onPrefetched} />}
       <MapboxView
         {...style.styleProps}
         style={StyleSheet.absoluteFill}

@@ -1,9 +1,12 @@
 import {
-  type Bounds,
-  type LatLon,
-  RADIANS_PER_DEGREE,
-  unwrapLon,
-} from '@/shared/geo/sphere';
+  lngLatToWorld,
+  MAX_LATITUDE,
+  pixelsToWorld,
+  WebMercatorViewport,
+  worldToLngLat,
+} from '@math.gl/web-mercator';
+
+import { type Bounds, type LatLon, unwrapLon } from '@/shared/geo/sphere';
 
 import type { PointPx, SizePx, Viewport } from './mapTypes';
 
@@ -15,32 +18,28 @@ export interface Pose {
   pitchDeg: number;
 }
 
-const WORLD_AT_ZOOM_0_PX = 512;
-const MERCATOR_LIMIT_DEG = 85.051129;
-/** Both renderers hold the camera this many map heights from the ground. */
-const CAMERA_DISTANCE_HEIGHTS = 1.5;
+/** Where 0°, 0° lies in the library's world, which is 512 wide and has y growing northward. */
+const ORIGIN_PX = 256;
 
 export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
-/** Web Mercator, with y growing southward. */
+const drawnLat = (lat: number): number =>
+  clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
+
+/** Web Mercator, from 0°, 0°, with y growing southward. */
 export function toWorldPx({ lat, lon }: LatLon, zoom: number): PointPx {
-  const pxPerRadian = (WORLD_AT_ZOOM_0_PX * 2 ** zoom) / (2 * Math.PI);
-  const drawnLat = clamp(lat, -MERCATOR_LIMIT_DEG, MERCATOR_LIMIT_DEG);
-  return {
-    x: lon * RADIANS_PER_DEGREE * pxPerRadian,
-    y: -Math.asinh(Math.tan(drawnLat * RADIANS_PER_DEGREE)) * pxPerRadian,
-  };
+  const [x, y] = lngLatToWorld([lon, drawnLat(lat)]);
+  return { x: (x - ORIGIN_PX) * 2 ** zoom, y: (ORIGIN_PX - y) * 2 ** zoom };
 }
 
 export function fromWorldPx({ x, y }: PointPx, zoom: number): LatLon {
-  const radiansPerPx = (2 * Math.PI) / (WORLD_AT_ZOOM_0_PX * 2 ** zoom);
-  const lat = Math.atan(Math.sinh(-y * radiansPerPx)) / RADIANS_PER_DEGREE;
-  return {
-    lat: clamp(lat, -MERCATOR_LIMIT_DEG, MERCATOR_LIMIT_DEG),
-    lon: (x * radiansPerPx) / RADIANS_PER_DEGREE,
-  };
+  const [lon, lat] = worldToLngLat([
+    ORIGIN_PX + x / 2 ** zoom,
+    ORIGIN_PX - y / 2 ** zoom,
+  ]);
+  return { lat: drawnLat(lat), lon };
 }
 
 export function wrapPlace({ lat, lon }: LatLon): LatLon {
@@ -53,15 +52,12 @@ export function groundOffsetPx(
   size: SizePx,
   pitchDeg: number
 ): PointPx {
-  const pitch = pitchDeg * RADIANS_PER_DEGREE;
-  const distancePx = CAMERA_DISTANCE_HEIGHTS * size.height;
-  const downPx = point.y - size.height / 2;
-  const stretch =
-    distancePx / (distancePx * Math.cos(pitch) + downPx * Math.sin(pitch));
-  return {
-    x: (point.x - size.width / 2) * stretch * Math.cos(pitch),
-    y: downPx * stretch,
-  };
+  const camera = new WebMercatorViewport({ ...size, pitch: pitchDeg });
+  const [x, y] = pixelsToWorld(
+    [point.x, point.y],
+    camera.pixelUnprojectionMatrix
+  );
+  return { x: x - ORIGIN_PX, y: ORIGIN_PX - y };
 }
 
 /** The longitude runs on past ±180, as the screen does. */

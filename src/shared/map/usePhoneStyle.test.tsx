@@ -31,7 +31,7 @@ describe('the style', () => {
     await emit('onMapIdle', cameraAt([0, 0]));
     expect(isShown('veil-fog')).toBe(true);
     await wait(SOURCES_DRAW_MS);
-    expect([isVeiled(), isShown('style-scout')]).toEqual([false, false]);
+    expect([isVeiled(), isShown('style-prefetcher')]).toEqual([false, false]);
   });
 
   test('a map with no fog waits under plain ground', async () => {
@@ -43,8 +43,8 @@ describe('the style', () => {
     await showSlowMap();
     expect([isBlank(), isVeiled()]).toEqual([true, false]);
     await wait(TILE_PATIENCE_MS / 2);
-    await emit('onDidFinishLoadingStyle', undefined, 'style-scout');
-    expect([isBlank(), isShown('style-scout')]).toEqual([false, false]);
+    await emit('onDidFinishLoadingStyle', undefined, 'style-prefetcher');
+    expect([isBlank(), isShown('style-prefetcher')]).toEqual([false, false]);
     await wait(2 * FIRST_TRY_MS);
     await emit('onDidFinishLoadingStyle');
     await wait(TILE_PATIENCE_MS);
@@ -56,13 +56,13 @@ describe('the style', () => {
     await showSlowMap();
     await wait(TILE_PATIENCE_MS);
     expect(propsOf('status').children).toBe('offline');
-    expect(isShown('style-scout')).toBe(false);
+    expect(isShown('style-prefetcher')).toBe(false);
     await wait(FIRST_RETRY_MS);
-    expect(isShown('style-scout')).toBe(true);
+    expect(isShown('style-prefetcher')).toBe(true);
     expect([isBlank(), isVeiled()]).toEqual([true, false]);
   });
 
-  test.each(['mapbox', 'style-scout'])(
+  test.each(['mapbox', 'style-prefetcher'])(
     'that loads in %s behind a frozen tab is no failure',
     async (testID) => {
       await (testID === 'mapbox' ? showLoadingStreets() : showSlowMap());
@@ -106,7 +106,7 @@ describe('the style', () => {
     await emit('onDidFinishLoadingStyle');
     expect([isBlank(), propsOf('status').children]).toEqual([true, 'offline']);
     await setConnected(true);
-    await emit('onDidFinishLoadingStyle', undefined, 'style-scout');
+    await emit('onDidFinishLoadingStyle', undefined, 'style-prefetcher');
     expect([isBlank(), propsOf('status').children]).toEqual([false, 'ready']);
   });
 });

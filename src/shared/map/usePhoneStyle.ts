@@ -24,9 +24,9 @@ interface PhoneStyle {
   /** A change of style detaches the fog for a moment, and the map must not show bare. */
   isVeiled: boolean;
   hasEverLoaded: boolean;
-  needsScout: boolean;
+  needsPrefetch: boolean;
   onStyleLoaded(): void;
-  onScouted(): void;
+  onPrefetched(): void;
 }
 
 const START: StyleState = {
@@ -84,13 +84,13 @@ export function usePhoneStyle(): PhoneStyle {
     isLoading: step === 'loading',
     isVeiled: step !== 'shown',
     hasEverLoaded,
-    needsScout: couldSwitch && streets === 'slow',
+    needsPrefetch: couldSwitch && streets === 'slow',
     onStyleLoaded: () =>
       setState((now) =>
         now.step === 'loading'
           ? { ...now, step: 'drawing', hasEverLoaded: true }
           : now
       ),
-    onScouted: () => setState((now) => ({ ...now, streets: 'fetched' })),
+    onPrefetched: () => setState((now) => ({ ...now, streets: 'fetched' })),
   };
 }

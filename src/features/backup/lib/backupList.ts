@@ -2,7 +2,7 @@ import { readSettings } from '@/entities/settings/lib/settings';
 import type { DriveFile } from '@/shared/drive/driveProvider';
 
 import { totalBytes } from './fileChunks';
-import type { Job } from './parts';
+import type { DriveWork } from './parts';
 import { deleteStream, headKey } from './sealedStream';
 
 const BACKUP_FILE = /^(backup-(\d+)-([0-9a-f]+)-[0-9a-f]+)\.(?:head|\d+)$/;
@@ -48,7 +48,7 @@ export function findBackups(listing: DriveFile[]): Backup[] {
 
 /** Removes this install's unfinished backups and all but this many of its earlier ones. The last one confirmed always stays. */
 export async function pruneBackups(
-  { db, drive, signal }: Job,
+  { db, drive, signal }: DriveWork,
   keptCount: number
 ): Promise<void> {
   const { backupInstallId, lastBackupAt } = await db.read(readSettings);

@@ -23,7 +23,7 @@ import {
   offloadOriginals,
   readOffloadable,
 } from './originals';
-import { STAGING_FOLDER, type BackupParts, type Job } from './parts';
+import { STAGING_FOLDER, type BackupParts, type DriveWork } from './parts';
 import { restoreBackup } from './restoreBackup';
 
 const credentialSecret = (driveId: string) => `drive-${driveId}`;
@@ -86,19 +86,19 @@ export function createBackupService(
     return (opened ??= choice.open(credential));
   }
 
-  async function jobOf(
+  async function driveWorkOf(
     signal: AbortSignal,
     onProgress: OnProgress
-  ): Promise<Job> {
+  ): Promise<DriveWork> {
     return { ...parts, drive: await openDrive(), signal, onProgress };
   }
 
   function onDrive(
     kind: JobKind,
-    work: (job: Job) => Promise<void>
+    work: (job: DriveWork) => Promise<void>
   ): Promise<boolean> {
     return runner.run(kind, async (signal, onProgress) =>
-      work(await jobOf(signal, onProgress))
+      work(await driveWorkOf(signal, onProgress))
     );
   }
 
@@ -194,7 +194,7 @@ export function createBackupService(
     },
     bringOriginalsBack: () => onDrive('bringBack', bringOriginalsBack),
     fetchOriginal: async (itemId, toPath, signal) =>
-      fetchOriginal(await jobOf(signal, () => undefined), itemId, toPath),
+      fetchOriginal(await driveWorkOf(signal, () => undefined), itemId, toPath),
     cancel: runner.cancel,
     stop() {
       runner.cancel();

@@ -6,7 +6,7 @@ import { fromHex, joinBytes, toHex } from '@/shared/crypto/bytes';
 import type { SecretStore } from '@/shared/secrets/secretStore';
 
 import type { PassphraseKey } from './head';
-import type { BackupParts, Job } from './parts';
+import type { BackupParts, DriveWork } from './parts';
 import {
   downloadHead,
   downloadSealed,
@@ -58,7 +58,7 @@ const linkName = (id: string, under: PassphraseKey) => `key-${id}-${under.id}`;
 
 /** Leaves earlier keys on the drive under this one, so that one passphrase opens every original. */
 export async function uploadKeyLinks(
-  job: Job,
+  job: DriveWork,
   ids: string[],
   under: PassphraseKey
 ): Promise<void> {
@@ -71,7 +71,7 @@ export async function uploadKeyLinks(
 }
 
 export async function downloadKeyLinks(
-  job: Job,
+  job: DriveWork,
   ids: string[],
   under: PassphraseKey
 ): Promise<void> {

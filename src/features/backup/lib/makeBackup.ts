@@ -8,7 +8,7 @@ import { meter, readChunks, totalBytes } from './fileChunks';
 import type { PassphraseKey } from './head';
 import { currentKey, uploadKeyLinks } from './keyring';
 import { readNeededKeyIds } from './originals';
-import { DATABASE_ENTRY, STAGED_DATABASE, type Job } from './parts';
+import { DATABASE_ENTRY, STAGED_DATABASE, type DriveWork } from './parts';
 import { discarding, uploadSealed } from './sealedStream';
 import { writeZip } from './zipStream';
 
@@ -27,7 +27,7 @@ async function readMediaPaths(reader: SqlReader): Promise<string[]> {
 }
 
 async function uploadSnapshot(
-  job: Job,
+  job: DriveWork,
   name: string,
   key: PassphraseKey
 ): Promise<BackupReport> {
@@ -58,7 +58,7 @@ async function uploadSnapshot(
   return { missingFileCount: paths.length - stored.length };
 }
 
-export async function makeBackup(job: Job): Promise<BackupReport> {
+export async function makeBackup(job: DriveWork): Promise<BackupReport> {
   const { db, crypto, clock } = job;
   const key = await currentKey(job);
   const installId = await db.write(async (tx) => {

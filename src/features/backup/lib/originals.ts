@@ -15,7 +15,7 @@ import {
 import { DamagedError } from './errors';
 import { meter, readChunks, totalBytes, writeChunks } from './fileChunks';
 import { currentKey, findKey } from './keyring';
-import type { Job } from './parts';
+import type { DriveWork } from './parts';
 import {
   discarding,
   downloadHead,
@@ -60,7 +60,7 @@ function isWhole(
 }
 
 async function* downloadOriginal(
-  job: Job,
+  job: DriveWork,
   name: string
 ): AsyncGenerator<Uint8Array> {
   const head = await downloadHead(job, name);
@@ -72,7 +72,7 @@ async function* downloadOriginal(
   yield* downloadSealed(job, name, head, key);
 }
 
-export async function offloadOriginals(job: Job): Promise<void> {
+export async function offloadOriginals(job: DriveWork): Promise<void> {
   const { db, files, crypto } = job;
   const key = await currentKey(job);
   const items = await db.read(readOffloadable);
@@ -117,7 +117,7 @@ export async function offloadOriginals(job: Job): Promise<void> {
 }
 
 export async function fetchOriginal(
-  job: Job,
+  job: DriveWork,
   itemId: number,
   toPath: string
 ): Promise<void> {
@@ -131,7 +131,7 @@ export async function fetchOriginal(
 }
 
 /** One original that is damaged or gone does not hold back the others. */
-export async function bringOriginalsBack(job: Job): Promise<void> {
+export async function bringOriginalsBack(job: DriveWork): Promise<void> {
   const { db, files } = job;
   const items = await db.read(readOffloaded);
   const metered = meter(totalBytes(items), job.onProgress);
@@ -164,7 +164,7 @@ export async function bringOriginalsBack(job: Job): Promise<void> {
  * Gives the number that the old drive could not supply.
  */
 export async function copyOriginalsFrom(
-  job: Job,
+  job: DriveWork,
   openOld: () => Promise<DriveProvider>
 ): Promise<number> {
   const { db, drive, signal } = job;

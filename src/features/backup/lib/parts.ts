@@ -33,6 +33,6 @@ export interface BackupParts {
   onUntidy(error: unknown): void;
 }
 
-export interface Job extends BackupParts, Remote {
+export interface DriveWork extends BackupParts, Remote {
   onProgress: OnProgress;
 }

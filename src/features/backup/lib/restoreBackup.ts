@@ -23,7 +23,7 @@ import {
   DATABASE_ENTRY,
   STAGED_DATABASE,
   STAGING_FOLDER,
-  type Job,
+  type DriveWork,
 } from './parts';
 import { downloadHead, downloadSealed } from './sealedStream';
 import { readZip } from './zipStream';
@@ -36,7 +36,7 @@ export async function refuseOpenTrip(reader: SqlReader): Promise<void> {
 }
 
 async function unpack(
-  { files }: Job,
+  { files }: DriveWork,
   zip: AsyncIterator<Uint8Array>
 ): Promise<StagedFiles> {
   const staged: StagedFiles = new Map();
@@ -90,7 +90,7 @@ function renameMedia(
 
 /** In one turn of the live queue, so that no fix or tap falls between the check and the swap. */
 function swap(
-  job: Job,
+  job: DriveWork,
   copy: DatabaseCopy,
   next: Database,
   backup: Backup,
@@ -122,7 +122,7 @@ function swap(
 }
 
 export async function restoreBackup(
-  job: Job,
+  job: DriveWork,
   backup: Backup,
   passphrase: string
 ): Promise<void> {

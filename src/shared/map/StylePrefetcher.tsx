@@ -10,7 +10,7 @@ import { TILE_PATIENCE_MS } from './tileHealth';
 const SIZE_PX = { width: 64, height: 64 };
 
 /** An unseen map that brings the streets' style into Mapbox's cache, while the seen one keeps its fog. */
-export function StyleScout({ onLoaded }: { onLoaded(): void }): ReactNode {
+export function StylePrefetcher({ onLoaded }: { onLoaded(): void }): ReactNode {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
@@ -24,7 +24,7 @@ export function StyleScout({ onLoaded }: { onLoaded(): void }): ReactNode {
   return (
     <View aria-hidden pointerEvents="none" className="absolute opacity-0">
       <MapboxView
-        testID="style-scout"
+        testID="style-prefetcher"
         style={SIZE_PX}
         styleURL={STREETS_STYLE_URL}
         surfaceView={false}
