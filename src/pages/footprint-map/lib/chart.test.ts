@@ -1,4 +1,5 @@
 import { createAtlas } from '@/entities/region/lib/atlas';
+import { decodePolygons, joinArcs } from '@/entities/region/lib/drawing';
 import { unwrapLon } from '@/shared/geo/sphere';
 import { readBoundaryFile } from '@tools/support/boundaryFiles';
 
@@ -44,4 +45,22 @@ test('the world opens on the most explored country', async () => {
   ].map(([id, cellCount]) => ({ id, level: 'country', cellCount }));
   const { west, east } = frameOf(await chartWorld(atlas), visits);
   expect((west + east) / 2).toBeCloseTo(137, -1);
+});
+
+test('no bundled ring has so few points that the phone would refuse the whole map', async () => {
+  const { children } = await chartWorld(atlas);
+  const polygons = children.flatMap(({ land }) => land);
+  for (const { region } of children) {
+    const { rows, arcs } = await atlas.interiorAround(region.id);
+    for (const [, , , parts, land] of rows) {
+      polygons.push(...decodePolygons(land));
+      polygons.push(...parts.map((part) => joinArcs(part[4], arcs)));
+    }
+  }
+  expect(polygons.length).toBeGreaterThan(10_000);
+  expect(
+    polygons.filter(
+      (rings) => rings.length === 0 || rings.some((ring) => ring.length < 4)
+    )
+  ).toEqual([]);
 });

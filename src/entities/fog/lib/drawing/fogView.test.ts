@@ -121,6 +121,27 @@ test('before smoothing, the outlines part the cleared squares from the fogged on
   );
 });
 
+test('no ring has so few points that the phone would refuse the whole fog', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(0.3, 0.5, 0.8, 0.95),
+      fc.constantFrom(10, 12, 14, 17),
+      fc.nat(),
+      async (share, zoom, seed) => {
+        const db = await openDb();
+        await speckle(db, OSLO, 50, share, seed);
+        const polygons = partOf(
+          (await draw(db, viewAt(OSLO, zoom))).shape,
+          'fog'
+        );
+        expect(polygons.filter((rings) => rings.length === 0)).toEqual([]);
+        expect(polygons.flat().filter((ring) => ring.length < 4)).toEqual([]);
+        await db.close();
+      }
+    ),
+    { numRuns: 20 }
+  ));
+
 test('at any zoom the rest of the world stays under one layer of fog', async () => {
   const db = await openDb();
   await walk(db, 1, [OSLO, offsetBy(OSLO, 900, 400)]);

@@ -83,6 +83,9 @@ function soften(line: Line, isClosed: boolean, roundness: number): Line {
   return thinOut(soft, LEAST_AREAS[roundness]);
 }
 
+/** A ring ends on its first point, so a triangle has four. Fog in a tile's corner can have fewer. */
+const hasArea = (ring: Position[]): boolean => ring.length >= 4;
+
 export function drawTile(
   patch: Patch,
   { level, col, row }: Tile,
@@ -131,6 +134,9 @@ export function drawTile(
     return ring;
   }
 
-  drawing.fog = traceFog(patch).map((outlines) => outlines.map(drawOutline));
+  drawing.fog = traceFog(patch)
+    .map((outlines) => outlines.map(drawOutline))
+    .filter(([outer]) => hasArea(outer))
+    .map((rings) => rings.filter(hasArea));
   return drawing;
 }
