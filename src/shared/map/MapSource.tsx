@@ -8,7 +8,6 @@ import {
 import { type ElementType, memo, type ReactNode, useMemo } from 'react';
 
 import type { LayerStyle, MapSourceProps } from './mapTypes';
-import { withoutSlivers } from './withoutSlivers';
 
 const LAYER_COMPONENTS: Record<LayerStyle['type'], ElementType> = {
   fill: FillLayer,
@@ -42,7 +41,7 @@ export const MapSource = memo(function MapSource({
   return (
     <ShapeSource
       id={id}
-      shape={withoutSlivers(shape)}
+      shape={shape}
       tolerance={tiling?.tolerance}
       maxZoomLevel={tiling?.maxzoom}
       hitbox={HITBOX_PX}

@@ -46,6 +46,7 @@ export interface LayerStyle {
 /** Sources draw in the order in which they mount, so keep one mounted and empty its shape. */
 export interface MapSourceProps {
   id: string;
+  /** Mapbox's native parser refuses all of it for one line under 2 points, or one ring under 4. */
   shape: FeatureCollection;
   layers: readonly LayerStyle[];
   /** How the renderer cuts the shape into tiles. Pass a constant: it is read once. */

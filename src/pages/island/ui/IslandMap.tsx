@@ -64,7 +64,10 @@ export function IslandMap({ island, streets, coveredPx }: Props): ReactElement {
           {
             type: 'Feature',
             properties: { kind: 'street' },
-            geometry: { type: 'MultiLineString', coordinates: lines },
+            geometry: {
+              type: 'MultiLineString',
+              coordinates: lines.filter((line) => line.length > 1),
+            },
           },
           {
             type: 'Feature',
