@@ -12,6 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OriginalsContext } from '@/entities/media/model/OriginalsContext';
 import { AtlasContext } from '@/entities/region/model/useRegions';
 import { BackupContext } from '@/features/backup/model/BackupContext';
+import { useAwakeForBackups } from '@/features/backup/model/useAwakeForBackups';
 import { useStorageSaver } from '@/features/backup/model/useStorageSaver';
 import { RecordingContext } from '@/features/recording/model/RecordingContext';
 import { DatabaseContext } from '@/shared/db/DatabaseContext';
@@ -38,6 +39,7 @@ function Screens({
 }): ReactElement {
   const { db, atlas, recording, backups, queryClient } = use(launching);
   useStorageSaver(db, backups.service);
+  useAwakeForBackups(backups);
   return (
     <QueryClientProvider client={queryClient}>
       <DatabaseContext value={db}>

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, useRef, useState } from 'react';
 
 import { useDatabase } from '@/shared/db/DatabaseContext';
+import { useAwakeWhile } from '@/shared/react/useAwakeWhile';
 import { useClock } from '@/shared/time/useClock';
 import { tell } from '@/shared/ui/dialog';
 import { explainError, useAction } from '@/shared/ui/useAction';
@@ -41,6 +42,7 @@ export function useImport(): {
   const db = useDatabase();
   const clock = useClock();
   const [state, setState] = useState<ImportState>(START);
+  useAwakeWhile(state.kind === 'working');
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
