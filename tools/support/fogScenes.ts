@@ -29,7 +29,7 @@ export const draw = (
   db: Database,
   viewport: Viewport,
   view = createFogView()
-) => db.read((reader) => view.draw(reader, viewport));
+) => view.draw(db, viewport);
 export const partOf = (shape: FeatureCollection, part: FogPart) =>
   (
     shape.features.find(({ properties }) => properties?.part === part)

@@ -1,10 +1,13 @@
 const WORK_MS = 30;
 
 /** For long jobs: await the result often, and the screen and the recorder get their turns. */
-export function createPace(signal?: AbortSignal): () => Promise<void> {
+export function createPace(
+  signal?: AbortSignal,
+  workMs = WORK_MS
+): () => Promise<void> {
   let restedAt = performance.now();
   return async () => {
-    if (performance.now() - restedAt >= WORK_MS) {
+    if (performance.now() - restedAt >= workMs) {
       await new Promise((resolve) => setTimeout(resolve));
       restedAt = performance.now();
     }

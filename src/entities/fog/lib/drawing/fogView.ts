@@ -1,8 +1,10 @@
 import type { FeatureCollection } from 'geojson';
 
+import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import type { Viewport } from '@/shared/map/mapTypes';
 import { clamp } from '@/shared/map/projection';
+import { createPace } from '@/shared/time/pace';
 
 import { readExploredShare } from './exploredShare';
 import { type DrawnTile, fogShapeOf, FULL_FOG } from './fogShape';
@@ -25,15 +27,19 @@ export interface FogPicture {
 }
 
 export interface FogView {
-  draw(reader: SqlReader, viewport: Viewport): Promise<FogPicture>;
+  /** In short steps, and one drawing at a time. It holds the database only while it reads. */
+  draw(db: Database, viewport: Viewport): Promise<FogPicture>;
   /** Takes the keys of a `fog` change. */
   forget(tileKeys: ReadonlySet<number>): void;
 }
 
-interface KnownTile extends DrawnTile {
+interface TileToDraw {
+  tile: Tile;
   patch: Patch;
   roundness: number;
 }
+
+type KnownTile = TileToDraw & DrawnTile;
 
 const LEAST_SQUARE_PX = 1.6;
 /** Drawn beyond each side of the view, so that a drag finds it ready. */
@@ -42,6 +48,8 @@ const MARGIN_SHARES = [0.25, 0];
 const MOST_TILES = 400;
 const MOST_VERTICES = 29_000;
 const MOST_KNOWN_TILES = 600;
+/** Under a frame, since the map is often moving. */
+const STEP_MS = 12;
 
 function withMargin(
   { west, south, east, north }: CellBox,
@@ -94,10 +102,19 @@ export function createFogView(): FogView {
     shape: FULL_FOG,
   };
 
-  function drawKnown(tileKey: number, roundness: number): KnownTile[] {
-    const tile = tileOfKey(tileKey);
-    const patch = patchOf(cache, tile);
-    if (!patch) return [];
+  async function readPatches(reader: SqlReader, viewport: Viewport) {
+    const { tiles, roundness } = await chooseTiles(reader, cache, viewport);
+    return [...new Set(tiles.map(keyOfTile))]
+      .sort((a, b) => a - b)
+      .flatMap((tileKey): TileToDraw[] => {
+        const tile = tileOfKey(tileKey);
+        const patch = patchOf(cache, tile);
+        return patch ? [{ tile, patch, roundness }] : [];
+      });
+  }
+
+  function drawKnown({ tile, patch, roundness }: TileToDraw): KnownTile {
+    const tileKey = keyOfTile(tile);
     let drawn = known.get(tileKey);
     if (drawn?.roundness !== roundness || !isSamePatch(drawn.patch, patch)) {
       drawn = {
@@ -111,29 +128,30 @@ export function createFogView(): FogView {
     known.delete(tileKey);
     known.set(tileKey, drawn);
     if (known.size > MOST_KNOWN_TILES) known.delete(known.keys().next().value!);
-    return [drawn];
+    return drawn;
   }
 
   return {
-    async draw(reader, viewport) {
-      const { tiles: chosen, roundness } = await chooseTiles(
-        reader,
-        cache,
-        viewport
+    async draw(db, viewport) {
+      const pace = createPace(undefined, STEP_MS);
+      const toDraw = await db.read((reader) => readPatches(reader, viewport));
+      await pace();
+      const exploredShare = await db.read((reader) =>
+        readExploredShare(reader, cache, viewport.bounds)
       );
-      const tiles = [...new Set(chosen.map(keyOfTile))]
-        .sort((a, b) => a - b)
-        .flatMap((tileKey) => drawKnown(tileKey, roundness));
+      const tiles: KnownTile[] = [];
+      for (const tile of toDraw) {
+        await pace();
+        tiles.push(drawKnown(tile));
+      }
       if (
         tiles.length !== shown.tiles.length ||
         tiles.some((tile, index) => tile !== shown.tiles[index])
       ) {
         shown = { tiles, shape: fogShapeOf(tiles) };
       }
-      return {
-        shape: shown.shape,
-        exploredShare: await readExploredShare(reader, cache, viewport.bounds),
-      };
+      await pace();
+      return { shape: shown.shape, exploredShare };
     },
     forget: cache.forget,
   };

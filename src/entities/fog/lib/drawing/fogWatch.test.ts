@@ -5,6 +5,7 @@ import {
   openDb,
   OSLO,
   partOf,
+  speckle,
   viewAt,
   walk,
 } from '@tools/support/fogScenes';
@@ -26,7 +27,11 @@ async function watchOslo() {
   watch.start();
   const viewport = viewAt(OSLO, 14);
   watch.show(viewport);
-  const latest = () => db.read(async () => pictures.at(-1));
+  const latest = async () => {
+    await db.read(async () => {});
+    await watch.whenDrawn();
+    return pictures.at(-1);
+  };
   return {
     db,
     watch,
@@ -81,12 +86,24 @@ test('draws nothing while hidden, and only the newest view on return', async () 
   expect(pictures).toHaveLength(2);
 });
 
+test('a change that commits while a view is being traced is drawn too', async () => {
+  const { db, watch, latest } = await watchOslo();
+  await speckle(db, OSLO, 120, 0.3, 1);
+  await latest();
+  const viewport = viewAt(OSLO, 12);
+  watch.show(viewport);
+  await db.read(async () => {});
+  await walk(db, 2, [offsetBy(OSLO, 0, -4000), offsetBy(OSLO, 300, -4500)]);
+  expect(await latest()).toEqual(await draw(db, viewport));
+});
+
 test('reports a failed read, and draws again at the next move', async () => {
   const { db, watch, pictures, errors, latest } = await watchOslo();
   await db.maintain((writer) =>
     writer.exec('ALTER TABLE fog_tiles RENAME TO away')
   );
   watch.show(viewAt(OSLO, 5));
+  await latest();
   await db.maintain((writer) =>
     writer.exec('ALTER TABLE away RENAME TO fog_tiles')
   );

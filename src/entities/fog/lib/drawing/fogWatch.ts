@@ -9,11 +9,13 @@ export interface FogWatch {
   start(): () => void;
   /** Null stops all reading and drawing. */
   show(viewport: Viewport | null): void;
+  /** Waits until the newest view and change are drawn. */
+  whenDrawn(): Promise<void>;
 }
 
 /**
- * Draws again when the view moves or the fog changes. At most one drawing waits in the
- * database's queue, and it takes the newest view. After an error, the next change tries again.
+ * Draws again when the view moves or the fog changes: one drawing at a time, and then the
+ * newest view. After an error, the next change tries again.
  */
 export function createFogWatch(
   db: Database,
@@ -22,15 +24,29 @@ export function createFogWatch(
 ): FogWatch {
   const view = createFogView();
   let viewport: Viewport | null = null;
-  let isWaiting = false;
+  let drawing = Promise.resolve();
+  let isDrawing = false;
+  let isStale = false;
+
+  async function drawWhileStale(): Promise<void> {
+    isDrawing = true;
+    // Views that are shown in one turn are drawn once.
+    await Promise.resolve();
+    while (isStale && viewport) {
+      isStale = false;
+      try {
+        const picture = await view.draw(db, viewport);
+        if (viewport) onPicture(picture);
+      } catch (error) {
+        onError(error);
+      }
+    }
+    isDrawing = false;
+  }
 
   function redraw(): void {
-    if (isWaiting || !viewport) return;
-    isWaiting = true;
-    db.read(async (reader) => {
-      isWaiting = false;
-      if (viewport) onPicture(await view.draw(reader, viewport));
-    }).catch(onError);
+    isStale = true;
+    if (!isDrawing) drawing = drawWhileStale();
   }
 
   return {
@@ -51,5 +67,6 @@ export function createFogWatch(
       viewport = next;
       redraw();
     },
+    whenDrawn: () => drawing,
   };
 }
