@@ -36,7 +36,7 @@ export function createBackups({ db, recording }: Services): Backups {
       adopt: adoptBackup,
       deviceTables: DEVICE_TABLES,
       async afterRestore() {
-        await recording.service.align();
+        await recording.service.syncDevice();
         finishEarlierWork(db, onUntidy);
       },
       onUntidy,

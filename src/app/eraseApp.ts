@@ -17,5 +17,5 @@ export async function eraseApp(): Promise<void> {
     clearLibraryCaches();
     clearSystemCopies();
     await clearMapCache();
-  }).finally(recording.service.align);
+  }).finally(recording.service.syncDevice);
 }

@@ -19,7 +19,7 @@ async function launch(): Promise<Services> {
   });
   // Android's quick settings can switch location off with no change of state.
   if (Platform.OS === 'android')
-    AppState.addEventListener('focus', () => void service.align());
+    AppState.addEventListener('focus', () => void service.syncDevice());
   void service.setForeground(isForeground());
   if (waitingFixes.length > 0) void service.receive(waitingFixes.splice(0));
   return services;

@@ -32,6 +32,6 @@ export async function openServices(): Promise<Services> {
     lockScreen: createLockScreenTimer(clock),
     onStatus: whenVisible<RecordingStatus>(status.setState),
   });
-  await location.watchAccess?.(() => void service.align());
+  await location.watchAccess?.(() => void service.syncDevice());
   return { db, recording: { service, location, status } };
 }

@@ -169,6 +169,6 @@ test('while writes fail, they are not tried with every fix, and the backlog is s
   expect(write).toHaveBeenCalledTimes(14);
 
   write.mockRestore();
-  await app.service.align();
+  await app.service.syncDevice();
   expect((await app.db.read(readOpenTrip)).distanceM).toBeCloseTo(105, 0);
 });

@@ -54,7 +54,7 @@ export interface RecordingService {
   dismissLoss(): void;
   setForeground(foreground: boolean): Promise<void>;
   /** Brings location updates and the lock screen in line with the database. It never rejects. */
-  align(): Promise<void>;
+  syncDevice(): Promise<void>;
 }
 
 interface Parts {
@@ -75,7 +75,7 @@ export function createRecordingService({
   const recorder = createRecorder(db, clock);
   let status = IDLE_STATUS;
   let foreground = false;
-  let aligning = Promise.resolve();
+  let syncing = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function report(change: Partial<RecordingStatus>): void {
@@ -93,12 +93,12 @@ export function createRecordingService({
     const failure =
       waiting ?? (ownFailure?.error === loss?.error ? null : ownFailure);
     clearTimeout(retry);
-    if (failure) retry = setTimeout(() => void align(), RETRY_MS);
+    if (failure) retry = setTimeout(() => void syncDevice(), RETRY_MS);
     if (failure?.error !== status.failure?.error || loss !== status.loss)
       report({ failure, loss });
   }
 
-  async function alignNow(renew: boolean): Promise<void> {
+  async function syncNow(renew: boolean): Promise<void> {
     const access = await location.readAccess();
     report({ access });
     const precise = access.grant === 'precise';
@@ -133,41 +133,41 @@ export function createRecordingService({
     });
   }
 
-  function align(renew = false): Promise<void> {
-    aligning = aligning
-      .then(() => alignNow(renew))
+  function syncDevice(renew = false): Promise<void> {
+    syncing = syncing
+      .then(() => syncNow(renew))
       .catch(() => report({ updatesFailed: true }));
-    return aligning;
+    return syncing;
   }
 
-  async function aligned<T>(change: Promise<T>): Promise<T> {
+  async function thenSync<T>(change: Promise<T>): Promise<T> {
     const result = await change;
-    await align();
+    await syncDevice();
     return result;
   }
 
   async function requestPrecise(): Promise<boolean> {
     if ((await location.readAccess()).grant !== 'precise')
       await location.requestPrecise();
-    await align();
+    await syncDevice();
     return status.access?.grant === 'precise';
   }
 
   // At once, so that the timer is right even when no fixes come.
-  clock.steps?.subscribe(() => void align(true));
+  clock.steps?.subscribe(() => void syncDevice(true));
 
   return {
     startTrip: async () =>
-      (await requestPrecise()) ? aligned(recorder.start()) : null,
-    pauseTrip: () => aligned(recorder.pause()),
-    resumeTrip: () => aligned(recorder.resume()),
-    finishTrip: (atTs) => aligned(recorder.finish(atTs)),
+      (await requestPrecise()) ? thenSync(recorder.start()) : null,
+    pauseTrip: () => thenSync(recorder.pause()),
+    resumeTrip: () => thenSync(recorder.resume()),
+    finishTrip: (atTs) => thenSync(recorder.finish(atTs)),
     async setEveryday(mode) {
       if (mode === 'on' && !(await requestPrecise())) return;
-      await aligned(recorder.setEveryday(mode));
+      await thenSync(recorder.setEveryday(mode));
     },
     requestPrecise,
-    requestAlways: () => aligned(location.requestAlways()),
+    requestAlways: () => thenSync(location.requestAlways()),
     receive: (batch) =>
       saveInBackground(
         recorder.deliver(batch, (fixes) =>
@@ -187,9 +187,9 @@ export function createRecordingService({
     },
     setForeground(isForeground) {
       foreground = isForeground;
-      return align(isForeground);
+      return syncDevice(isForeground);
     },
-    align: () => align(),
+    syncDevice: () => syncDevice(),
   };
 }
 

@@ -30,7 +30,7 @@ export function RecordingNotices(): ReactNode {
   const action = (label: string, work: (() => Promise<unknown>) | null) =>
     work ? { label, onPress: () => run(work) } : undefined;
   const settings = action('Settings', location.openSettings);
-  const retry = action('Retry', service.align);
+  const retry = action('Retry', service.syncDevice);
   const place = settings ? 'Settings' : 'your browser’s site settings';
 
   async function allowAlways(): Promise<void> {

@@ -10,7 +10,10 @@ import {
 import { useFormats } from '@/entities/settings/model/useSettings';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { CameraButton } from '@/features/media/ui/CameraButton';
-import { useRecording } from '@/features/recording/model/RecordingContext';
+import {
+  useIsLocationBlocked,
+  useRecording,
+} from '@/features/recording/model/RecordingContext';
 import { GpsBadge, GpsSilenceNotice } from '@/features/recording/ui/GpsSignal';
 import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
@@ -47,6 +50,7 @@ export function ActiveTripPage({
 
 function OpenTrip({ trip }: { trip: Trip }): ReactElement {
   const { service } = useRecording();
+  const isLocationBlocked = useIsLocationBlocked();
   const formats = useFormats();
   const [following, setFollowing] = useState(true);
   const paused = trip.state === 'paused';
@@ -90,6 +94,7 @@ function OpenTrip({ trip }: { trip: Trip }): ReactElement {
       <TripDashboard
         trip={trip}
         formats={formats}
+        isLocationBlocked={isLocationBlocked}
         gpsBadge={<GpsBadge />}
         toggle={toggle}
         finish={finish}

@@ -16,6 +16,7 @@ import { useIsCramped } from '@/shared/ui/useIsCramped';
 interface Props {
   trip: Trip;
   formats: Formats;
+  isLocationBlocked: boolean;
   gpsBadge: ReactNode;
   toggle: Work;
   finish: Work;
@@ -24,18 +25,20 @@ interface Props {
 export function TripDashboard({
   trip,
   formats,
+  isLocationBlocked,
   gpsBadge,
   toggle,
   finish,
 }: Props): ReactElement {
   const paused = trip.state === 'paused';
+  const runningTitle = isLocationBlocked ? 'Not recording' : 'Recording';
   const stacked = useIsCramped();
   const half = stacked ? '' : 'flex-1';
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text role="heading" size="heading" bold>
-          {trip.title ?? (paused ? 'Trip paused' : 'Recording')}
+          {trip.title ?? (paused ? 'Trip paused' : runningTitle)}
         </Text>
         {paused ? (
           <Badge label="Paused" tone="accent" icon={Pause} />
