@@ -64,7 +64,7 @@ test('typing replaces the default title, and leaving it alone keeps it', async (
   const title = page.getByLabel('Trip title');
   await title.click();
   await title.blur();
-  await expect(title).toHaveValue('Tuesday morning trip');
+  await expect(title).toHaveValue('Tuesday morning in Bavaria');
   await title.click();
   await page.keyboard.type('Paris');
   await expect(title).toHaveValue('Paris');

@@ -37,7 +37,7 @@ test('check 1: a 300 m walk clears a corridor and gives its card, and both survi
   await recordTrip(page, [MUNICH, ...eastward(300)]);
   await expect(figure(page, 'Distance')).toHaveText('300 m');
   await expect(page.getByLabel('Trip title')).toHaveValue(
-    'Tuesday morning trip'
+    'Tuesday morning in Bavaria'
   );
 
   await page.reload();

@@ -86,7 +86,7 @@ test('a title saves itself, units follow the setting, and delete restores only i
   await openTab(page, 'Trips');
   const cards = page.getByTestId('trip-list-card');
   await expect(cards).toHaveText([
-    /Tuesday morning trip.*0\.20 mi/,
+    /Tuesday morning in Bavaria.*0\.20 mi/,
     /東京の散歩 🗼.*DROP TABLE.*0\.12 mi/,
   ]);
   await reviewScreen(page, 'list');

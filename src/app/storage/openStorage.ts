@@ -7,9 +7,10 @@ import { fog } from './migrations/002-fog';
 import { regions } from './migrations/003-regions';
 import { imports } from './migrations/004-imports';
 import { media } from './migrations/005-media';
+import { tripPlaces } from './migrations/006-trip-places';
 
 /** Append only: a released migration never changes. */
-export const MIGRATIONS = [journal, fog, regions, imports, media];
+export const MIGRATIONS = [journal, fog, regions, imports, media, tripPlaces];
 
 export async function openStorage(connection: Connection): Promise<Database> {
   const db = createDatabase(connection);

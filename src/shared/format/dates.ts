@@ -47,6 +47,11 @@ export function formatMoment(
   return format.format(wallClock(moment));
 }
 
+/** "2026-06-09", which sorts in a file's name. */
+export function formatIsoDay(moment: LocalMoment): string {
+  return wallClock(moment).toISOString().slice(0, 10);
+}
+
 export function formatUtcOffset(utcOffsetMin: number): string {
   const size = Math.abs(utcOffsetMin);
   const minutes =

@@ -1,3 +1,5 @@
+import type { LocalMoment } from '@/shared/format/dates';
+
 export const TRIPS_TOPIC = 'trips';
 /** Apart from the rest, so that a fix does not reload the list. */
 export const OPEN_TRIP_TOPIC = 'open-trip';
@@ -34,12 +36,27 @@ export interface Trip extends TripTotals, FixTally {
   clockShiftMs: number;
   routePolyline: string;
   routeToleranceM: number;
+  /** For the default title. It is looked up a moment after the route changes. */
+  placeName: string | null;
+  /** The place is the trip's farthest, and not where it began. */
+  placeIsAway: 0 | 1;
+  isDemo: 0 | 1;
 }
 
 export interface TripPause {
   fromTs: number;
   toTs: number | null;
 }
+
+export const startOf = (trip: Trip): LocalMoment => ({
+  ts: trip.startTs,
+  utcOffsetMin: trip.startUtcOffsetMin,
+});
+
+export const endOf = (trip: Trip): LocalMoment => ({
+  ts: trip.endTs ?? trip.startTs,
+  utcOffsetMin: trip.endUtcOffsetMin ?? trip.startUtcOffsetMin,
+});
 
 /** Time without pauses. `phoneTs` matters only while the trip is recording. */
 export function elapsedMs(trip: Trip, phoneTs: number): number {

@@ -12,18 +12,10 @@ import {
 } from '@/shared/format/measures';
 import { MINUTE_MS } from '@/shared/time/clock';
 
-import { averageSpeedMps, durationMs, type Trip } from './trip';
+import { averageSpeedMps, durationMs, endOf, startOf, type Trip } from './trip';
+import { titleOf } from './tripTitle';
 
 const NOTICEABLE_SHARE = 0.05;
-const WEEKDAYS = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 
 export interface TripText {
   title: string;
@@ -36,32 +28,6 @@ export interface TripText {
   speed: string;
   /** What the figures leave out or guess, if anything. */
   caveat: string | null;
-}
-
-export const startOf = (trip: Trip): LocalMoment => ({
-  ts: trip.startTs,
-  utcOffsetMin: trip.startUtcOffsetMin,
-});
-
-const endOf = (trip: Trip): LocalMoment => ({
-  ts: trip.endTs ?? trip.startTs,
-  utcOffsetMin: trip.endUtcOffsetMin ?? trip.startUtcOffsetMin,
-});
-
-export function defaultTitle(trip: Trip): string {
-  const start = wallClock(startOf(trip));
-  const hour = start.getUTCHours();
-  const part =
-    hour < 5
-      ? 'night'
-      : hour < 12
-        ? 'morning'
-        : hour < 17
-          ? 'afternoon'
-          : hour < 22
-            ? 'evening'
-            : 'night';
-  return `${WEEKDAYS[start.getUTCDay()]} ${part} trip`;
 }
 
 export function describeTrip(trip: Trip, formats: Formats): TripText {
@@ -79,7 +45,7 @@ export function describeTrip(trip: Trip, formats: Formats): TripText {
       : ` ${formatUtcOffset(moment.utcOffsetMin)}`);
   const speed = formatSpeed(averageSpeedMps(trip), formats);
   return {
-    title: trip.title ?? defaultTitle(trip),
+    title: titleOf(trip),
     dates: oneDay
       ? date
       : `${formatMoment(start, oneYear ? 'day' : 'shortDate', formats)} – ${formatMoment(end, 'shortDate', formats)}`,

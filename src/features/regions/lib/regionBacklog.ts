@@ -18,6 +18,7 @@ import { SECOND_MS } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
 
 import { findPasses } from './findPasses';
+import { nameSomeTrips } from './tripNaming';
 
 const POINTS_PER_STEP = 1200;
 const EFFORT_PER_LOST_PASS = 30;
@@ -36,6 +37,7 @@ async function adoptBoundaries(tx: Transaction, version: string) {
   await tx.exec(`
     DELETE FROM region_visits; DELETE FROM region_passes; DELETE FROM region_cells;
     DELETE FROM region_backlog; DELETE FROM region_boundaries;
+    UPDATE trips SET placeIsStale = 1;
     INSERT INTO region_backlog SELECT id, 0 FROM segments`);
   await tx.run('INSERT INTO region_boundaries VALUES (?)', [version]);
   tx.changed(REGIONS_TOPIC);
@@ -82,13 +84,18 @@ async function workOffStep(tx: Transaction, atlas: Atlas): Promise<boolean> {
   return room <= 0 || waiting.length === SEGMENTS_PER_STEP;
 }
 
-/** Brings regions in line with the points, in short transactions. */
+/** Brings regions and trips' places in line with the points, in short transactions. */
 export async function catchUpRegions(
   db: Database,
   atlas: Atlas
 ): Promise<void> {
   const pace = createPace();
-  while (await db.write((tx) => workOffStep(tx, atlas))) await pace();
+  for (;;) {
+    const hasBacklog = await db.write((tx) => workOffStep(tx, atlas));
+    const hasUnnamed = await nameSomeTrips(db, atlas);
+    if (!hasBacklog && !hasUnnamed) return;
+    await pace();
+  }
 }
 
 /**

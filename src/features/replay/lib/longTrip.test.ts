@@ -67,7 +67,7 @@ test('the timer and card leave out the nights, and the flight does not swamp the
   expect(
     describeTrip(trip, { units: 'metric', locale: 'en-GB' })
   ).toMatchObject({
-    title: 'Tuesday evening trip',
+    title: '14 days away',
     dates: '9 Jun – 22 Jun 2026',
     startTime: '9 Jun, 17:00 UTC+9',
     endTime: '22 Jun, 0:00 UTC−10',

@@ -25,7 +25,9 @@ export function TitleField({
   defaultTitle,
   onSave,
 }: Props): ReactElement {
-  const [text, setText] = useState(title ?? defaultTitle);
+  // Null shows the default, which gains its place a moment after Finish.
+  const [ownText, setText] = useState(title);
+  const text = ownText ?? defaultTitle;
   const pending = useRef<ReturnType<typeof setTimeout>>(undefined);
   const unsaved = useRef<string>(null);
   const input = useRef<TextInput>(null);
@@ -75,7 +77,7 @@ export function TitleField({
         onChangeText={change}
         // The default is a suggestion, so it makes way, and stays as the placeholder.
         onFocus={() => text === defaultTitle && setText('')}
-        onBlur={() => text.trim() === '' && setText(defaultTitle)}
+        onBlur={() => text.trim() === '' && setText(null)}
         className="absolute inset-0 overflow-hidden rounded-card py-2 pl-2 pr-8 outline-none focus:bg-panel font-strong text-title text-text-main"
       />
       <View pointerEvents="none" className="absolute right-3">

@@ -1,5 +1,4 @@
-import type { Trip } from '@/entities/trip/lib/trip';
-import { startOf } from '@/entities/trip/lib/tripText';
+import { startOf, type Trip } from '@/entities/trip/lib/trip';
 import { formatMoment } from '@/shared/format/dates';
 import type { Formats } from '@/shared/format/measures';
 
