@@ -5,10 +5,11 @@ import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 import { formatUtcOffset } from '@/shared/format/dates';
 
+import { gpxOfFile } from './gpxOfFile';
 import type { Trace } from './readTrace';
 import { traceFile } from './traceFile';
 
-const USAGE = 'Usage: pnpm trace [--json] FILE...';
+const USAGE = 'Usage: pnpm trace [--json | --gpx] FILE...';
 
 const FORMATS = { units: 'metric', locale: 'en-GB' } as const;
 
@@ -56,14 +57,20 @@ function asCard(
 
 async function main(): Promise<void> {
   const { values, positionals: files } = parseArgs({
-    options: { json: { type: 'boolean' } },
+    options: { json: { type: 'boolean' }, gpx: { type: 'boolean' } },
     allowPositionals: true,
   });
   if (files.length === 0) throw new Error('Name at least one file.');
+  if (values.gpx && (values.json || files.length > 1))
+    throw new Error('--gpx takes one file, and no other option.');
   for (const file of files) {
     try {
-      const trace = await traceFile(resolve(process.env.INIT_CWD ?? '.', file));
-      console.log((values.json ? asJson : asCard)(file, trace));
+      const path = resolve(process.env.INIT_CWD ?? '.', file);
+      if (values.gpx) process.stdout.write(await gpxOfFile(path));
+      else
+        console.log(
+          (values.json ? asJson : asCard)(file, await traceFile(path))
+        );
     } catch (cause) {
       const error = (cause as Error).message;
       if (values.json) console.log(JSON.stringify({ file, error }));

@@ -19,22 +19,7 @@ export async function* readChunks(
   }
 }
 
-/** Leaves the whole file or none. */
-export async function writeChunks(
-  files: FileStore,
-  path: string,
-  chunks: AsyncIterable<Uint8Array>
-): Promise<void> {
-  const file = await files.create(path);
-  try {
-    for await (const chunk of chunks) await file.write(chunk);
-    await file.close();
-  } catch (error) {
-    await file.close().catch(() => undefined);
-    await files.remove(path);
-    throw error;
-  }
-}
+export { writeChunks } from '@/shared/files/chunks';
 
 export type OnProgress = (share: number) => void;
 
