@@ -93,8 +93,10 @@ const config: ExpoConfig = {
     allowBackup: false,
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
-      // Without it, Android crashes when the location task schedules its job.
+      // The location task is restored after a reboot.
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Held while a batch of fixes is stored: see patches/expo-location.patch.
+      'android.permission.WAKE_LOCK',
     ],
     blockedPermissions: [
       'android.permission.READ_MEDIA_AUDIO',

@@ -8,6 +8,8 @@ allowBuilds:
 nodeLinker: hoisted
 patchedDependencies:
   '@rnmapbox/maps': patches/@rnmapbox__maps.patch
+  expo-location: patches/expo-location.patch
   expo-modules-core: patches/expo-modules-core.patch
   expo-sqlite: patches/expo-sqlite.patch
+  expo-task-manager: patches/expo-task-manager.patch
 verifyDepsBeforeRun: install

@@ -8,6 +8,7 @@ import { readText } from './files';
 type Platform = 'apple' | 'android';
 
 export interface AndroidProject {
+  name?: string;
   sourceDir: string;
   /** A prebuilt library, which Gradle takes in place of the source. */
   publication?: object;
@@ -16,6 +17,11 @@ export interface AndroidProject {
 interface ExpoModule {
   packageName: string;
   projects?: AndroidProject[];
+}
+
+interface Resolution {
+  modules: ExpoModule[];
+  configuration?: { buildFromSource: string[] };
 }
 
 interface ReactNativeConfig {
@@ -37,12 +43,25 @@ function askAutolinking<Answer>(args: string[]): Answer {
 function linkedExpoModules(platform: Platform): ExpoModule[] {
   const [path, pattern] = EXCLUSIONS[platform];
   const excluded = readText(path).match(pattern)?.[1];
-  return askAutolinking<{ modules: ExpoModule[] }>([
+  const { modules, configuration } = askAutolinking<Resolution>([
     'resolve',
     '--platform',
     platform,
     ...(excluded ? ['--exclude', excluded] : []),
-  ]).modules;
+  ]);
+  // As Expo's Gradle plugin decides.
+  const isBuiltFromSource = ({ name }: AndroidProject): boolean =>
+    (configuration?.buildFromSource ?? []).some((pattern) =>
+      new RegExp(`^(${pattern})$`).test(name ?? '')
+    );
+  return modules.map((module) => ({
+    ...module,
+    projects: module.projects?.map((project) =>
+      isBuiltFromSource(project)
+        ? { ...project, publication: undefined }
+        : project
+    ),
+  }));
 }
 
 export function linkedAndroidProjects(): AndroidProject[] {

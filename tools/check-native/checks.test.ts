@@ -3,7 +3,10 @@ import { assertSameSet } from './assertSameSet';
 import { checkBundledModules } from './bundles';
 import { NEEDED_IN_BUNDLES } from './expected';
 import { checkJavaScriptStartsAtLaunch } from './iosLaunch';
-import { checkPatchesAreCompiled } from './patches';
+import {
+  checkApplePatchesAreCompiled,
+  checkPatchesAreCompiled,
+} from './patches';
 import { syntaxErrorLines } from './syntax';
 
 describe('syntax', () => {
@@ -95,4 +98,11 @@ test('a patch to Android source counts only where Gradle compiles it', () => {
     'B.kt'
   );
   expect(checking([{ sourceDir: '/a/and' }])).toThrow('B.kt');
+});
+
+test('a patch to iOS source does not count in a package that comes precompiled', () => {
+  const checking = (name) => () =>
+    checkApplePatchesAreCompiled([`node_modules/${name}/ios/A/B.m`]);
+  expect(checking('expo-task-manager')).not.toThrow();
+  expect(checking('expo-location')).toThrow('B.m');
 });

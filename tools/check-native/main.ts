@@ -1,11 +1,17 @@
 import { checkBundles } from './bundles';
-import { checkPatchesAreApplied } from './patches';
+import {
+  checkApplePatchesAreCompiled,
+  checkPatchesAreApplied,
+  patchedPaths,
+} from './patches';
 import { checkPrebuild } from './prebuild';
 import { checkSyntax } from './syntax';
 
 const CHECKS: Record<string, () => void | Promise<void>> = {
   'Swift and Kotlin syntax': checkSyntax,
   'Patches to libraries': checkPatchesAreApplied,
+  'Patched iOS source is compiled': () =>
+    checkApplePatchesAreCompiled(patchedPaths()),
   'Hermes bundles for iOS and Android': checkBundles,
   'Native projects without the lock-screen timer': () => checkPrebuild(false),
   // Last, so that ios/ and android/ are left as a default build has them.

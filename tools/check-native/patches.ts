@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import { basename, resolve, sep } from 'node:path';
 
 import type { AndroidProject } from './autolinking';
@@ -39,5 +40,18 @@ export function checkPatchesAreCompiled(
   assert(
     ignored.length === 0,
     `Gradle would not compile the patched ${ignored.join(', ')}`
+  );
+}
+
+/** CocoaPods may take a precompiled framework for an Expo package that has this file. */
+export function checkApplePatchesAreCompiled(paths: string[]): void {
+  const ignored = paths
+    .filter((path) => /\.(swift|mm?)$/.test(path))
+    .filter((path) =>
+      existsSync(path.replace(/\/(ios|apple)\/.*/, '/spm.config.json'))
+    );
+  assert(
+    ignored.length === 0,
+    `Xcode might not compile the patched ${ignored.join(', ')}`
   );
 }

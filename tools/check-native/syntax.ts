@@ -5,6 +5,7 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
 import { filesUnder, readText } from './files';
+import { patchedPaths } from './patches';
 
 const EXTENSIONS = { swift: '.swift', kotlin: '.kt' };
 
@@ -28,7 +29,10 @@ export function syntaxErrorLines(language: string, source: string): number[] {
 /** Types are not checked: that takes the platforms' own compilers. */
 export function checkSyntax(): void {
   for (const [language, extension] of Object.entries(EXTENSIONS)) {
-    const paths = filesUnder('modules', extension);
+    const paths = [
+      ...filesUnder('modules', extension),
+      ...patchedPaths().filter((path) => path.endsWith(extension)),
+    ];
     assert(paths.length > 0, `No ${extension} file was found.`);
     const places = paths.flatMap((path) =>
       syntaxErrorLines(language, readText(path)).map(
