@@ -1,5 +1,6 @@
 import { RoutePath } from '@/entities/trip/lib/routePath';
 import type { Database } from '@/shared/db/database';
+import { createPace } from '@/shared/time/pace';
 
 import { routeTopic } from './footprint';
 import { readRoutePage, ROUTE_PAGE_POINTS } from './pointReader';
@@ -18,14 +19,16 @@ export function followRoute(
   async function catchUp(): Promise<void> {
     if (reading) return;
     reading = true;
+    const pace = createPace();
     try {
       for (let more = true; more && !stopped;) {
         const page = await db.read((reader) => {
           path.dropFrom(changedFromTs);
           changedFromTs = Infinity;
-          return readRoutePage(reader, tripId, path.stops.at(-1) ?? null);
+          return readRoutePage(reader, tripId, path.last);
         });
         path.append(page);
+        if (page.length === ROUTE_PAGE_POINTS) await pace();
         more = page.length === ROUTE_PAGE_POINTS || changedFromTs < Infinity;
       }
       if (!stopped) listener.onPath(path);

@@ -16,7 +16,7 @@ export function useTripPath(tripId: number | null): DrawnPath | null {
     if (tripId === null) return;
     return followRoute(db, tripId, {
       onPath: whenVisible((path) =>
-        setLoaded({ tripId, path, stopCount: path.stops.length })
+        setLoaded({ tripId, path, pointCount: path.pointCount })
       ),
       onError: (error) =>
         void tell('Could not load the route', explainError(error)),

@@ -69,6 +69,31 @@ test.each([
   expect(endsOf(pieces)).toEqual(endsOf(detailed));
 });
 
+test('a long path is drawn in a bounded number of points, with its gaps and pauses in place', () => {
+  const points = wiggle(100_000, (index) => Math.floor(index / 7777)).map(
+    (at) => ({ ...at, stretchId: at.segmentId >> 2 })
+  );
+  const path = new RoutePath();
+  path.append(points);
+  const drawn = path.allPieces();
+  const gapsOf = (pieces) => pieces.filter(({ kind }) => kind === 'gap');
+  const breaksOf = (pieces) =>
+    pieces
+      .map(({ coordinates }, at) => [
+        pieces[at - 1]?.coordinates.at(-1),
+        coordinates[0],
+      ])
+      .filter(([end, start]) => String(end) !== String(start));
+  const whole = toPieces(points);
+
+  expect(drawn.flatMap(({ coordinates }) => coordinates).length).toBeLessThan(
+    13_000
+  );
+  expect(gapsOf(drawn)).toEqual(gapsOf(whole));
+  expect(breaksOf(drawn)).toEqual(breaksOf(whole));
+  expect(endsOf(drawn)).toEqual(endsOf(whole));
+});
+
 test('a growing path rebuilds no settled chunk, and draws only those in view', () => {
   const points = wiggle(2000);
   const path = new RoutePath();

@@ -45,7 +45,7 @@ export function RouteLines({
 /** The part of a path to draw. A new object means that it changed. */
 export interface DrawnPath {
   path: RoutePath;
-  stopCount: number;
+  pointCount: number;
   tip?: RoutePoint;
 }
 
@@ -71,7 +71,7 @@ export function PathLines({
   const { west, south, east, north } = surroundings(
     viewport?.bounds ?? { west: 0, south: 0, east: 1, north: 1 }
   );
-  const lastChunk = drawn?.path.lastSettledChunk(drawn.stopCount);
+  const lastChunk = drawn?.path.lastSettledChunk(drawn.pointCount);
   const settled = useMemo(
     () =>
       path && lastChunk
@@ -80,7 +80,7 @@ export function PathLines({
     [path, lastChunk, west, south, east, north]
   );
   const head = useMemo(
-    () => drawn?.path.headPieces(drawn.stopCount, drawn.tip) ?? NO_PIECES,
+    () => drawn?.path.headPieces(drawn.pointCount, drawn.tip) ?? NO_PIECES,
     [drawn]
   );
   return (

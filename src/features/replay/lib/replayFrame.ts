@@ -1,11 +1,11 @@
-import type { PathStop } from '@/entities/trip/lib/routePath';
+import type { MeasuredPoint, RoutePath } from '@/entities/trip/lib/routePath';
 import { linkBetween } from '@/entities/trip/lib/routePoint';
 import type { TripPause } from '@/entities/trip/lib/trip';
 
 export interface ReplayFrame {
-  /** How many stops lie behind the marker. */
-  stopCount: number;
-  tip: PathStop;
+  /** How many points lie behind the marker. */
+  pointCount: number;
+  tip: MeasuredPoint;
 }
 
 /** The moment at which this much recording time had passed, with pauses skipped. */
@@ -21,26 +21,19 @@ export function momentAt(
 }
 
 /** Where the marker is at a moment, by the points' own times. It never slides across a pause. */
-export function frameAt(
-  stops: readonly PathStop[],
-  ts: number
-): ReplayFrame | null {
-  if (stops.length === 0) return null;
-  let stopCount = 1;
-  for (let most = stops.length; stopCount < most;) {
-    const middle = Math.ceil((stopCount + most) / 2);
-    if (stops[middle - 1].ts <= ts) stopCount = middle;
-    else most = middle - 1;
-  }
-  const [from, to] = [stops[stopCount - 1], stops[stopCount]];
+export function frameAt(path: RoutePath, ts: number): ReplayFrame | null {
+  if (path.pointCount === 0) return null;
+  const pointCount = Math.max(1, path.countUntil(ts));
+  const from = path.pointAt(pointCount - 1);
+  const to = pointCount < path.pointCount ? path.pointAt(pointCount) : null;
   if (!to || ts <= from.ts || linkBetween(from, to) === 'pause')
-    return { stopCount, tip: from };
+    return { pointCount, tip: from };
 
   const share = (ts - from.ts) / (to.ts - from.ts);
   const between = (key: 'lat' | 'lon' | 'distanceM') =>
     from[key] + (to[key] - from[key]) * share;
   return {
-    stopCount,
+    pointCount,
     tip: {
       ...to,
       ts,

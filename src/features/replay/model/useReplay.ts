@@ -65,8 +65,5 @@ export function useReplayFrame({
 }: Replay): ReplayFrame | null {
   const elapsedMs = useStore(store, (state) => state.elapsedMs);
   if (elapsedMs === null || !wholePath) return null;
-  return frameAt(
-    wholePath.path.stops,
-    momentAt(trip.startTs, pauses, elapsedMs)
-  );
+  return frameAt(wholePath.path, momentAt(trip.startTs, pauses, elapsedMs));
 }

@@ -2,11 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 
 import { FogLayer } from '@/entities/fog/ui/FogLayer';
 import { useTripPath } from '@/entities/footprint/model/useTripPath';
-import {
-  overviewOf,
-  toPieces,
-  type LonLat,
-} from '@/entities/trip/lib/routePieces';
+import { overviewOf, type LonLat } from '@/entities/trip/lib/routePieces';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
 import {
   PathLines,
@@ -43,7 +39,7 @@ export function LiveMap({
   const { position, lastPlace } = useWhereabouts();
   const map = useRef<MapHandle>(null);
   // The route's end comes first, so that a stray fix never drags the map away.
-  const here = drawn?.path.stops.at(-1) ?? position;
+  const here = drawn?.path.last ?? position;
   const [lat, lon] = [here?.lat, here?.lon];
 
   useEffect(() => {
@@ -63,18 +59,13 @@ export function LiveMap({
     >
       <FogLayer />
       <PathLines drawn={drawn} />
-      <RouteMarks
-        start={lonLat(drawn?.path.stops[0])}
-        position={lonLat(here)}
-      />
+      <RouteMarks start={lonLat(drawn?.path.first)} position={lonLat(here)} />
     </MapView>
   );
 }
 
 function LiveCover({ drawn }: { drawn: DrawnPath | null }): ReactNode {
   return (
-    drawn && (
-      <RouteCover pieces={overviewOf(toPieces(drawn.path.stops)).pieces} />
-    )
+    drawn && <RouteCover pieces={overviewOf(drawn.path.allPieces()).pieces} />
   );
 }
