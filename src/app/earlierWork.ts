@@ -1,3 +1,4 @@
+import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
 import { sweepMediaFiles } from '@/entities/media/lib/mediaFiles';
 import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports } from '@/features/import/lib/importTracks';
@@ -25,6 +26,7 @@ export function finishEarlierWork(
   onError: (error: unknown) => void
 ): void {
   finishImports(db).catch(onError);
+  removeDroppedSegments(db).catch(onError);
   clearStrayFiles(db).catch(onError);
   recoverCapture(createDeviceKit(db)).catch(onError);
 }

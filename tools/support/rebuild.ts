@@ -7,6 +7,7 @@ import {
   POINT_COLUMNS,
   SEGMENT_COLUMNS,
 } from '@/entities/footprint/lib/pointWriter';
+import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
 import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import type { TripPause, TripTotals } from '@/entities/trip/lib/trip';
@@ -43,6 +44,7 @@ export async function storedAndRebuilt(
   db: Database
 ): Promise<{ stored: object; rebuilt: object }> {
   const { db: fresh } = await openJournal();
+  await removeDroppedSegments(db);
   await catchUpRegions(db, atlas);
   return db.read(async (reader) => {
     const trips = await reader.all<TripRow>(SELECT_TRIPS);

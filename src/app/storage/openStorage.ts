@@ -8,9 +8,18 @@ import { regions } from './migrations/003-regions';
 import { imports } from './migrations/004-imports';
 import { media } from './migrations/005-media';
 import { tripPlaces } from './migrations/006-trip-places';
+import { droppedSegments } from './migrations/007-dropped-segments';
 
 /** Append only: a released migration never changes. */
-export const MIGRATIONS = [journal, fog, regions, imports, media, tripPlaces];
+export const MIGRATIONS = [
+  journal,
+  fog,
+  regions,
+  imports,
+  media,
+  tripPlaces,
+  droppedSegments,
+];
 
 export async function openStorage(connection: Connection): Promise<Database> {
   const db = createDatabase(connection);

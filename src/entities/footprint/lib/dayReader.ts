@@ -18,9 +18,9 @@ const SEGMENTS_PER_PAGE = 500;
 
 // Any shorter segment starts or ends on each day that it touches. The words must match the index's.
 const LONG_SEGMENTS =
-  'segments s INDEXED BY long_segments CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 1 WHERE endTs - startTs > 72000000';
+  'segments s INDEXED BY long_segments CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 1 WHERE endTs - startTs > 72000000 AND s.id NOT IN dropped_segments';
 const HAS_POINTS =
-  'EXISTS (SELECT 1 FROM points WHERE segmentId = segments.id AND accepted = 1)';
+  'id NOT IN dropped_segments AND EXISTS (SELECT 1 FROM points WHERE segmentId = segments.id AND accepted = 1)';
 
 /** A time on the nearest day with footprints: before `ts`, or from it on. */
 export async function readNearestTs(

@@ -11,7 +11,7 @@ import {
   noTotals,
   type RoutePoint,
 } from '@/entities/trip/lib/routePoint';
-import { TRIPS_TOPIC, type TripTotals } from '@/entities/trip/lib/trip';
+import { type TripTotals } from '@/entities/trip/lib/trip';
 import { updateTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
@@ -97,13 +97,4 @@ export async function cutTripAfter(
   );
   await cutSegments(tx, cuts);
   await tx.run('UPDATE stretches SET memory = NULL WHERE tripId = ?', [tripId]);
-}
-
-export async function deleteTrip(
-  tx: Transaction,
-  tripId: number
-): Promise<void> {
-  await cutTripAfter(tx, tripId, BEFORE_ALL_TS);
-  await tx.run('DELETE FROM trips WHERE id = ?', [tripId]);
-  tx.changed(TRIPS_TOPIC);
 }

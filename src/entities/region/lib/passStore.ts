@@ -141,18 +141,18 @@ export async function savePasses(
   await widenVisits(tx, gains);
 }
 
-/** Removes each segment's passes that reach a point id or beyond, with all that they counted for. */
+/** Removes the last of a segment's passes that reach a point id or beyond, with all that they counted for. */
 export async function takePasses(
   tx: Transaction,
-  entries: readonly BacklogEntry[]
+  { segmentId, fromPointId }: BacklogEntry,
+  mostCount: number
 ): Promise<PassRow[]> {
   const rows = await tx.all<PassRow>(
     `DELETE FROM region_passes WHERE id IN (
-       SELECT pass.id FROM json_each(?) CROSS JOIN region_passes pass
-       ON segmentId = value ->> 'segmentId' AND toPointId >= value ->> 'fromPointId'
-         AND block >= (value ->> 'fromPointId') / ${POINT_IDS_PER_BLOCK})
+       SELECT id FROM region_passes WHERE segmentId = ? AND toPointId >= ? AND block >= ?
+       ORDER BY block DESC LIMIT ${mostCount})
      RETURNING *`,
-    [JSON.stringify(entries)]
+    [segmentId, fromPointId, Math.floor(fromPointId / POINT_IDS_PER_BLOCK)]
   );
   const cellsByRegion = new Map<string, number[]>();
   for (const { regionId, cells } of rows) {

@@ -1,6 +1,9 @@
 import type { FogPath } from '@/entities/fog/lib/storing/fogWriter';
 import type { Atlas } from '@/entities/region/lib/atlas';
-import type { BacklogEntry } from '@/entities/region/lib/backlogStore';
+import {
+  addToBacklog,
+  type BacklogEntry,
+} from '@/entities/region/lib/backlogStore';
 import { savePasses, takePasses } from '@/entities/region/lib/passStore';
 import {
   BACKLOG_TOPIC,
@@ -22,6 +25,7 @@ import { nameSomeTrips } from './tripNaming';
 
 const POINTS_PER_STEP = 1200;
 const EFFORT_PER_LOST_PASS = 30;
+const LOST_PASSES_PER_STEP = POINTS_PER_STEP / EFFORT_PER_LOST_PASS;
 const SEGMENTS_PER_STEP = 50;
 /** Fixes gather this long, so that they share one transaction. A failure waits as long. */
 export const WAIT_MS = 15 * SECOND_MS;
@@ -56,11 +60,16 @@ async function workOffStep(tx: Transaction, atlas: Atlas): Promise<boolean> {
   for (const entry of waiting) {
     const { segmentId, tripId } = entry;
     // A pass that lost points is taken back whole, and what is left of it is looked up again.
-    const lost = await takePasses(tx, [entry]);
+    const lost = await takePasses(tx, entry, LOST_PASSES_PER_STEP);
     const fromId = lost.reduce(
       (id, pass) => Math.min(id, pass.fromPointId),
       entry.fromPointId
     );
+    if (lost.length === LOST_PASSES_PER_STEP) {
+      await addToBacklog(tx, [{ segmentId, fromPointId: fromId }]);
+      room = 0;
+      break;
+    }
     const points: FogPath['points'] = await tx.all(
       `SELECT id, lat, lon, ts FROM points
        WHERE segmentId = ? AND accepted = 1 AND id >= ? ORDER BY id LIMIT ${POINTS_PER_STEP}`,

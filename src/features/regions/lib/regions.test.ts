@@ -1,9 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  cutTripAfter,
-  deleteTrip,
-} from '@/entities/footprint/lib/tripFootprint';
+import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
+import { cutTripAfter } from '@/entities/footprint/lib/tripFootprint';
 import { createAtlas } from '@/entities/region/lib/atlas';
 import { countBacklog } from '@/entities/region/lib/backlogStore';
 import { isCounted } from '@/entities/region/lib/region';

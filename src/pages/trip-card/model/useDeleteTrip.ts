@@ -1,9 +1,14 @@
-import { deleteTrip } from '@/entities/footprint/lib/tripFootprint';
+import {
+  deleteTrip,
+  removeDroppedSegments,
+} from '@/entities/footprint/lib/tripDeletion';
 import { useTripMediaRemoval } from '@/features/media/model/useRemoval';
-import { confirm } from '@/shared/ui/dialog';
-import { useAction, type Work } from '@/shared/ui/useAction';
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import { confirm, tell } from '@/shared/ui/dialog';
+import { explainError, useAction, type Work } from '@/shared/ui/useAction';
 
 export function useDeleteTrip(tripId: number, onDeleted: () => void): Work {
+  const db = useDatabase();
   const media = useTripMediaRemoval(tripId);
   return useAction('Could not delete the trip', async () => {
     const sure = await confirm({
@@ -20,5 +25,8 @@ export function useDeleteTrip(tripId: number, onDeleted: () => void): Work {
     if (!sure) return;
     await media.deleteWith((tx) => deleteTrip(tx, tripId));
     onDeleted();
+    removeDroppedSegments(db).catch((error) =>
+      tell('Could not bring all of the fog back yet', explainError(error))
+    );
   });
 }

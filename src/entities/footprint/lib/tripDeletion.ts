@@ -1,0 +1,73 @@
+import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
+import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
+import type { Database, Transaction } from '@/shared/db/database';
+import { createPace } from '@/shared/time/pace';
+
+import { FOOTPRINTS_TOPIC } from './footprint';
+import { cutSegments, type Cut } from './pointWriter';
+
+const POINTS_PER_STEP = 1000;
+const SEGMENTS_PER_STEP = 100;
+
+/** The trip is gone at once. `removeDroppedSegments` finishes the points and fog of a long one. */
+export async function deleteTrip(
+  tx: Transaction,
+  tripId: number
+): Promise<void> {
+  const segments = await tx.all<{ id: number }>(
+    'SELECT id FROM segments WHERE tripId = ?',
+    [tripId]
+  );
+  await dropSegments(
+    tx,
+    segments.map(({ id }) => id)
+  );
+  await tx.run('DELETE FROM trips WHERE id = ?', [tripId]);
+  tx.changed(TRIPS_TOPIC);
+}
+
+/**
+ * Hides segments, and removes as much of them as one short step allows. Meanwhile they read as
+ * a trip's with no trip, so that no trip, import or day of always-on has them.
+ */
+export async function dropSegments(
+  tx: Transaction,
+  segmentIds: readonly number[]
+): Promise<void> {
+  const params = [JSON.stringify(segmentIds)];
+  await tx.run(
+    'INSERT INTO dropped_segments SELECT value FROM json_each(?)',
+    params
+  );
+  await tx.run(
+    `UPDATE segments SET source = 'trip', tripId = NULL, importId = NULL, stretchId = NULL
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    params
+  );
+  tx.changed(FOOTPRINTS_TOPIC);
+  await removeStep(tx);
+}
+
+/** Takes dropped segments' points from the end, accepted ones first. It says whether it found any. */
+async function removeStep(tx: Transaction): Promise<boolean> {
+  const cuts = await tx.all<Cut>(
+    `SELECT segmentId,
+       coalesce(min(id) FILTER (WHERE accepted), 0) AS fromPointId,
+       min(id) FILTER (WHERE NOT accepted) AS rejectedFromId
+     FROM (
+       SELECT d.segmentId, p.id, p.accepted
+       FROM dropped_segments d LEFT JOIN points p ON p.segmentId = d.segmentId
+       ORDER BY d.segmentId DESC, p.accepted DESC, p.id DESC LIMIT ${POINTS_PER_STEP})
+     GROUP BY segmentId ORDER BY segmentId DESC LIMIT ${SEGMENTS_PER_STEP}`
+  );
+  if (cuts.length === 0) return false;
+  await cutSegments(tx, cuts);
+  tx.changed(REGIONS_WANTED_TOPIC);
+  return true;
+}
+
+/** In short transactions, so that a kill loses nothing and the next launch goes on. */
+export async function removeDroppedSegments(db: Database): Promise<void> {
+  const pace = createPace();
+  while (await db.write(removeStep)) await pace();
+}
