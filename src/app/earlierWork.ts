@@ -1,4 +1,5 @@
 import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
+import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
 import { sweepMediaFiles } from '@/entities/media/lib/mediaFiles';
 import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports } from '@/features/import/lib/importTracks';
@@ -27,6 +28,7 @@ export function finishEarlierWork(
 ): void {
   finishImports(db).catch(onError);
   removeDroppedSegments(db).catch(onError);
+  addMissingTimelines(db).catch(onError);
   clearStrayFiles(db).catch(onError);
   recoverCapture(createDeviceKit(db)).catch(onError);
 }

@@ -2,13 +2,22 @@ import { resolve } from 'node:path';
 
 import { cases } from './cases';
 import { media } from './media';
+import { outings } from './outings';
 import { places } from './places';
 import { released } from './released';
 import type { Suite } from './suite';
 import { tracks } from './tracks';
 import { trips } from './trips';
 
-const SUITES: Suite[] = [cases, trips, places, tracks, media, released];
+const SUITES: Suite[] = [
+  cases,
+  trips,
+  outings,
+  places,
+  tracks,
+  media,
+  released,
+];
 
 async function main(): Promise<void> {
   const [given, only = ''] = process.argv.slice(2);

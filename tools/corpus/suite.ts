@@ -11,3 +11,9 @@ export type Suite = (corpusFolder: string) => Check[];
 export function readJson<T>(path: string): T {
   return JSON.parse(readFileSync(path, 'utf8'));
 }
+
+export const mean = (values: number[]): number =>
+  values.reduce((sum, value) => sum + value) / values.length;
+
+export const percent = (share: number): string =>
+  `${(share * 100).toFixed(1)}%`;

@@ -6,7 +6,7 @@ import type { Fix } from '@/shared/location/locationSource';
 import { parseFixLog } from '@tools/trace/fixLog';
 import { traceFile } from '@tools/trace/traceFile';
 
-import { readJson, type Suite } from './suite';
+import { mean, percent, readJson, type Suite } from './suite';
 
 const MAX_MEAN_ERROR = 0.07;
 
@@ -24,10 +24,6 @@ function peerDistanceM(fixes: Fix[]): number {
   }
   return distanceM;
 }
-
-const mean = (values: number[]) =>
-  values.reduce((sum, value) => sum + value) / values.length;
-const percent = (share: number) => `${(share * 100).toFixed(1)}%`;
 
 export const trips: Suite = (folder) => [
   {

@@ -1,25 +1,29 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { durationMs, type Trip } from '@/entities/trip/lib/trip';
+import { describeFigures } from '@/entities/trip/lib/figureText';
+import { movingMs, stopsOf } from '@/entities/trip/lib/timeline';
+import { durationMs } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 import { formatUtcOffset } from '@/shared/format/dates';
 
 import { gpxOfFile } from './gpxOfFile';
-import type { Trace } from './readTrace';
+import type { Trace, TracedTrip } from './readTrace';
 import { traceFile } from './traceFile';
 
 const USAGE = 'Usage: pnpm trace [--json | --gpx] FILE...';
 
 const FORMATS = { units: 'metric', locale: 'en-GB' } as const;
 
-function figuresOf(trip: Trip) {
+function figuresOf(trip: TracedTrip) {
   return {
     startTs: trip.startTs,
     endTs: trip.endTs,
     pausedMs: trip.pausedMs,
     durationMs: durationMs(trip),
     distanceM: trip.distanceM,
+    movingMs: movingMs(trip.timeline),
+    stops: stopsOf(trip.timeline).map(({ fromTs, toTs }) => ({ fromTs, toTs })),
   };
 }
 
@@ -32,13 +36,19 @@ function asJson(file: string, { trip, trips, ...rest }: Trace): string {
   return JSON.stringify({ file, ...cards, ...rest });
 }
 
-function cardLines(trip: Trip): (string | null)[] {
+function cardLines(trip: TracedTrip): (string | null)[] {
   const text = describeTrip(trip, FORMATS);
+  const { speed, moving, stopped, caveat } = describeFigures(
+    trip,
+    trip.timeline,
+    FORMATS
+  );
   return [
     text.title,
     `${text.dates}, ${text.startTime} to ${text.endTime} ${formatUtcOffset(trip.startUtcOffsetMin)}`,
-    `${text.distance} · ${text.duration} · ${text.speed}`,
-    text.caveat,
+    `${text.distance} · ${text.duration} · ${speed}`,
+    moving && `${moving} moving, ${stopped} stopped`,
+    caveat,
   ];
 }
 

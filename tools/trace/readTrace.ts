@@ -2,15 +2,19 @@ import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import type { Point } from '@/entities/footprint/lib/footprint';
 import type { Region } from '@/entities/region/lib/region';
 import { readVisits } from '@/entities/region/lib/visitStore';
+import type { Timeline } from '@/entities/trip/lib/timeline';
+import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import type { SqlReader } from '@/shared/db/sql';
 
+export type TracedTrip = Trip & { timeline: Timeline };
+
 export interface Trace {
   /** The one trip of a fix log. */
-  trip?: Trip;
+  trip?: TracedTrip;
   /** Every finished trip, oldest first. */
-  trips: Trip[];
+  trips: TracedTrip[];
   points: (Pick<Point, 'ts' | 'lat' | 'lon' | 'segmentId'> & {
     accepted: boolean;
   })[];
@@ -33,8 +37,11 @@ export async function readTrace(reader: SqlReader): Promise<Trace> {
   const points = await reader.all<Point>(
     'SELECT ts, lat, lon, accepted, segmentId FROM points ORDER BY ts, id'
   );
+  const trips: TracedTrip[] = [];
+  for (const trip of await readEveryFinishedTrip(reader))
+    trips.push({ ...trip, timeline: (await readTimeline(reader, trip.id))! });
   return {
-    trips: await readEveryFinishedTrip(reader),
+    trips,
     points: points.map((point) => ({
       ...point,
       accepted: point.accepted === 1,

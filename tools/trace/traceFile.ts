@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { basename, extname, join } from 'node:path';
 
+import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
 import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
 import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
@@ -46,6 +47,7 @@ export async function importFile(
 export async function finishLaunchWork(db: Database): Promise<void> {
   await db.write(discardStagedImports);
   await settleImports(db);
+  await addMissingTimelines(db);
   await catchUpRegions(db, atlas);
 }
 

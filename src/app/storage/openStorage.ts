@@ -9,6 +9,7 @@ import { imports } from './migrations/004-imports';
 import { media } from './migrations/005-media';
 import { tripPlaces } from './migrations/006-trip-places';
 import { droppedSegments } from './migrations/007-dropped-segments';
+import { timelines } from './migrations/008-timelines';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -19,6 +20,7 @@ export const MIGRATIONS = [
   media,
   tripPlaces,
   droppedSegments,
+  timelines,
 ];
 
 export async function openStorage(connection: Connection): Promise<Database> {

@@ -82,6 +82,14 @@ export function formatDuration(durationMs: number): string {
   return parts(`${Math.floor(hours / 24)} d`, hours % 24, 'h');
 }
 
+/** Under ten minutes, it has the seconds too. */
+export function formatExactDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  return seconds > 60 && seconds < 600 && seconds % 60 > 0
+    ? `${Math.floor(seconds / 60)} min ${seconds % 60} s`
+    : formatDuration(durationMs);
+}
+
 /** A running timer: 4:05, or 1:04:05 from an hour on. */
 export function formatTimer(elapsedMs: number): string {
   const seconds = Math.floor(elapsedMs / 1000);

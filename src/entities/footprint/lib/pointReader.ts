@@ -9,7 +9,7 @@ export const ROUTE_PAGE_POINTS = 2000;
 
 // CROSS JOIN keeps segments as the outer loop, which gives the points in order without a sort.
 const SELECT_ROUTE = `
-  SELECT p.id, p.lat, p.lon, p.ts, p.segmentId, s.stretchId
+  SELECT p.id, p.lat, p.lon, p.ts, p.segmentId, s.stretchId, s.edited
   FROM segments s CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 1`;
 
 export function readPath(

@@ -11,8 +11,18 @@ import {
   noTotals,
   type RoutePoint,
 } from '@/entities/trip/lib/routePoint';
-import { type TripTotals } from '@/entities/trip/lib/trip';
-import { updateTrip } from '@/entities/trip/lib/tripStore';
+import {
+  extendTimeline,
+  finishTimeline,
+  startTimeline,
+} from '@/entities/trip/lib/timeline';
+import { saveTimeline } from '@/entities/trip/lib/timelineStore';
+import { endOf, type TripTotals } from '@/entities/trip/lib/trip';
+import {
+  readPauses,
+  readTrip,
+  updateTrip,
+} from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
@@ -25,7 +35,8 @@ const BEFORE_ALL_TS = Number.MIN_SAFE_INTEGER;
 /** A trip's totals and route, from its points alone. */
 export async function measureTrip(
   reader: SqlReader,
-  tripId: number
+  tripId: number,
+  onPage?: (page: RoutePoint[]) => void
 ): Promise<{ totals: TripTotals; pieces: RoutePiece[] }> {
   const totals = noTotals();
   const pieces: RoutePiece[] = [];
@@ -33,6 +44,7 @@ export async function measureTrip(
   for (;;) {
     const page: RoutePoint[] = await readRoutePage(reader, tripId, last);
     if (page.length === 0) break;
+    onPage?.(page);
     const lastLon = pieces.at(-1)?.coordinates.at(-1)?.[0];
     pieces.push(
       ...simplifyPieces(
@@ -62,12 +74,18 @@ async function readJoinedPausesMs(
   return pausedMs;
 }
 
-/** Rewrites a finished trip's totals and stored route after its points changed. */
+/** Rewrites a finished trip's totals, timeline and stored route after its points changed. */
 export async function summariseTrip(
   tx: Transaction,
   tripId: number
 ): Promise<void> {
-  const { totals, pieces } = await measureTrip(tx, tripId);
+  const trip = (await readTrip(tx, tripId))!;
+  const pauses = await readPauses(tx, tripId);
+  const draft = startTimeline(trip.startTs);
+  const { totals, pieces } = await measureTrip(tx, tripId, (page) =>
+    extendTimeline(draft, page, pauses)
+  );
+  await saveTimeline(tx, tripId, finishTimeline(draft, endOf(trip).ts, pauses));
   const overview = overviewOf(pieces);
   await updateTrip(tx, tripId, {
     ...totals,

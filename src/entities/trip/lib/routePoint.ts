@@ -8,6 +8,8 @@ export interface RoutePoint extends LatLon {
   ts: number;
   segmentId: number;
   stretchId: number | null;
+  /** Whether the user has edited its segment. */
+  edited?: 0 | 1;
 }
 
 export type Link = 'line' | 'gap' | 'pause';

@@ -67,14 +67,3 @@ export function elapsedMs(trip: Trip, phoneTs: number): number {
 export function durationMs(finished: Trip): number {
   return elapsedMs(finished, finished.startTs);
 }
-
-/** Over the recorded parts alone, so that a flight does not swamp a day's walking. */
-export function averageSpeedMps({
-  distanceM,
-  gapM,
-  recordedMs,
-}: TripTotals): number | null {
-  return distanceM > gapM && recordedMs > 0
-    ? ((distanceM - gapM) / recordedMs) * 1000
-    : null;
-}

@@ -6,16 +6,12 @@ import {
 } from '@/shared/format/dates';
 import {
   formatDistance,
-  formatDuration,
-  formatSpeed,
+  formatExactDuration,
   type Formats,
 } from '@/shared/format/measures';
-import { MINUTE_MS } from '@/shared/time/clock';
 
-import { averageSpeedMps, durationMs, endOf, startOf, type Trip } from './trip';
+import { durationMs, endOf, startOf, type Trip } from './trip';
 import { titleOf } from './tripTitle';
-
-const NOTICEABLE_SHARE = 0.05;
 
 export interface TripText {
   title: string;
@@ -24,10 +20,6 @@ export interface TripText {
   endTime: string;
   distance: string;
   duration: string;
-  speedLabel: string;
-  speed: string;
-  /** What the figures leave out or guess, if anything. */
-  caveat: string | null;
 }
 
 export function describeTrip(trip: Trip, formats: Formats): TripText {
@@ -43,7 +35,6 @@ export function describeTrip(trip: Trip, formats: Formats): TripText {
     (start.utcOffsetMin === end.utcOffsetMin
       ? ''
       : ` ${formatUtcOffset(moment.utcOffsetMin)}`);
-  const speed = formatSpeed(averageSpeedMps(trip), formats);
   return {
     title: titleOf(trip),
     dates: oneDay
@@ -52,38 +43,6 @@ export function describeTrip(trip: Trip, formats: Formats): TripText {
     startTime: timeText(start),
     endTime: timeText(end),
     distance: formatDistance(trip.distanceM, formats),
-    duration: formatDuration(durationMs(trip)),
-    speedLabel: speed.label,
-    speed: speed.text,
-    caveat: caveatOf(trip, formats),
+    duration: formatExactDuration(durationMs(trip)),
   };
-}
-
-function caveatOf(trip: Trip, formats: Formats): string | null {
-  const { fixCount, poorFixCount, fastFixCount, gapM, pointCount } = trip;
-  if (fixCount === 0)
-    return 'No GPS signal reached the phone during this trip.';
-  const sentences: string[] = [];
-  if (gapM >= 1)
-    sentences.push(
-      `${formatDistance(gapM, formats)} of the distance is a straight line across lost GPS.`
-    );
-  const unrecordedMs = durationMs(trip) - trip.recordedMs;
-  // Otherwise the three figures would seem not to agree.
-  if (
-    averageSpeedMps(trip) !== null &&
-    unrecordedMs >= Math.max(MINUTE_MS, durationMs(trip) * NOTICEABLE_SHARE)
-  )
-    sentences.push(
-      `The average leaves out ${formatDuration(unrecordedMs)} without GPS.`
-    );
-  const unusedShare = (poorFixCount + fastFixCount) / fixCount;
-  if (unusedShare > 0.5) {
-    const why = poorFixCount >= fastFixCount ? 'too poor' : 'too fast';
-    sentences.push(
-      `${Math.floor(unusedShare * 100)}% of GPS readings were ${why} to use.`
-    );
-  } else if (pointCount === 1)
-    sentences.push('Only one position was recorded.');
-  return sentences.join(' ') || null;
 }

@@ -1,5 +1,7 @@
 import { followRoute } from '@/entities/footprint/lib/followRoute';
+import { describeFigures } from '@/entities/trip/lib/figureText';
 import { decodeRoute } from '@/entities/trip/lib/routePieces';
+import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import { elapsedMs } from '@/entities/trip/lib/trip';
 import { readPauses, readTrip } from '@/entities/trip/lib/tripStore';
 import { describeTrip } from '@/entities/trip/lib/tripText';
@@ -56,7 +58,7 @@ beforeAll(async () => {
   stop();
 });
 
-test('the timer and card leave out the nights, and the flight does not swamp the pace', () => {
+test('the timer and card leave out the nights, and the average agrees with them', async () => {
   const flightM = haversineM(
     offsetBy(hotel(FLIGHT_DAY), 0, DAY_M),
     offsetBy(HONOLULU, 0, 72)
@@ -72,7 +74,12 @@ test('the timer and card leave out the nights, and the flight does not swamp the
     startTime: '9 Jun, 17:00 UTC+9',
     endTime: '22 Jun, 0:00 UTC−10',
     duration: '22 h',
-    speed: '13:53 /km',
+  });
+  const timeline = await journal.db.read((reader) => readTimeline(reader, 1));
+  expect(
+    describeFigures(trip, timeline, { units: 'metric', locale: 'en-GB' })
+  ).toMatchObject({
+    speed: `${Math.round(trip.distanceM / 1000 / 22)} km/h`,
     caveat: expect.stringMatching(
       /^6,\d{3} km of the distance is a straight line/
     ),

@@ -1,3 +1,5 @@
+import type { Timeline } from '@/entities/trip/lib/timeline';
+import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import { REGIONS_TOPIC } from '@/entities/region/lib/region';
 import { describePlaces } from '@/entities/region/lib/regionText';
@@ -15,6 +17,7 @@ import { unreadOf, type Unread } from '@/shared/ui/UnreadPage';
 export interface TripCard {
   trip: Trip;
   pauses: TripPause[];
+  timeline: Timeline | null;
 }
 
 type CardState =
@@ -23,7 +26,13 @@ type CardState =
 export function useTripCard(tripId: number): CardState {
   const query = useStored([TRIPS_TOPIC, 'card', tripId], async (reader) => {
     const trip = await readTrip(reader, tripId);
-    return trip && { trip, pauses: await readPauses(reader, tripId) };
+    return (
+      trip && {
+        trip,
+        pauses: await readPauses(reader, tripId),
+        timeline: await readTimeline(reader, tripId),
+      }
+    );
   });
   if (query.data === undefined) return unreadOf(query);
   return query.data ? { kind: 'ready', card: query.data } : { kind: 'deleted' };

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
+import { describeFigures } from '@/entities/trip/lib/figureText';
 import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { describeTrip } from '@/entities/trip/lib/tripText';
@@ -59,7 +60,7 @@ export function TripCardPage({ route }: PageProps<'TripCard'>): ReactElement {
   );
 }
 
-function Card({ trip, pauses }: TripCard): ReactElement {
+function Card({ trip, pauses, timeline }: TripCard): ReactElement {
   const db = useDatabase();
   const formats = useFormats();
   const newGroundM2 = useNewGroundM2(trip.id);
@@ -120,7 +121,11 @@ function Card({ trip, pauses }: TripCard): ReactElement {
           defaultTitle={defaultTitle(trip)}
           onSave={rename.run}
         />
-        <TripSummary places={places} text={describeTrip(trip, formats)} />
+        <TripSummary
+          places={places}
+          text={describeTrip(trip, formats)}
+          figures={timeline && describeFigures(trip, timeline, formats)}
+        />
       </View>
       {trip.pointCount > 1 && (
         <ReplayControls replay={replay} formats={formats} />

@@ -2,8 +2,10 @@ import { Info } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { FigureText } from '@/entities/trip/lib/figureText';
 import type { TripText } from '@/entities/trip/lib/tripText';
 import { MARK_COLORS } from '@/entities/trip/ui/routeStyle';
+import { NO_FIGURE } from '@/shared/format/measures';
 import { FigureStrip } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
 import { colors, iconPx } from '@/shared/ui/tokens';
@@ -11,9 +13,11 @@ import { colors, iconPx } from '@/shared/ui/tokens';
 export function TripSummary({
   places,
   text,
+  figures,
 }: {
   places?: string | null;
   text: TripText;
+  figures: FigureText | null;
 }): ReactElement {
   return (
     <View className="gap-3">
@@ -33,14 +37,17 @@ export function TripSummary({
         figures={[
           { label: 'Distance', value: text.distance },
           { label: 'Duration', value: text.duration },
-          { label: text.speedLabel, value: text.speed },
+          {
+            label: figures?.speedLabel ?? 'Average',
+            value: figures?.speed ?? NO_FIGURE,
+          },
         ]}
       />
-      {text.caveat && (
+      {figures?.caveat && (
         <View className="flex-row gap-2">
           <Info size={iconPx.small} color={colors['text-faint']} />
           <Text size="caption" tone="faint" className="flex-1">
-            {text.caveat}
+            {figures.caveat}
           </Text>
         </View>
       )}
