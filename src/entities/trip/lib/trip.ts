@@ -48,12 +48,17 @@ export interface TripPause {
   toTs: number | null;
 }
 
-export const startOf = (trip: Trip): LocalMoment => ({
+export type TripSpan = Pick<
+  Trip,
+  'startTs' | 'startUtcOffsetMin' | 'endTs' | 'endUtcOffsetMin'
+>;
+
+export const startOf = (trip: TripSpan): LocalMoment => ({
   ts: trip.startTs,
   utcOffsetMin: trip.startUtcOffsetMin,
 });
 
-export const endOf = (trip: Trip): LocalMoment => ({
+export const endOf = (trip: TripSpan): LocalMoment => ({
   ts: trip.endTs ?? trip.startTs,
   utcOffsetMin: trip.endUtcOffsetMin ?? trip.startUtcOffsetMin,
 });

@@ -2,7 +2,7 @@ import { toFileStem } from '@/shared/files/outgoing';
 import { formatIsoDay, wallClock } from '@/shared/format/dates';
 import { DAY_MS, HOUR_MS } from '@/shared/time/clock';
 
-import { endOf, startOf, type Trip } from './trip';
+import { endOf, startOf, type Trip, type TripSpan } from './trip';
 
 const WEEKDAYS = [
   'Sunday',
@@ -27,7 +27,10 @@ const PART_OF_DAY_MS = 6 * HOUR_MS;
 const OVERNIGHT_MS = 16 * HOUR_MS;
 const [FRIDAY, SATURDAY, SUNDAY] = [5, 6, 0];
 
-function spanOf(trip: Trip): { words: string; isDays: boolean } {
+export type Titled = TripSpan &
+  Pick<Trip, 'title' | 'placeName' | 'placeIsAway'>;
+
+function spanOf(trip: TripSpan): { words: string; isDays: boolean } {
   const [start, end] = [wallClock(startOf(trip)), wallClock(endOf(trip))];
   const lengthMs = endOf(trip).ts - trip.startTs;
   const dayCount = Math.floor(+end / DAY_MS) - Math.floor(+start / DAY_MS) + 1;
@@ -49,7 +52,7 @@ function spanOf(trip: Trip): { words: string; isDays: boolean } {
 }
 
 /** "Monday evening in Shibuya", "Saturday trip to Hakone", "Weekend in Kyoto". */
-export function defaultTitle(trip: Trip): string {
+export function defaultTitle(trip: Titled): string {
   const { words, isDays } = spanOf(trip);
   const { placeName, placeIsAway } = trip;
   if (!placeName) return isDays ? `${words} away` : `${words} trip`;
@@ -58,9 +61,10 @@ export function defaultTitle(trip: Trip): string {
     : `${words} in ${placeName}`;
 }
 
-export const titleOf = (trip: Trip): string => trip.title ?? defaultTitle(trip);
+export const titleOf = (trip: Titled): string =>
+  trip.title ?? defaultTitle(trip);
 
 /** The name of a trip's file, such as "2026-06-09-Weekend-in-Kyoto". */
-export function fileStemOf(trip: Trip): string {
+export function fileStemOf(trip: Titled): string {
   return `${formatIsoDay(startOf(trip))}-${toFileStem(titleOf(trip)) || 'trip'}`;
 }

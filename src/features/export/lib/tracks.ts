@@ -97,7 +97,7 @@ function readEverydayPage(
 ): Promise<LoosePoint[]> {
   const segmentId = after?.segmentId ?? 0;
   return reader.all(
-    `${SELECT_LOOSE} AND +s.importId IS NULL AND (s.startTs, s.id) >= (?, ?)
+    `${SELECT_LOOSE} AND s.source = 'everyday' AND (s.startTs, s.id) >= (?, ?)
      ORDER BY s.startTs, s.id, p.id LIMIT ${PAGE_POINTS}`,
     [
       segmentId,

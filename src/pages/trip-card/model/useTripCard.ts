@@ -1,9 +1,6 @@
 import type { Timeline } from '@/entities/trip/lib/timeline';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
-import { REGIONS_TOPIC } from '@/entities/region/lib/region';
-import { describePlaces } from '@/entities/region/lib/regionText';
-import { readTripPlaces } from '@/entities/region/lib/visitStore';
 import {
   TRIPS_TOPIC,
   type Trip,
@@ -42,11 +39,5 @@ export function useTripCard(tripId: number): CardState {
 export function useNewGroundM2(tripId: number): number | undefined {
   return useStored([FOOTPRINTS_TOPIC, 'new-ground', tripId], (reader) =>
     readNewGroundM2(reader, tripId)
-  ).data;
-}
-
-export function useTripPlaces(tripId: number): string | null | undefined {
-  return useStored([REGIONS_TOPIC, 'trip', tripId], async (reader) =>
-    describePlaces(await readTripPlaces(reader, tripId))
   ).data;
 }

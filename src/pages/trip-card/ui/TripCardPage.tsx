@@ -2,6 +2,7 @@ import { CloudFog, MapPinOff, Maximize2, Pause } from 'lucide-react-native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTripPlaces } from '@/entities/region/model/useTripPlaces';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { describeFigures } from '@/entities/trip/lib/figureText';
 import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
@@ -33,7 +34,6 @@ import { useAction } from '@/shared/ui/useAction';
 import {
   useNewGroundM2,
   useTripCard,
-  useTripPlaces,
   type TripCard,
 } from '../model/useTripCard';
 import { CardActions } from './CardActions';

@@ -2,12 +2,14 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FirstPhoto } from '@/entities/media/ui/FirstPhoto';
+import { useTripPlaces } from '@/entities/region/model/useTripPlaces';
 import { decodeRoute } from '@/entities/trip/lib/routePieces';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
 import type { Formats } from '@/shared/format/measures';
 import { Text } from '@/shared/ui/Text';
+import { useIsCramped } from '@/shared/ui/useIsCramped';
 
 interface Props {
   trip: Trip;
@@ -25,6 +27,8 @@ export const TripListCard = memo(function TripListCard({
     [trip.routePolyline]
   );
   const text = describeTrip(trip, formats);
+  const places = useTripPlaces(trip.id);
+  const isCramped = useIsCramped();
   return (
     <Pressable
       role="button"
@@ -42,16 +46,14 @@ export const TripListCard = memo(function TripListCard({
         <Text size="heading" bold numberOfLines={2}>
           {text.title}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Text size="label" tone="faint">
-            {text.dates}
-          </Text>
-          <Text
-            size="label"
-            tone="soft"
-            figure
-          >{`${text.distance} · ${text.duration}`}</Text>
-        </View>
+        <Text size="label" tone="faint" numberOfLines={isCramped ? 3 : 1}>
+          {places ? `${text.dates} · ${places}` : text.dates}
+        </Text>
+        <Text
+          size="body"
+          tone="soft"
+          figure
+        >{`${text.distance} · ${text.duration}`}</Text>
       </View>
     </Pressable>
   );

@@ -1,30 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { Route } from 'lucide-react-native';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Route, SearchX } from 'lucide-react-native';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { SectionList, View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
-import { useFinishedTrips, useOpenTrip } from '@/entities/trip/model/useTrips';
+import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
 import { Page } from '@/shared/ui/Page';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed, StateMessage } from '@/shared/ui/StateMessage';
-import { Text } from '@/shared/ui/Text';
 import { spacingPx } from '@/shared/ui/tokens';
 import { useBottomClearancePx } from '@/shared/ui/useBottomClearancePx';
 
-import { groupByMonth } from '../lib/groupByMonth';
+import { groupByMonth } from '../lib/months';
+import { useTripList } from '../model/useTripList';
+import { MonthHeader } from './MonthHeader';
+import { SearchField } from './SearchField';
 import { TripListCard } from './TripListCard';
 
 export function TripListPage(): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
-  const trips = useFinishedTrips();
-  const bottomPx = useBottomClearancePx();
-  const months = useMemo(
-    () => groupByMonth(trips.data ?? [], formats),
-    [trips.data, formats]
+  const [query, setQuery] = useState('');
+  const { trips, matches, hasFailed, retry, readMore } = useTripList(
+    query,
+    formats
   );
+  const bottomPx = useBottomClearancePx();
+  const months = useMemo(() => groupByMonth(trips ?? []), [trips]);
   const openCard = useCallback(
     (tripId: number) => navigation.navigate('TripCard', { tripId }),
     [navigation]
@@ -32,8 +41,16 @@ export function TripListPage(): ReactElement {
 
   return (
     <Page title="Trips">
+      {(query !== '' || months.length > 0) && (
+        <SearchField query={query} onChange={setQuery} />
+      )}
       <TripInProgress />
       <SectionList
+        // Each search starts at the top.
+        key={matches?.map(({ id }) => id).join()}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
         sections={months}
         keyExtractor={({ id }) => String(id)}
         initialNumToRender={5}
@@ -44,34 +61,33 @@ export function TripListPage(): ReactElement {
           paddingHorizontal: spacingPx[4],
           paddingBottom: bottomPx,
         }}
-        onEndReached={() =>
-          trips.hasNextPage && !trips.isFetching && trips.fetchNextPage()
-        }
+        onEndReached={readMore}
         renderSectionHeader={({ section }) => (
-          <Text
-            role="heading"
-            size="lead"
-            tone="soft"
-            bold
-            className="pb-3 pt-2"
-          >
-            {section.key}
-          </Text>
+          <MonthHeader
+            firstTrip={section.data[0]}
+            matches={matches}
+            formats={formats}
+          />
         )}
         renderItem={({ item }) => (
           <TripListCard trip={item} formats={formats} onOpen={openCard} />
         )}
         ListEmptyComponent={
-          trips.isSuccess ? (
-            <NoTrips />
-          ) : trips.isPending ? (
+          hasFailed ? null : !trips ? (
             <Skeleton blocks={['h-5 w-1/3', 'h-cover', 'h-cover']} />
-          ) : null
+          ) : matches ? (
+            <StateMessage
+              icon={SearchX}
+              title="No trip found"
+              detail="Try a word of its title, a place, a month or a year."
+              action={{ label: 'Show all trips', onPress: () => setQuery('') }}
+            />
+          ) : (
+            <NoTrips />
+          )
         }
         ListFooterComponent={
-          trips.isError ? (
-            <ReadFailed what="your trips" onRetry={trips.refetch} />
-          ) : null
+          hasFailed ? <ReadFailed what="your trips" onRetry={retry} /> : null
         }
       />
     </Page>
