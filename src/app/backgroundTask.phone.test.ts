@@ -86,6 +86,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test('a restart in the background keeps the task, and coming forward reapplies its options', async () => {
+    phone.access.always = false;
     await service.startTrip();
     // What Android restores after a reboot.
     delete phone.task.options.timeInterval;

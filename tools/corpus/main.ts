@@ -5,6 +5,7 @@ import { media } from './media';
 import { outings } from './outings';
 import { places } from './places';
 import { released } from './released';
+import { resting } from './resting';
 import type { Suite } from './suite';
 import { tracks } from './tracks';
 import { trips } from './trips';
@@ -17,6 +18,7 @@ const SUITES: Suite[] = [
   tracks,
   media,
   released,
+  resting,
 ];
 
 async function main(): Promise<void> {

@@ -8,7 +8,12 @@ import type { Connection } from '@/shared/db/sql';
 import { openStorage } from './openStorage';
 
 /** Whether always-on records is this phone's choice, and its clock is this phone's too. */
-export const DEVICE_TABLES = ['everyday_state', 'recorder_clock'];
+export const DEVICE_TABLES = [
+  'everyday_state',
+  'recorder_clock',
+  'gps_rest',
+  'interruption',
+];
 
 /** Migrates a backup's database and ends its recordings, so that none of them claims this phone's fixes. */
 export async function adoptBackup(connection: Connection): Promise<Database> {

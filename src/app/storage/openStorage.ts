@@ -10,6 +10,7 @@ import { media } from './migrations/005-media';
 import { tripPlaces } from './migrations/006-trip-places';
 import { droppedSegments } from './migrations/007-dropped-segments';
 import { timelines } from './migrations/008-timelines';
+import { recorderState } from './migrations/009-recorder-state';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -21,6 +22,7 @@ export const MIGRATIONS = [
   tripPlaces,
   droppedSegments,
   timelines,
+  recorderState,
 ];
 
 export async function openStorage(connection: Connection): Promise<Database> {

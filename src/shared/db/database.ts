@@ -11,6 +11,16 @@ export interface Transaction extends SqlWriter {
   changed(topic: string, keys?: Iterable<number>): void;
 }
 
+export interface WriteOptions {
+  /** Goes ahead of the jobs that wait. */
+  urgent: boolean;
+  /**
+   * With false, the commit does not wait for the disk. It survives the app's death, and a power
+   * cut can undo it whole. Never for a write that something outside the database relies on.
+   */
+  flushes?: boolean;
+}
+
 /**
  * The one queue in front of SQLite. Reads wait in it too, so they never see half a
  * transaction. A job that calls the database again, not its argument, waits for ever.
@@ -19,7 +29,7 @@ export interface Database {
   read<T>(job: (reader: SqlReader) => Promise<T>): Promise<T>;
   write<T>(
     job: (tx: Transaction) => Promise<T>,
-    options?: { urgent: boolean }
+    options?: WriteOptions
   ): Promise<T>;
   /** For what SQLite refuses inside a transaction: pragmas, VACUUM, ATTACH. */
   maintain<T>(job: (writer: SqlWriter) => Promise<T>): Promise<T>;
@@ -77,9 +87,23 @@ export function createDatabase(connection: Connection): Database {
     return result;
   }
 
+  async function transactUnflushed<T>(
+    job: (tx: Transaction) => Promise<T>
+  ): Promise<T> {
+    await connection.exec('PRAGMA synchronous = NORMAL');
+    return transact(job).finally(() =>
+      connection.exec('PRAGMA synchronous = FULL')
+    );
+  }
+
   return {
     read: (job) => enqueue(() => job(connection)),
-    write: (job, options) => enqueue(() => transact(job), options?.urgent),
+    write: (job, options) =>
+      enqueue(
+        () =>
+          options?.flushes === false ? transactUnflushed(job) : transact(job),
+        options?.urgent
+      ),
     maintain: (job) => enqueue(() => job(connection)),
     subscribe(listener) {
       listeners.add(listener);

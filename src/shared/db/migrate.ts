@@ -21,6 +21,7 @@ export async function migrate(
       PRAGMA busy_timeout = 5000;
       PRAGMA cache_size = -16000;
       PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = FAST;`)
   );

@@ -58,7 +58,7 @@ export function createDeviceLocation(clock: Clock): LocationSource {
     listen(receiver) {
       listener = receiver;
     },
-    async start() {
+    async start(mode) {
       stopWatching();
       watchId = navigator.geolocation.watchPosition(
         ({ coords }) =>
@@ -73,7 +73,7 @@ export function createDeviceLocation(clock: Clock): LocationSource {
             },
           ]),
         null,
-        { enableHighAccuracy: true }
+        { enableHighAccuracy: mode !== 'resting' }
       );
     },
     stop: async () => stopWatching(),

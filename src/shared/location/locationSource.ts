@@ -14,7 +14,8 @@ export interface LocationAccess {
   servicesOn: boolean;
 }
 
-export type UpdateMode = 'trip' | 'everyday';
+/** `resting` is always-on with the GPS off: sparse, rough fixes, enough to tell that the user has left. */
+export type UpdateMode = 'trip' | 'everyday' | 'resting';
 
 /** Resolves once the batch is stored, so that a background job stays alive until then. */
 export type FixListener = (fixes: Fix[]) => Promise<void>;
@@ -31,7 +32,7 @@ export interface LocationSource {
   listen(listener: FixListener): void;
   /**
    * Starts updates or applies the mode's options again. Rejects while location is
-   * switched off and, on Android, in the background.
+   * switched off and, on Android without "always", in the background.
    */
   start(mode: UpdateMode): Promise<void>;
   stop(): Promise<void>;

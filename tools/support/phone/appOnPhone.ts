@@ -29,6 +29,8 @@ export interface AppOnPhone {
   wait(ms: number): void;
   /** Moves the user north and the clock on, and gives the fixes undelivered. */
   walk(stepCount: number): Fix[];
+  /** Lets this long pass, a second at a time, with the user going north at this speed. */
+  live(ms: number, speedMps: number): Promise<void>;
   /** Reads what is committed, through a connection of its own. */
   select<Row>(sql: string): Promise<Row[]>;
   dispose(): Promise<void>;
@@ -47,7 +49,9 @@ export function createAppOnPhone(os: FakePhone['os']): AppOnPhone {
   let getServices: () => Promise<Services>;
   let nowTs = Date.UTC(2026, 4, 1, 9);
   let walkedM = 0;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => nowTs);
+  // Not a spy, which would remember each of a day's calls.
+  const realNow = Date.now;
+  Date.now = () => nowTs;
 
   const app: AppOnPhone = {
     phone: createFakePhone(os),
@@ -88,11 +92,19 @@ export function createAppOnPhone(os: FakePhone['os']): AppOnPhone {
         const place = offsetBy(HOME, 0, walkedM);
         return { ...place, ts: nowTs, accuracyM: 5, speedMps: null };
       }),
+    async live(ms, speedMps) {
+      for (const untilTs = nowTs + ms; nowTs < untilTs;) {
+        nowTs += SECOND_MS;
+        walkedM += speedMps;
+        const place = offsetBy(HOME, 0, walkedM);
+        await app.phone.sense({ ...place, ts: nowTs, accuracyM: 5, speedMps });
+      }
+    },
     select: (sql) => observer.all(sql),
     async dispose() {
       await settle();
       await Promise.all([connection?.close(), observer.close()]);
-      clock.mockRestore();
+      Date.now = realNow;
       rmSync(folder, { recursive: true });
     },
   };

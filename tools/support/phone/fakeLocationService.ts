@@ -13,6 +13,8 @@ export interface SystemState {
   task: { name: string; options: LocationTaskOptions } | null;
   /** Android asks for no updates while location is off, though the task registers. */
   isDelivering: boolean;
+  /** Android's foreground service, without which it gives a few fixes an hour. */
+  isServiceRunning: boolean;
   lastKnown: Fix | null;
 }
 
@@ -92,12 +94,21 @@ export function createFakeLocationService(system: SystemState): object {
       ) {
         throw new Error('A foreground service cannot start in the background.');
       }
+      if (
+        system.os === 'android' &&
+        !options.foregroundService &&
+        !system.access.always
+      )
+        throw new Error('Not authorized to use background location.');
+      if (system.isInForeground)
+        system.isServiceRunning = !!options.foregroundService;
       system.task = { name, options };
       system.isDelivering = system.access.servicesOn;
     },
     async stopLocationUpdatesAsync(name: string) {
       if (system.task?.name !== name) throw new Error('Task not found.');
       system.task = null;
+      system.isServiceRunning = false;
     },
     hasStartedLocationUpdatesAsync: async (name: string) =>
       system.task?.name === name,

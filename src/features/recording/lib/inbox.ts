@@ -8,6 +8,7 @@ import {
   saveClockReading,
 } from './clockSteps';
 import { afterClockStep, FRESH_TIMING, timeBatch } from './fixTiming';
+import { HEARTBEAT_MS, noteInterruption } from './interruption';
 import { recordFixes } from './stretchRecording';
 
 /** Fourteen hours of a trip, in a few megabytes. */
@@ -28,8 +29,14 @@ export interface Inbox {
   dueBy(turn: number): WaitingFix[];
   remove(fixes: readonly WaitingFix[]): void;
   now(): SteadyTs;
-  /** Gives the fixes as the clock times them. */
-  add(batch: readonly Fix[], turn: number): Fix[];
+  /** Keeps what `choose` gives back of the fixes, which it gets as the clock times them. */
+  add(
+    batch: readonly Fix[],
+    turn: number,
+    choose?: (fixes: Fix[]) => Fix[]
+  ): void;
+  /** Whether the database should hear of the clock even with no fixes to store. */
+  hasNews(): boolean;
   /** Thins what waits if it is too much, and gives the number dropped. */
   makeRoom(): number;
   /** One transaction: the clock's news, these fixes, then the work. */
@@ -55,6 +62,7 @@ export function createInbox(db: Database, clock: Clock): Inbox {
   let stepsMs = 0;
   /** Null until this process has saved a reading. */
   let savedStepsMs: number | null = null;
+  let savedTs: SteadyTs = -Infinity;
   let lag: { ms: number; fixTs: SteadyTs } | null = null;
 
   function now(): SteadyTs {
@@ -88,15 +96,15 @@ export function createInbox(db: Database, clock: Clock): Inbox {
     },
     now,
     makeRoom,
-    add(batch, turn) {
+    hasNews: () => stepsMs !== savedStepsMs || latest - savedTs >= HEARTBEAT_MS,
+    add(batch, turn, choose = (fixes) => fixes) {
       const arrivalTs = now() + stepsMs;
       const timed = timeBatch(timing, batch, arrivalTs);
       timing = timed.timing;
       if (timed.lagMs > 0)
         lag = { ms: timed.lagMs, fixTs: latest - timed.lagMs };
-      for (const fix of timed.fixes)
+      for (const fix of choose(timed.fixes))
         waiting.push({ fix: { ...fix, ts: fix.ts - stepsMs }, turn });
-      return timed.fixes;
     },
 
     async write(fixes, work) {
@@ -104,10 +112,12 @@ export function createInbox(db: Database, clock: Clock): Inbox {
       const toClockTs = (ts: SteadyTs) => ts + knownMs;
       const result = await db.write(
         async (tx) => {
-          let stepMs =
-            savedStepsMs === null
-              ? knownMs + Math.min(0, first! - (await readLastClockReading(tx)))
-              : knownMs - savedStepsMs;
+          let stepMs = knownMs - (savedStepsMs ?? 0);
+          if (savedStepsMs === null) {
+            const lastReadTs = await readLastClockReading(tx);
+            stepMs += Math.min(0, first! - lastReadTs);
+            await noteInterruption(tx, lastReadTs, first!);
+          }
           if (knownLag && (await isStepInTrip(tx, toClockTs(knownLag.fixTs))))
             stepMs += knownLag.ms;
           await saveClockReading(tx, { nowTs: toClockTs(readTs), stepMs });
@@ -115,9 +125,11 @@ export function createInbox(db: Database, clock: Clock): Inbox {
             await recordFixes(tx, run);
           return work({ tx, toClockTs });
         },
-        { urgent: true }
+        // A tap is flushed. A flush for each batch of fixes would keep the disk awake all day.
+        { urgent: true, flushes: fixes.length === 0 }
       );
       savedStepsMs = knownMs;
+      savedTs = readTs;
       if (lag === knownLag) lag = null;
       return result;
     },

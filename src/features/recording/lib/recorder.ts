@@ -18,10 +18,11 @@ import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Database, Transaction } from '@/shared/db/database';
 import { isStorageError } from '@/shared/db/storageError';
 import type { Fix } from '@/shared/location/locationSource';
-import { DAY_MS, HOUR_MS, SECOND_MS, type Clock } from '@/shared/time/clock';
+import { DAY_MS, SECOND_MS, type Clock } from '@/shared/time/clock';
 
 import {
   changeEveryday,
+  PAUSE_MS,
   readEveryday,
   updateEverydayStretch,
   type EverydayMode,
@@ -55,11 +56,11 @@ export interface Recorder {
   permitEveryday(permitted: boolean): Promise<void>;
   /**
    * Rejects unless all is stored. What failed is kept, and tried again with later calls.
-   * `onTimed` gets the fixes at once, with their times by the phone's clock.
+   * `choose` gets the fixes at once, timed by the phone's clock, and gives those worth judging.
    */
   deliver(
     fixes: readonly Fix[],
-    onTimed?: (fixes: Fix[]) => void
+    choose?: (fixes: Fix[]) => Fix[]
   ): Promise<void>;
   saveState(): SaveState;
   forgetLoss(): void;
@@ -175,7 +176,7 @@ export function createRecorder(db: Database, clock: Clock): Recorder {
       tap((tx, tapTs) =>
         changeEveryday(tx, {
           mode,
-          pausedUntil: mode === 'paused' ? tapTs + HOUR_MS : null,
+          pausedUntil: mode === 'paused' ? tapTs + PAUSE_MS : null,
         })
       ),
 
@@ -186,15 +187,14 @@ export function createRecorder(db: Database, clock: Clock): Recorder {
           await changeEveryday(tx, { permitted });
       }),
 
-    async deliver(fixes, onTimed) {
-      const timed = inbox.add(fixes, tapCount);
-      onTimed?.(timed);
+    async deliver(fixes, choose) {
+      inbox.add(fixes, tapCount, choose);
       const lossBefore = loss;
       await inTurn(async () => {
         // Trying with every fix would keep the queue from the screens, where space can be freed.
         const isDue = failure
           ? inbox.now() - failure.ts >= RETRY_MS
-          : timed.length === 0 || inbox.dueBy(tapsDoneCount).length > 0;
+          : inbox.hasNews() || inbox.dueBy(tapsDoneCount).length > 0;
         if (isDue) await saveWaiting();
         if (failure && inbox.makeRoom() > 0) loss = failure;
       });

@@ -66,7 +66,7 @@ test('updates run only while something records, and the lock screen follows', as
   ]);
   await service.finishTrip();
   await service.setEveryday('paused');
-  expect(state()).toEqual(['everyday', null]);
+  expect(state()).toEqual(['resting', null]);
   await service.setEveryday('off');
   expect(location.mode).toBeNull();
 });

@@ -12,6 +12,7 @@ import type { Clock } from '@/shared/time/clock';
 
 import { readEveryday, type EverydayMode } from './everyday';
 import { isGoodFix } from './fixTests';
+import { createLocationUpdates } from './locationUpdates';
 import {
   ALL_SAVED,
   createRecorder,
@@ -73,6 +74,15 @@ export function createRecordingService({
   onStatus,
 }: Parts): RecordingService {
   const recorder = createRecorder(db, clock);
+  const updates = createLocationUpdates({
+    db,
+    clock,
+    location,
+    onMode(mode) {
+      if (mode !== status.mode) report({ mode, modeSinceTs: clock.now() });
+      if (status.updatesFailed) report({ updatesFailed: false });
+    },
+  });
   let status = IDLE_STATUS;
   let foreground = false;
   let syncing = Promise.resolve();
@@ -120,24 +130,33 @@ export function createRecordingService({
       )
       .catch(() => undefined);
 
-    // Updates run on through always-on's pause, because Android cannot restart them in the background.
-    const everydayMode =
-      everydayPermitted && everyday.mode !== 'off' ? 'everyday' : null;
-    const mode = precise && trip?.state === 'recording' ? 'trip' : everydayMode;
-    if (mode === null) await location.stop();
-    else if (renew || status.updatesFailed || mode !== status.mode)
-      await location.start(mode);
-    report({
-      updatesFailed: false,
-      ...(mode !== status.mode && { mode, modeSinceTs: clock.now() }),
-    });
+    const forEveryday =
+      everydayPermitted && everyday.mode !== 'off' ? everyday : null;
+    await updates.serve(
+      precise && trip?.state === 'recording' ? 'trip' : forEveryday,
+      renew
+    );
   }
 
-  function syncDevice(renew = false): Promise<void> {
-    syncing = syncing
-      .then(() => syncNow(renew))
-      .catch(() => report({ updatesFailed: true }));
+  function inTurn(job: () => Promise<void>): Promise<void> {
+    syncing = syncing.then(job).catch(() => report({ updatesFailed: true }));
     return syncing;
+  }
+
+  const syncDevice = (renew = false) => inTurn(() => syncNow(renew));
+
+  async function receive(batch: Fix[]): Promise<void> {
+    let following: Promise<void> | undefined;
+    const saving = recorder.deliver(batch, (fixes) => {
+      report({
+        lastFix: newest(status.lastFix, fixes, clock),
+        lastGoodFix: newest(status.lastGoodFix, fixes.filter(isGoodFix), clock),
+      });
+      following = inTurn(() => updates.follow(fixes));
+      return !foreground && updates.areIdle(fixes) ? [] : fixes;
+    });
+    // Both, because the phone may sleep as soon as this resolves.
+    await Promise.all([saveInBackground(saving), following]);
   }
 
   async function thenSync<T>(change: Promise<T>): Promise<T> {
@@ -168,19 +187,7 @@ export function createRecordingService({
     },
     requestPrecise,
     requestAlways: () => thenSync(location.requestAlways()),
-    receive: (batch) =>
-      saveInBackground(
-        recorder.deliver(batch, (fixes) =>
-          report({
-            lastFix: newest(status.lastFix, fixes, clock),
-            lastGoodFix: newest(
-              status.lastGoodFix,
-              fixes.filter(isGoodFix),
-              clock
-            ),
-          })
-        )
-      ),
+    receive,
     dismissLoss() {
       recorder.forgetLoss();
       report({ loss: null });

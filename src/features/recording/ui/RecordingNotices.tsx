@@ -10,6 +10,7 @@ import { explainError, useAction } from '@/shared/ui/useAction';
 import { troublesOf, type Trouble } from '../lib/troubles';
 import { useRecording, useRecordingStatus } from '../model/RecordingContext';
 import { useEveryday } from '../model/useEveryday';
+import { InterruptionNotice } from './InterruptionNotice';
 
 export function RecordingNotices(): ReactNode {
   const { service, location } = useRecording();
@@ -86,7 +87,12 @@ export function RecordingNotices(): ReactNode {
       action: settings && action('Change', allowAlways),
     },
   };
-  return troubles.map((trouble) => (
-    <Notice key={trouble} icon={MapPinOff} urgent {...notices[trouble]} />
-  ));
+  return (
+    <>
+      {troubles.map((trouble) => (
+        <Notice key={trouble} icon={MapPinOff} urgent {...notices[trouble]} />
+      ))}
+      <InterruptionNotice />
+    </>
+  );
 }

@@ -1,0 +1,17 @@
+export const recorderState = `
+CREATE TABLE gps_rest (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  lat REAL NOT NULL,
+  lon REAL NOT NULL,
+  accuracyM REAL NOT NULL,
+  sinceTs INTEGER NOT NULL,
+  awaySinceTs INTEGER,
+  resting INTEGER NOT NULL
+);
+
+CREATE TABLE interruption (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  fromTs INTEGER NOT NULL,
+  lostMs INTEGER NOT NULL
+);
+`;
