@@ -1,6 +1,7 @@
 import { createElement, type ReactNode } from 'react';
 
 import { createDemoStage } from '@/features/demo/lib/demoStage';
+import { discardUnfinishedDemo } from '@/features/demo/lib/demoTrip';
 import { DemoButton } from '@/features/demo/ui/DemoButton';
 import { useRecording } from '@/features/recording/model/RecordingContext';
 import { useEveryday } from '@/features/recording/model/useEveryday';
@@ -13,6 +14,7 @@ const realClock = noticeSteps(systemClock, createPageSteadyClock());
 const stage = createDemoStage(realClock, createDeviceLocation(realClock));
 
 export const { clock, location } = stage;
+export const discardDemo = discardUnfinishedDemo;
 
 export function Demo(): ReactNode {
   const { service } = useRecording();

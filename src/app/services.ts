@@ -11,7 +11,7 @@ import { openExpoConnection } from '@/shared/db/expoConnection';
 import { createLockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
 import { whenVisible } from '@/shared/react/whenVisible';
 
-import { clock, location } from './platform';
+import { clock, discardDemo, location } from './platform';
 import { openStorage } from './storage/openStorage';
 
 const DATABASE_FILE = 'fog-map.db';
@@ -24,6 +24,7 @@ export interface Services {
 /** All that recording needs, with or without a screen. */
 export async function openServices(): Promise<Services> {
   const db = await openStorage(await openExpoConnection(DATABASE_FILE));
+  await discardDemo?.(db);
   const status = createStore(() => IDLE_STATUS);
   const service = createRecordingService({
     db,
