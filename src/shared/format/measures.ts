@@ -122,3 +122,10 @@ export function formatSpeed(
     text: `${formatNumber(perHour, locale, perHour < 99.95 ? 1 : 0)} ${speedUnit}`,
   };
 }
+
+export function formatBytes(sizeBytes: number, locale: string): string {
+  if (sizeBytes < 999_500) return `${Math.round(sizeBytes / 1e3)} kB`;
+  return sizeBytes < 999.95e6
+    ? `${formatNumber(sizeBytes / 1e6, locale, 1)} MB`
+    : `${formatNumber(sizeBytes / 1e9, locale, 1)} GB`;
+}

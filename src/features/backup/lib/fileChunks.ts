@@ -19,8 +19,6 @@ export async function* readChunks(
   }
 }
 
-export { writeChunks } from '@/shared/files/chunks';
-
 export type OnProgress = (share: number) => void;
 
 /** Gives a wrapper that reports the bytes passing through any number of streams as a share of the total. */

@@ -11,9 +11,10 @@ import {
   isTrouble,
   type DriveProvider,
 } from '@/shared/drive/driveProvider';
+import { writeChunks } from '@/shared/files/chunks';
 
 import { DamagedError } from './errors';
-import { meter, readChunks, totalBytes, writeChunks } from './fileChunks';
+import { meter, readChunks, totalBytes } from './fileChunks';
 import { currentKey, findKey } from './keyring';
 import type { DriveWork } from './parts';
 import {

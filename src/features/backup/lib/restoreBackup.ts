@@ -12,10 +12,11 @@ import { insertRows } from '@/shared/db/insertRows';
 import { NewerDatabaseError } from '@/shared/db/migrate';
 import type { SqlReader, SqlValue } from '@/shared/db/sql';
 import { stopIfCancelled } from '@/shared/drive/driveProvider';
+import { writeChunks } from '@/shared/files/chunks';
 
 import type { Backup } from './backupList';
 import { DamagedError, NewerFormatError, TripOpenError } from './errors';
-import { meter, writeChunks } from './fileChunks';
+import { meter } from './fileChunks';
 import { deriveKey } from './head';
 import { downloadKeyLinks, saveKey } from './keyring';
 import { pathLike, readNeededKeyIds } from './originals';

@@ -1,7 +1,6 @@
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import type { FileStore } from '@/shared/files/fileStore';
-import { formatNumber } from '@/shared/format/measures';
 
 export interface UsedSpace {
   journalBytes: number;
@@ -35,11 +34,4 @@ export async function measureUsedSpace(
   for (const path of thumbPaths)
     space.mediaBytes += (await files.sizeBytes(path)) ?? 0;
   return space;
-}
-
-export function formatBytes(sizeBytes: number, locale: string): string {
-  if (sizeBytes < 999_500) return `${Math.round(sizeBytes / 1e3)} kB`;
-  return sizeBytes < 999.95e6
-    ? `${formatNumber(sizeBytes / 1e6, locale, 1)} MB`
-    : `${formatNumber(sizeBytes / 1e9, locale, 1)} GB`;
 }

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/shared/ui/Button';
-import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
-import { ProgressBar } from '@/shared/ui/ProgressBar';
-import { Text } from '@/shared/ui/Text';
+import { WorkProgress } from '@/shared/ui/WorkProgress';
 
 import type { JobKind, RunningJob } from '../lib/jobRunner';
 
@@ -26,20 +22,11 @@ export function JobProgress({
   onCancel(kind: JobKind): void;
 }): ReactElement {
   return (
-    <DoubleTapGuard className="gap-2">
-      <View className="flex-row gap-3">
-        <Text size="lead" className="flex-1">
-          {LABELS[kind]}
-        </Text>
-        <Text size="lead" figure>{`${Math.round(share * 100)}%`}</Text>
-      </View>
-      <ProgressBar label={LABELS[kind]} share={share} />
-      <Button
-        kind="quiet"
-        label="Cancel"
-        disabled={kind === 'tidy'}
-        onPress={() => onCancel(kind)}
-      />
-    </DoubleTapGuard>
+    <WorkProgress
+      label={LABELS[kind]}
+      share={share}
+      canCancel={kind !== 'tidy'}
+      onCancel={() => onCancel(kind)}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useFormats } from '@/entities/settings/model/useSettings';
-import { formatBytes } from '@/features/backup/lib/usedSpace';
 import { formatMoment } from '@/shared/format/dates';
+import { formatBytes } from '@/shared/format/measures';
 import { useClock } from '@/shared/time/useClock';
 
 export function useBackupText(): {
