@@ -10,6 +10,7 @@ import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { ActiveTripPage } from '@/pages/active-trip/ui/ActiveTripPage';
 import { BackupPage } from '@/pages/backup/ui/BackupPage';
 import { EditFootprintsPage } from '@/pages/edit-footprints/ui/EditFootprintsPage';
+import { ExportAllPage } from '@/pages/export-all/ui/ExportAllPage';
 import { FogMapPage } from '@/pages/fog-map/ui/FogMapPage';
 import { FootprintMapPage } from '@/pages/footprint-map/ui/FootprintMapPage';
 import { RegionPage } from '@/pages/footprint-map/ui/RegionPage';
@@ -19,6 +20,7 @@ import { MediaPickerPage } from '@/pages/media-picker/ui/MediaPickerPage';
 import { MediaViewerPage } from '@/pages/media-viewer/ui/MediaViewerPage';
 import { OnboardingPage } from '@/pages/onboarding/ui/OnboardingPage';
 import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
+import { ShareTripPage } from '@/pages/share-trip/ui/ShareTripPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
@@ -81,11 +83,13 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ActiveTrip" component={ActiveTripPage} />
             <Stack.Screen name="TripCard" component={TripCardPage} />
+            <Stack.Screen name="ShareTrip" component={ShareTripPage} />
             <Stack.Screen name="MediaPicker" component={MediaPickerPage} />
             <Stack.Screen name="MediaViewer" component={MediaViewerPage} />
             <Stack.Screen name="Region" component={RegionPage} />
             <Stack.Screen name="Island" component={IslandPage} />
             <Stack.Screen name="Import" component={ImportPage} />
+            <Stack.Screen name="ExportAll" component={ExportAllPage} />
             <Stack.Screen name="Backup" component={BackupPage} />
             <Stack.Screen
               name="EditFootprints"

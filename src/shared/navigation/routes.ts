@@ -20,6 +20,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ActiveTrip: undefined;
   TripCard: { tripId: number };
+  ShareTrip: { tripId: number };
+  ExportAll: undefined;
 };
 
 export type PageProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

@@ -7,9 +7,9 @@ import { MINUTE_MS } from '@/shared/time/clock';
 import type { ShareSheet } from './photoTypes';
 
 export const deviceShareSheet: ShareSheet = {
-  async share(path) {
+  async share(path, mimeType) {
     const { uri, type } = deviceFile(path);
-    await shareAsync(uri, { mimeType: type || undefined });
+    await shareAsync(uri, { mimeType: mimeType ?? (type || undefined) });
   },
   // Android returns as the other app closes, which may go on uploading.
   lingerMs: Platform.OS === 'android' ? 10 * MINUTE_MS : 0,

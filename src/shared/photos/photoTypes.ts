@@ -65,7 +65,8 @@ export interface Pictures {
 }
 
 export interface ShareSheet {
-  share(path: string): Promise<void>;
+  /** The type is for a kind of file that the system may not know by its name. */
+  share(path: string, mimeType?: string): Promise<void>;
   /** How long after that the receiver may still be reading the file. */
   lingerMs: number;
 }

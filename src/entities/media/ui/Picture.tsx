@@ -8,6 +8,7 @@ interface Props {
   fit?: 'cover' | 'contain';
   /** Without one it is decoration. */
   label?: string;
+  onLoad?(): void;
   onError?(): void;
 }
 
@@ -16,6 +17,7 @@ export function Picture({
   uri,
   fit = 'cover',
   label = '',
+  onLoad,
   onError,
 }: Props & { uri: string | undefined }): ReactElement {
   return (
@@ -28,6 +30,7 @@ export function Picture({
       // A copy cached on disk would outlive the item's deletion.
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}
+      onLoad={onLoad}
       onError={onError}
     />
   );

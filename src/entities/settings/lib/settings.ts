@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   backupKeyId: z.string().nullable().catch(null),
   /** Marks this install's backups. It is not a secret, because iOS keeps those through a reinstall. */
   backupInstallId: z.string().nullable().catch(null),
+  /** Decides where the holes of "Hide start and end" lie. */
+  hidingSecret: z.string().nullable().catch(null),
   /** The permission states at the end of onboarding; null before it. */
   onboarding: z
     .object({ grant: z.string(), always: z.boolean() })

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { CloudUpload, FileUp, Lasso, Trash2 } from 'lucide-react-native';
+import {
+  CloudUpload,
+  FileDown,
+  FileUp,
+  Lasso,
+  Trash2,
+} from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import {
@@ -84,6 +90,11 @@ export function SettingsPage({
             icon={FileUp}
             label="Import Footprints"
             onPress={() => navigation.navigate('Import')}
+          />
+          <LinkRow
+            icon={FileDown}
+            label="Export all"
+            onPress={() => navigation.navigate('ExportAll')}
           />
           <LinkRow
             icon={Lasso}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Trash2 } from 'lucide-react-native';
+import { FileDown, Share, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import type { Trip } from '@/entities/trip/lib/trip';
+import { useExportGpx } from '@/features/export/model/useExportGpx';
+import { IconButton } from '@/shared/ui/IconButton';
 import { MoreMenu } from '@/shared/ui/MoreMenu';
 
 import { useDeleteTrip } from '../model/useDeleteTrip';
@@ -11,12 +13,25 @@ import { useDeleteTrip } from '../model/useDeleteTrip';
 export function CardActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const remove = useDeleteTrip(trip.id, navigation.goBack);
+  const exportGpx = useExportGpx(trip);
   return (
-    <MoreMenu
-      title="This trip"
-      items={[
-        { label: 'Delete trip', icon: Trash2, kind: 'danger', ...remove },
-      ]}
-    />
+    <>
+      <IconButton
+        icon={Share}
+        label="Share trip"
+        onPress={() => navigation.navigate('ShareTrip', { tripId: trip.id })}
+      />
+      <MoreMenu
+        title="This trip"
+        items={[
+          trip.pointCount > 0 && {
+            label: 'Export GPX',
+            icon: FileDown,
+            ...exportGpx,
+          },
+          { label: 'Delete trip', icon: Trash2, kind: 'danger', ...remove },
+        ]}
+      />
+    </>
   );
 }
