@@ -39,11 +39,16 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** With a write-ahead log, this level flushes only at checkpoints. */
+const SYNCHRONOUS_NORMAL = 1;
+
 export function createDatabase(connection: Connection): Database {
   const urgentJobs: (() => Promise<void>)[] = [];
   const otherJobs: (() => Promise<void>)[] = [];
   const listeners = new Set<(changes: Changes) => void>();
   let draining = false;
+  /** The level to go back to, while commits are not flushed. */
+  let usualSynchronous: number | null = null;
 
   async function drain(): Promise<void> {
     draining = true;
@@ -87,24 +92,26 @@ export function createDatabase(connection: Connection): Database {
     return result;
   }
 
-  async function transactUnflushed<T>(
-    job: (tx: Transaction) => Promise<T>
-  ): Promise<T> {
-    await connection.exec('PRAGMA synchronous = NORMAL');
-    return transact(job).finally(() =>
-      connection.exec('PRAGMA synchronous = FULL')
+  async function setFlushing(flushes: boolean): Promise<void> {
+    if (flushes === (usualSynchronous === null)) return;
+    const [{ synchronous }] = await connection.all<{ synchronous: number }>(
+      'PRAGMA synchronous'
     );
+    await connection.exec(
+      `PRAGMA synchronous = ${usualSynchronous ?? Math.min(synchronous, SYNCHRONOUS_NORMAL)}`
+    );
+    usualSynchronous = flushes ? null : synchronous;
   }
 
   return {
     read: (job) => enqueue(() => job(connection)),
     write: (job, options) =>
       enqueue(
-        () =>
-          options?.flushes === false ? transactUnflushed(job) : transact(job),
+        () => setFlushing(options?.flushes ?? true).then(() => transact(job)),
         options?.urgent
       ),
-    maintain: (job) => enqueue(() => job(connection)),
+    maintain: (job) =>
+      enqueue(() => setFlushing(true).then(() => job(connection))),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
