@@ -21,6 +21,10 @@ const isFog = (color: Rgb) =>
     return value >= FOG[channel] && value <= GROUND[channel] + halfway;
   });
 
+/** The card's veil leaves the map light, but darker than any of its bare colours. */
+const isThinFog = (color: Rgb) =>
+  Math.min(...color) >= 130 && Math.max(...color) <= 218;
+
 /** Fog and ground lean to blue, so only a park stays green under them. */
 const isPark = ([red, green, blue]: Rgb) => green > red + 10 && green > blue;
 
@@ -46,6 +50,7 @@ function readMap(page: Page) {
       pose: JSON.parse(map.dataset.pose!) as Pose,
       middle: { x: x + width / 2, y: y + height / 2 },
       openPoints,
+      isCard: map.querySelector('[aria-label="Route map"]') !== null,
     };
   }, SAMPLE_STEP_PX);
 }
@@ -100,7 +105,7 @@ export async function isFoggedAt(page: Page, place: LatLon): Promise<boolean> {
   if (!isInView) {
     throw new Error(`The map is not in view at ${point.x}, ${point.y}.`);
   }
-  return isFog(colorAt(point));
+  return (map.isCard ? isThinFog : isFog)(colorAt(point));
 }
 
 async function shareOfMap(page: Page, matches: (color: Rgb) => boolean) {
@@ -129,4 +134,13 @@ export async function showsRoute(page: Page): Promise<boolean> {
       steps.some((down) => isCoral(colorAt({ x: x + right, y: y + down })))
     )
   );
+}
+
+/** Whether the route is drawn at a place at full strength. */
+export async function showsRouteAt(
+  page: Page,
+  place: LatLon
+): Promise<boolean> {
+  const { map, colorAt } = await photograph(page);
+  return isCoral(colorAt(project(place, map)));
 }

@@ -38,7 +38,7 @@ function asJson(file: string, { trip, trips, ...rest }: Trace): string {
 
 function cardLines(trip: TracedTrip): (string | null)[] {
   const text = describeTrip(trip, FORMATS);
-  const { speed, moving, stopped, caveat } = describeFigures(
+  const { speed, split, caveat } = describeFigures(
     trip,
     trip.timeline,
     FORMATS
@@ -47,7 +47,7 @@ function cardLines(trip: TracedTrip): (string | null)[] {
     text.title,
     `${text.dates}, ${text.startTime} to ${text.endTime} ${formatUtcOffset(trip.startUtcOffsetMin)}`,
     `${text.distance} · ${text.duration} · ${speed}`,
-    moving && `${moving} moving, ${stopped} stopped`,
+    split && `${split.moving} moving, ${split.stopped} stopped`,
     caveat,
   ];
 }

@@ -11,6 +11,7 @@ export interface LocalMoment {
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   day: { month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short', month: 'short', day: 'numeric' },
   date: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
   shortDate: { year: 'numeric', month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },

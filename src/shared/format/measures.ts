@@ -101,16 +101,20 @@ export function formatTimer(elapsedMs: number): string {
   return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(seconds % 60)}`;
 }
 
-/** Pace at walking and running speeds, and speed otherwise. */
+/** Pace for what was all walked or run, going by its fastest part, and speed otherwise. */
 export function formatSpeed(
   speedMps: number | null,
-  { units, locale }: Formats
+  { units, locale }: Formats,
+  fastestMps = 0
 ): { label: string; text: string } {
   if (speedMps === null) return { label: 'Avg speed', text: NO_FIGURE };
   const [unitM, paceUnit, speedUnit] =
     units === 'metric' ? [1000, '/km', 'km/h'] : [MILE_M, '/mi', 'mph'];
   const paceS = Math.round(unitM / speedMps);
-  if (speedMps <= FASTEST_RUN_MPS && paceS < SLOWEST_PACE_S) {
+  if (
+    Math.max(speedMps, fastestMps) <= FASTEST_RUN_MPS &&
+    paceS < SLOWEST_PACE_S
+  ) {
     return {
       label: 'Avg pace',
       text: `${formatTimer(paceS * 1000)} ${paceUnit}`,

@@ -22,6 +22,8 @@ interface Props {
   controls?: ReactNode;
   /** The map's share of the height, under a sheet that scrolls. Without it the sheet fits its content. */
   mapShare?: number;
+  /** For a map under thin fog or none. */
+  isLight?: boolean;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function MapPage({
   notices,
   controls,
   mapShare,
+  isLight,
   children,
 }: Props): ReactElement {
   const statusBarPx = useSafeAreaInsets().top;
@@ -48,7 +51,7 @@ export function MapPage({
 
   return (
     <View className="flex-1 bg-page">
-      {focused && <StatusBar style="light" />}
+      {focused && <StatusBar style={isLight ? 'dark' : 'light'} />}
       <View
         className="bg-ground"
         style={{ flex: mapShare ?? 1, marginBottom: -radiiPx.sheet }}
@@ -57,7 +60,7 @@ export function MapPage({
         {/* Keeps the status bar readable over cleared ground. */}
         <View
           pointerEvents="none"
-          className="absolute inset-x-0 top-0 bg-fog/60"
+          className={`absolute inset-x-0 top-0 ${isLight ? 'bg-page/60' : 'bg-fog/60'}`}
           style={{ height: statusBarPx }}
         />
         <View

@@ -12,6 +12,7 @@ export const colors = {
   'text-faint': '#6A6A6A',
   good: '#0B6E63',
   'good-wash': '#E4F5F1',
+  photo: '#F5A300',
   fog: '#39424E',
   ground: '#E6E6E6',
   scrim: '#000000',
@@ -20,6 +21,8 @@ export const colors = {
 export type ColorToken = keyof typeof colors;
 
 export const FOG_OPACITY = 0.75;
+/** The fog on a trip's card, where the place must be readable. */
+export const THIN_FOG_OPACITY = 0.24;
 
 /** Font size and line height. */
 export const typeScalePx = {

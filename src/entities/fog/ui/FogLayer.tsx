@@ -5,25 +5,30 @@ import { useViewport } from '@/shared/map/viewport';
 
 import { mistBlockOf, mistShapeOf, NO_MIST } from '../lib/drawing/mist';
 import { useFogShape } from '../model/useFogShape';
-import { FOG_LAYERS, MIST_LAYERS } from './fogStyle';
+import { FOG_LAYERS, MIST_LAYERS, THIN_FOG_LAYERS } from './fogStyle';
 
 interface FogLayerProps {
   /** Told the cleared share of the view, from 0 to 1, whenever it changes. */
   onExplored?(share: number): void;
   /** For a map that another screen covers. It keeps its picture and reads nothing. */
   resting?: boolean;
+  /** A light veil, through which the map can be read. */
+  thin?: boolean;
 }
 
 /** Simplifying would open seams, and each new tile is a frame late, so there are few. */
 const FOG_TILING = { tolerance: 0, maxzoom: 12 };
 
 /** A child of MapView. Put it before whatever should show above the fog. */
-export function FogLayer({ onExplored, resting }: FogLayerProps): ReactNode {
+export function FogLayer({
+  onExplored,
+  resting,
+  thin,
+}: FogLayerProps): ReactNode {
   const viewport = useViewport();
   const { shape, exploredShare } = useFogShape(resting ? null : viewport);
-  const [zoom, west, north, east, south] = viewport
-    ? mistBlockOf(viewport)
-    : NO_MIST;
+  const [zoom, west, north, east, south] =
+    viewport && !thin ? mistBlockOf(viewport) : NO_MIST;
   const mist = useMemo(
     () => mistShapeOf(zoom, west, north, east, south),
     [zoom, west, north, east, south]
@@ -38,7 +43,7 @@ export function FogLayer({ onExplored, resting }: FogLayerProps): ReactNode {
       <MapSource
         id="fog"
         shape={shape}
-        layers={FOG_LAYERS}
+        layers={thin ? THIN_FOG_LAYERS : FOG_LAYERS}
         tiling={FOG_TILING}
       />
       <MapSource id="mist" shape={mist} layers={MIST_LAYERS} />

@@ -1,6 +1,6 @@
 import { MAX_ZOOM } from '@/shared/map/fitCamera';
 import type { LayerStyle } from '@/shared/map/mapTypes';
-import { colors, FOG_OPACITY } from '@/shared/ui/tokens';
+import { colors, FOG_OPACITY, THIN_FOG_OPACITY } from '@/shared/ui/tokens';
 
 import type { FogPart } from '../lib/drawing/fogShape';
 
@@ -68,18 +68,27 @@ function softDiscs(
   };
 }
 
-export const FOG_LAYERS: readonly LayerStyle[] = [
-  {
-    id: 'fog',
-    type: 'fill',
-    filter: only('fog'),
-    paint: {
-      'fill-color': colors.fog,
-      'fill-opacity': FOG_OPACITY,
-      // Smoothing would outline each tile.
-      'fill-antialias': false,
-    },
+const fill = (opacity: number): LayerStyle => ({
+  id: 'fog',
+  type: 'fill',
+  filter: only('fog'),
+  paint: {
+    'fill-color': colors.fog,
+    'fill-opacity': opacity,
+    // Smoothing would outline each tile.
+    'fill-antialias': false,
   },
+});
+
+/** Its puffs are pale and hide no map. The halo keeps a corridor wider than its route from afar. */
+export const THIN_FOG_LAYERS: readonly LayerStyle[] = [
+  fill(THIN_FOG_OPACITY),
+  softDiscs('puffs', 'puff', colors.page, squares(0.85), 0.22),
+  softDiscs('halo', 'glow', colors.page, 16, 0.08),
+];
+
+export const FOG_LAYERS: readonly LayerStyle[] = [
+  fill(FOG_OPACITY),
   softDiscs('billows', 'billow', PUFF_COLOR, squares(1.7), 0.3),
   softDiscs('puffs', 'puff', PUFF_COLOR, squares(0.85), 1),
   // The halo is what lets a single walk be found on a continent.

@@ -1,13 +1,16 @@
 import {
   formatDistance,
   formatDuration,
-  formatExactDuration,
   formatSpeed,
   type Formats,
 } from '@/shared/format/measures';
-import { SECOND_MS } from '@/shared/time/clock';
 
-import { totalOf, type Timeline } from './timeline';
+import {
+  averageSpeedMps,
+  fastestLegMps,
+  totalOf,
+  type Timeline,
+} from './timeline';
 import type { Trip } from './trip';
 
 /** Less than both of these is only the way in and out of a building. */
@@ -17,19 +20,10 @@ const NOTICEABLE_SHARE = 0.05;
 export interface FigureText {
   speedLabel: string;
   speed: string;
-  /** Each is null when there is nothing to say. */
-  moving: string | null;
-  stopped: string | null;
-  paused: string | null;
+  /** Null unless the trip has both legs and stops. */
+  split: { moving: string; stopped: string } | null;
   /** What the figures leave out or guess. */
   caveat: string | null;
-}
-
-export function averageSpeedMps({ parts }: Timeline): number | null {
-  const { distanceM, durationMs } = totalOf(parts, 'leg');
-  return distanceM > 0 && durationMs > 0
-    ? (distanceM / durationMs) * SECOND_MS
-    : null;
 }
 
 export function describeFigures(
@@ -37,16 +31,24 @@ export function describeFigures(
   timeline: Timeline,
   formats: Formats
 ): FigureText {
-  const speed = formatSpeed(averageSpeedMps(timeline), formats);
+  const speed = formatSpeed(
+    averageSpeedMps(timeline.parts),
+    formats,
+    fastestLegMps(timeline.parts)
+  );
   const movingMs = totalOf(timeline.parts, 'leg').durationMs;
   const stoppedMs = totalOf(timeline.parts, 'stop').durationMs;
   const caveats = [...lineCaveats(trip, timeline, formats), signalCaveat(trip)];
   return {
     speedLabel: speed.label,
     speed: speed.text,
-    moving: stoppedMs > 0 && movingMs > 0 ? formatDuration(movingMs) : null,
-    stopped: stoppedMs > 0 ? formatDuration(stoppedMs) : null,
-    paused: trip.pausedMs > 0 ? formatExactDuration(trip.pausedMs) : null,
+    split:
+      movingMs > 0 && stoppedMs > 0
+        ? {
+            moving: formatDuration(movingMs),
+            stopped: formatDuration(stoppedMs),
+          }
+        : null,
     caveat: caveats.filter(Boolean).join(' ') || null,
   };
 }

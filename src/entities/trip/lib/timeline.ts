@@ -1,4 +1,5 @@
 import type { LatLon } from '@/shared/geo/sphere';
+import { SECOND_MS } from '@/shared/time/clock';
 
 import { linkBetween, stepM, type RoutePoint } from './routePoint';
 import {
@@ -9,6 +10,9 @@ import {
   type StopFinder,
 } from './stopFinder';
 import type { TripPause } from './trip';
+
+/** A shorter leg's speed says little about how the user travelled. */
+const SHORTEST_RIDE_M = 500;
 
 interface Span {
   fromTs: number;
@@ -145,3 +149,18 @@ export function totalOf(
 
 export const movingMs = ({ parts }: Timeline): number =>
   totalOf(parts, 'leg').durationMs;
+
+/** The legs' distance over their time. Null when they have none. */
+export function averageSpeedMps(parts: readonly TimelinePart[]): number | null {
+  const { distanceM, durationMs } = totalOf(parts, 'leg');
+  return distanceM > 0 && durationMs > 0
+    ? (distanceM / durationMs) * SECOND_MS
+    : null;
+}
+
+export function fastestLegMps(parts: readonly TimelinePart[]): number {
+  const speedsMps = parts
+    .filter(({ distanceM }) => distanceM >= SHORTEST_RIDE_M)
+    .map((part) => averageSpeedMps([part]) ?? 0);
+  return Math.max(0, ...speedsMps);
+}

@@ -9,7 +9,8 @@ import { colors, FOG_OPACITY, iconPx, spacingPx } from '@/shared/ui/tokens';
 import { endsOf, type LonLat, type RoutePiece } from '../lib/routePieces';
 import { sketchRoute } from '../lib/routeSketch';
 import {
-  GAP_OPACITY,
+  GAP_DASHES,
+  GAP_TINT,
   MARK_COLORS,
   MARK_KINDS,
   MARK_RADII_PX,
@@ -54,16 +55,24 @@ export function RouteCover({
                 />
               ))}
               <Path
-                d={sketch.gap}
-                stroke={colors['accent-wash']}
-                strokeWidth={ROUTE_PX.gap}
-                strokeOpacity={GAP_OPACITY}
-                strokeDasharray="3 6"
-              />
-              <Path
-                d={sketch.line}
+                d={sketch.line + sketch.gap}
                 stroke={colors.page}
                 strokeWidth={ROUTE_PX.casing}
+              />
+              <Path
+                d={sketch.gap}
+                stroke={colors.accent}
+                strokeWidth={ROUTE_PX.line}
+                strokeOpacity={GAP_TINT}
+              />
+              <Path
+                d={sketch.gap}
+                stroke={colors.accent}
+                strokeWidth={ROUTE_PX.line}
+                strokeLinecap="butt"
+                strokeDasharray={GAP_DASHES.map(
+                  (widths) => widths * ROUTE_PX.line
+                )}
               />
               <Path
                 d={sketch.line}

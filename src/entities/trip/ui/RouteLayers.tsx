@@ -11,7 +11,7 @@ import type { RoutePoint } from '../lib/routePoint';
 import { MARK_KINDS, MARK_LAYERS, routeLayers } from './routeStyle';
 
 export const NO_PIECES: RoutePiece[] = [];
-const GHOST_OPACITY = 0.3;
+const GHOST_OPACITY = 0.35;
 
 export function RouteLines({
   id,
@@ -62,9 +62,13 @@ function surroundings({ west, south, east, north }: Bounds): Bounds {
 }
 
 export function PathLines({
+  id = 'route',
   drawn,
+  ghost,
 }: {
+  id?: string;
   drawn: DrawnPath | null;
+  ghost?: boolean;
 }): ReactElement {
   const viewport = useViewport();
   const path = viewport && drawn?.path;
@@ -85,8 +89,8 @@ export function PathLines({
   );
   return (
     <>
-      <RouteLines id="route-settled" pieces={settled} />
-      <RouteLines id="route-head" pieces={head} />
+      <RouteLines id={`${id}-settled`} ghost={ghost} pieces={settled} />
+      <RouteLines id={`${id}-head`} ghost={ghost} pieces={head} />
     </>
   );
 }

@@ -20,6 +20,18 @@ export function momentAt(
   return ts;
 }
 
+/** The recording time that had passed at a moment outside the pauses. */
+export function elapsedAt(
+  startTs: number,
+  pauses: readonly TripPause[],
+  ts: number
+): number {
+  let elapsedMs = ts - startTs;
+  for (const { fromTs, toTs } of pauses)
+    if (ts > fromTs) elapsedMs -= (toTs ?? fromTs) - fromTs;
+  return elapsedMs;
+}
+
 /** Where the marker is at a moment, by the points' own times. It never slides across a pause. */
 export function frameAt(path: RoutePath, ts: number): ReplayFrame | null {
   if (path.pointCount === 0) return null;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { TimelinePart } from '@/entities/trip/lib/timeline';
 import type { Clock } from '@/shared/time/clock';
 
 export const REPLAY_SPEEDS = [4, 16] as const;
@@ -10,9 +11,13 @@ export interface ReplayState {
   elapsedMs: number | null;
   playing: boolean;
   speed: ReplaySpeed;
+  /** The leg or stop that the replay was moved to, until it moves on. */
+  chosen: TimelinePart | null;
   play(): void;
   pause(): void;
+  /** Back at the start, the whole route shows again. */
   seek(elapsedMs: number): void;
+  choose(part: TimelinePart, elapsedMs: number): void;
   setSpeed(speed: ReplaySpeed): void;
   /** Moves on by the time since the last call, however many frames that took. */
   tick(): void;
@@ -33,16 +38,22 @@ export function createReplayStore(
     elapsedMs: null,
     playing: false,
     speed: 16,
+    chosen: null,
     skipWait,
     play() {
       skipWait();
-      set({ playing: true, elapsedMs: (get().elapsedMs ?? 0) % durationMs });
+      set({
+        playing: true,
+        chosen: null,
+        elapsedMs: (get().elapsedMs ?? 0) % durationMs,
+      });
     },
     pause: () => set({ playing: false }),
     seek(elapsedMs) {
       skipWait();
-      set({ elapsedMs });
+      set({ elapsedMs: elapsedMs > 0 ? elapsedMs : null, chosen: null });
     },
+    choose: (chosen, elapsedMs) => set({ chosen, elapsedMs, playing: false }),
     setSpeed: (speed) => set({ speed }),
     tick() {
       const { playing, speed, elapsedMs } = get();

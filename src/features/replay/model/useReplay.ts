@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTripPath } from '@/entities/footprint/model/useTripPath';
+import type { RoutePiece } from '@/entities/trip/lib/routePieces';
+import type { TimelinePart } from '@/entities/trip/lib/timeline';
 import {
   durationMs,
   type Trip,
@@ -11,7 +13,13 @@ import {
 import type { DrawnPath } from '@/entities/trip/ui/RouteLayers';
 import { useClock } from '@/shared/time/useClock';
 
-import { frameAt, momentAt, type ReplayFrame } from '../lib/replayFrame';
+import { piecesOfPart } from '../lib/partOfPath';
+import {
+  elapsedAt,
+  frameAt,
+  momentAt,
+  type ReplayFrame,
+} from '../lib/replayFrame';
 import { createReplayStore, type ReplayStore } from './replayStore';
 
 const FRAME_MS = 33;
@@ -22,6 +30,10 @@ export interface Replay {
   pauses: TripPause[];
   /** Loaded once replay or the map asks for it. */
   wholePath: DrawnPath | null;
+  chosen: TimelinePart | null;
+  /** Null until the path is loaded. */
+  chosenPieces: RoutePiece[] | null;
+  choose(part: TimelinePart): void;
 }
 
 /** The caller renders again when replay starts or stops, and never for a frame. */
@@ -39,6 +51,14 @@ export function useReplay(
   const started = useStore(store, ({ elapsedMs }) => elapsedMs !== null);
   const playing = useStore(store, (state) => state.playing);
   const wholePath = useTripPath(started || mapWantsPath ? trip.id : null);
+  const chosen = useStore(store, (state) => state.chosen);
+  const chosenPieces = useMemo(
+    () =>
+      chosen && wholePath?.pointCount
+        ? piecesOfPart(wholePath.path, chosen)
+        : null,
+    [chosen, wholePath]
+  );
   const running = playing && wholePath !== null;
 
   useEffect(() => {
@@ -53,7 +73,9 @@ export function useReplay(
     };
   }, [running, store]);
 
-  return { store, trip, pauses, wholePath };
+  const choose = (part: TimelinePart) =>
+    store.getState().choose(part, elapsedAt(trip.startTs, pauses, part.fromTs));
+  return { store, trip, pauses, wholePath, chosen, chosenPieces, choose };
 }
 
 /** For the small views that do follow each frame. */

@@ -1,12 +1,13 @@
 import Slider from '@react-native-community/slider';
 import { Pause, Play } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { durationMs } from '@/entities/trip/lib/trip';
 import {
   formatDistance,
+  formatExactDuration,
   formatTimer,
   type Formats,
 } from '@/shared/format/measures';
@@ -23,6 +24,10 @@ const SPEED_OPTIONS = REPLAY_SPEEDS.map((value) => ({
   label: `${value}×`,
 }));
 
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+/** A thumb seldom lands on the very start. */
+const START_PERCENT = 0.5;
+
 interface Props {
   replay: Replay;
   formats: Formats;
@@ -32,6 +37,7 @@ export function ReplayControls({ replay, formats }: Props): ReactElement {
   const playing = useStore(replay.store, (state) => state.playing);
   const speed = useStore(replay.store, (state) => state.speed);
   const { play, pause, setSpeed } = replay.store.getState();
+  const tripMs = durationMs(replay.trip);
   return (
     <View>
       <View className="flex-row items-center gap-3">
@@ -45,7 +51,10 @@ export function ReplayControls({ replay, formats }: Props): ReactElement {
           <Text size="lead" bold>
             Replay
           </Text>
-          <Progress replay={replay} formats={formats} />
+          <Text
+            size="label"
+            tone="faint"
+          >{`Takes ${formatExactDuration(tripMs / speed)}`}</Text>
         </View>
         <Segmented
           label="Replay speed"
@@ -55,6 +64,15 @@ export function ReplayControls({ replay, formats }: Props): ReactElement {
         />
       </View>
       <Scrubber replay={replay} />
+      <View
+        pointerEvents="none"
+        className="-mt-2 flex-row flex-wrap justify-between gap-x-3"
+      >
+        <Progress replay={replay} formats={formats} />
+        <Text testID="replay-total" size="caption" tone="faint" style={TABULAR}>
+          {formatTimer(tripMs)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -64,12 +82,7 @@ function Progress({ replay, formats }: Props): ReactElement {
   const frame = useReplayFrame(replay);
   const loading = elapsedMs !== null && !replay.wholePath;
   return (
-    <Text
-      testID="replay-progress"
-      size="label"
-      tone="faint"
-      style={{ fontVariant: ['tabular-nums'] }}
-    >
+    <Text testID="replay-progress" size="caption" tone="faint" style={TABULAR}>
       {loading
         ? 'Loading the route…'
         : `${formatTimer(elapsedMs ?? 0)} · ${formatDistance(frame?.tip.distanceM ?? 0, formats)}`}
@@ -99,6 +112,7 @@ function Scrubber({
       value={percent}
       onSlidingStart={pause}
       onValueChange={(to) => seek((to / 100) * tripMs)}
+      onSlidingComplete={(to) => to < START_PERCENT && seek(0)}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors['line-firm']}
       thumbTintColor={colors['text-main']}

@@ -1,3 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { addTimeline } from '@/entities/footprint/lib/missingTimelines';
+import { useTripMedia } from '@/entities/media/model/useTripMedia';
 import type { Timeline } from '@/entities/trip/lib/timeline';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
@@ -8,6 +13,8 @@ import {
 } from '@/entities/trip/lib/trip';
 import { readPauses, readTrip } from '@/entities/trip/lib/tripStore';
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
+import type { Spot } from '@/entities/trip/ui/SpotMarks';
+import { useDatabase } from '@/shared/db/DatabaseContext';
 import { useStored } from '@/shared/db/useStored';
 import { unreadOf, type Unread } from '@/shared/ui/UnreadPage';
 
@@ -40,4 +47,26 @@ export function useNewGroundM2(tripId: number): number | undefined {
   return useStored([FOOTPRINTS_TOPIC, 'new-ground', tripId], (reader) =>
     readNewGroundM2(reader, tripId)
   ).data;
+}
+
+/** A trip from before there were timelines gets its own now, if it has not had its turn yet. */
+export function useTimeline({ trip, timeline }: TripCard): Timeline | null {
+  const db = useDatabase();
+  const added = useQuery({
+    queryKey: [TRIPS_TOPIC, 'added-timeline', trip.id],
+    queryFn: () => addTimeline(db, trip.id),
+    enabled: timeline === null,
+  });
+  return timeline ?? added.data ?? null;
+}
+
+export function usePhotoSpots(tripId: number): Spot[] {
+  const { data: items } = useTripMedia(tripId);
+  return useMemo(
+    () =>
+      (items ?? []).flatMap(({ id, lat, lon }) =>
+        lat === null || lon === null ? [] : [{ id, lat, lon }]
+      ),
+    [items]
+  );
 }

@@ -4,6 +4,7 @@ import { FogLayer } from '@/entities/fog/ui/FogLayer';
 import {
   endsOf,
   FULL_DETAIL_M,
+  type LonLat,
   type RoutePiece,
 } from '@/entities/trip/lib/routePieces';
 import { RouteCover } from '@/entities/trip/ui/RouteCover';
@@ -13,6 +14,8 @@ import {
   RouteLines,
   RouteMarks,
 } from '@/entities/trip/ui/RouteLayers';
+import { SpotMarks, type Spot } from '@/entities/trip/ui/SpotMarks';
+import type { ReplayFrame } from '@/features/replay/lib/replayFrame';
 import { useReplayFrame, type Replay } from '@/features/replay/model/useReplay';
 import {
   METRES_PER_DEGREE,
@@ -25,10 +28,15 @@ import { useViewport } from '@/shared/map/viewport';
 
 const WORLD_PX_AT_ZOOM_0 = 512;
 const VISIBLE_ERROR_PX = 2;
+/** The map is small, so the route may come closer to the controls than on others. */
+const SPARE_MARGIN_PX = 20;
 
 interface RouteProps {
   overview: RoutePiece[];
   replay: Replay;
+  stops: Spot[];
+  photos: Spot[];
+  onOpenPhoto(id: number): void;
 }
 
 interface Props extends RouteProps {
@@ -52,11 +60,11 @@ export function CardMap({
       ref={ref}
       label="Route map"
       initialCamera={{ bounds }}
-      coveredPx={coveredPx}
+      coveredPx={{ ...coveredPx, top: (coveredPx.top ?? 0) - SPARE_MARGIN_PX }}
       onUserMove={onUserMove}
       fallback={<ReplayCover {...route} />}
     >
-      <FogLayer />
+      <FogLayer thin />
       <CardRoute {...route} onWantDetail={onWantDetail} />
     </MapView>
   );
@@ -73,11 +81,14 @@ function metresPerPx({ center, zoom }: Viewport): number {
 function CardRoute({
   overview,
   replay,
+  stops,
+  photos,
+  onOpenPhoto,
   onWantDetail,
 }: RouteProps & Pick<Props, 'onWantDetail'>): ReactElement {
   const viewport = useViewport();
   const frame = useReplayFrame(replay);
-  const { wholePath, trip } = replay;
+  const { wholePath, trip, chosenPieces } = replay;
   const tooCoarse =
     viewport !== null &&
     trip.routeToleranceM >
@@ -87,27 +98,37 @@ function CardRoute({
   }, [tooCoarse, onWantDetail]);
 
   const detailed = tooCoarse ? wholePath : null;
+  const ghost = frame !== null;
+  const travelled =
+    frame && wholePath && !chosenPieces
+      ? { path: wholePath.path, ...frame }
+      : null;
   return (
     <>
       <RouteLines
         id="route-overview"
         pieces={detailed ? NO_PIECES : overview}
-        ghost={frame !== null}
+        ghost={ghost}
       />
-      <PathLines
-        drawn={
-          frame && wholePath ? { path: wholePath.path, ...frame } : detailed
-        }
-      />
-      <RouteMarks
-        {...endsOf(overview)}
-        position={frame ? [frame.tip.lon, frame.tip.lat] : undefined}
-      />
+      <PathLines id="route-detail" drawn={detailed} ghost={ghost} />
+      <PathLines drawn={travelled} />
+      <RouteLines id="route-chosen" pieces={chosenPieces ?? NO_PIECES} />
+      <SpotMarks kind="photo" spots={photos} onPress={onOpenPhoto} />
+      <SpotMarks kind="stop" spots={stops} />
+      <RouteMarks {...endsOf(overview)} position={positionOf(replay, frame)} />
     </>
   );
 }
 
+function positionOf(
+  { chosenPieces }: Replay,
+  frame: ReplayFrame | null
+): LonLat | undefined {
+  if (chosenPieces) return endsOf(chosenPieces).start;
+  return frame ? [frame.tip.lon, frame.tip.lat] : undefined;
+}
+
 function ReplayCover({ overview, replay }: RouteProps): ReactElement {
-  const tip = useReplayFrame(replay)?.tip;
-  return <RouteCover pieces={overview} position={tip && [tip.lon, tip.lat]} />;
+  const frame = useReplayFrame(replay);
+  return <RouteCover pieces={overview} position={positionOf(replay, frame)} />;
 }

@@ -1,11 +1,14 @@
-import { CloudFog, MapPinOff, Maximize2, Pause } from 'lucide-react-native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { MapPinOff, Maximize2 } from 'lucide-react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTripPlaces } from '@/entities/region/model/useTripPlaces';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { describeFigures } from '@/entities/trip/lib/figureText';
 import { boundsOf, decodeRoute } from '@/entities/trip/lib/routePieces';
+import { stopsOf } from '@/entities/trip/lib/timeline';
+import { describeTimeline } from '@/entities/trip/lib/timelineText';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 import { defaultTitle } from '@/entities/trip/lib/tripTitle';
@@ -14,34 +17,35 @@ import { TripMedia } from '@/features/media/ui/TripMedia';
 import { useReplay } from '@/features/replay/model/useReplay';
 import { ReplayControls } from '@/features/replay/ui/ReplayControls';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import {
-  formatArea,
-  formatDuration,
-  NO_FIGURE,
-} from '@/shared/format/measures';
+import { formatArea, formatExactDuration } from '@/shared/format/measures';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
-import type { MapHandle } from '@/shared/map/mapTypes';
 import type { PageProps } from '@/shared/navigation/routes';
+import { SECOND_MS } from '@/shared/time/clock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Page } from '@/shared/ui/Page';
-import { Row, RowGroup } from '@/shared/ui/Rows';
 import { StateMessage } from '@/shared/ui/StateMessage';
 import { UnreadPage } from '@/shared/ui/UnreadPage';
 import { useAction } from '@/shared/ui/useAction';
 
+import { useCardCamera } from '../model/useCardCamera';
 import {
   useNewGroundM2,
+  usePhotoSpots,
+  useTimeline,
   useTripCard,
   type TripCard,
 } from '../model/useTripCard';
 import { CardActions } from './CardActions';
 import { CardMap } from './CardMap';
+import { TimelineList } from './TimelineList';
 import { TitleField } from './TitleField';
+import { TripDetails } from './TripDetails';
 import { TripSummary } from './TripSummary';
 
 const MAP_SHARE = 0.45;
+const NO_ROUTE_SHARE = 0.3;
 
 export function TripCardPage({ route }: PageProps<'TripCard'>): ReactElement {
   const state = useTripCard(route.params.tripId);
@@ -60,33 +64,45 @@ export function TripCardPage({ route }: PageProps<'TripCard'>): ReactElement {
   );
 }
 
-function Card({ trip, pauses, timeline }: TripCard): ReactElement {
+function Card(card: TripCard): ReactElement {
+  const { trip, pauses } = card;
+  const navigation = useNavigation();
   const db = useDatabase();
   const formats = useFormats();
   const newGroundM2 = useNewGroundM2(trip.id);
   const places = useTripPlaces(trip.id);
+  const timeline = useTimeline(card);
+  const stops = useMemo(() => (timeline ? stopsOf(timeline) : []), [timeline]);
+  const timelineText = useMemo(
+    () => timeline && describeTimeline(trip, timeline, formats),
+    [trip, timeline, formats]
+  );
+  const photos = usePhotoSpots(trip.id);
+  const openPhoto = useCallback(
+    (itemId: number) =>
+      navigation.navigate('MediaViewer', { tripId: trip.id, itemId }),
+    [navigation, trip.id]
+  );
   const overview = useMemo(
     () => decodeRoute(trip.routePolyline),
     [trip.routePolyline]
   );
   const bounds = useMemo(() => boundsOf(overview), [overview]);
   const [wantsDetail, setWantsDetail] = useState(false);
-  const [moved, setMoved] = useState(false);
   const replay = useReplay(trip, pauses, wantsDetail);
-  const map = useRef<MapHandle>(null);
+  const { map, isAway, onUserMove, showWholeRoute } = useCardCamera(
+    bounds,
+    replay
+  );
 
   const rename = useAction('Could not save the title', (title: string) =>
     db.write((tx) => renameTrip(tx, trip.id, title))
   );
 
-  function fitRoute(): void {
-    if (bounds) map.current?.moveTo({ bounds });
-    setMoved(false);
-  }
-
   return (
     <MapPage
-      mapShare={MAP_SHARE}
+      mapShare={bounds ? MAP_SHARE : NO_ROUTE_SHARE}
+      isLight={bounds !== null}
       renderMap={(coveredPx) =>
         bounds ? (
           <CardMap
@@ -95,7 +111,10 @@ function Card({ trip, pauses, timeline }: TripCard): ReactElement {
             bounds={bounds}
             replay={replay}
             coveredPx={coveredPx}
-            onUserMove={() => setMoved(true)}
+            stops={stops}
+            photos={photos}
+            onOpenPhoto={openPhoto}
+            onUserMove={onUserMove}
             onWantDetail={setWantsDetail}
           />
         ) : (
@@ -106,11 +125,11 @@ function Card({ trip, pauses, timeline }: TripCard): ReactElement {
       actions={<CardActions trip={trip} />}
       mapNotice={bounds && <BaseMapNotice />}
       controls={
-        moved && (
+        isAway && (
           <IconButton
             icon={Maximize2}
             label="Show the whole route"
-            onPress={fitRoute}
+            onPress={showWholeRoute}
           />
         )
       }
@@ -123,6 +142,8 @@ function Card({ trip, pauses, timeline }: TripCard): ReactElement {
         />
         <TripSummary
           places={places}
+          parts={timeline?.parts ?? []}
+          hasPhotoMarks={bounds !== null && photos.length > 0}
           text={describeTrip(trip, formats)}
           figures={timeline && describeFigures(trip, timeline, formats)}
         />
@@ -130,25 +151,22 @@ function Card({ trip, pauses, timeline }: TripCard): ReactElement {
       {trip.pointCount > 1 && (
         <ReplayControls replay={replay} formats={formats} />
       )}
-      <RowGroup>
-        <Row
-          icon={CloudFog}
-          label="New ground"
-          value={
-            newGroundM2 === undefined
-              ? NO_FIGURE
-              : newGroundM2 > 0
-                ? formatArea(newGroundM2, formats)
-                : 'None'
+      <TripMedia trip={trip} />
+      {timelineText && (
+        <TimelineList
+          text={timelineText}
+          chosen={replay.chosen}
+          onChoose={(part) =>
+            part === replay.chosen ? showWholeRoute() : replay.choose(part)
           }
         />
-        <Row
-          icon={Pause}
-          label="Time paused"
-          value={trip.pausedMs > 0 ? formatDuration(trip.pausedMs) : 'None'}
-        />
-      </RowGroup>
-      <TripMedia trip={trip} />
+      )}
+      <TripDetails
+        newGround={newGroundM2 ? formatArea(newGroundM2, formats) : null}
+        paused={
+          trip.pausedMs >= SECOND_MS ? formatExactDuration(trip.pausedMs) : null
+        }
+      />
     </MapPage>
   );
 }

@@ -3,34 +3,41 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FigureText } from '@/entities/trip/lib/figureText';
+import type { TimelinePart } from '@/entities/trip/lib/timeline';
 import type { TripText } from '@/entities/trip/lib/tripText';
-import { MARK_COLORS } from '@/entities/trip/ui/routeStyle';
 import { NO_FIGURE } from '@/shared/format/measures';
 import { FigureStrip } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
 import { colors, iconPx } from '@/shared/ui/tokens';
 
+import { MarkKey } from './MarkKey';
+import { TimeSplit } from './TimeSplit';
+
+interface Props {
+  places?: string | null;
+  text: TripText;
+  /** Null while an older trip's timeline is being found. */
+  figures: FigureText | null;
+  parts: TimelinePart[];
+  hasPhotoMarks: boolean;
+}
+
 export function TripSummary({
   places,
   text,
   figures,
-}: {
-  places?: string | null;
-  text: TripText;
-  figures: FigureText | null;
-}): ReactElement {
+  parts,
+  hasPhotoMarks,
+}: Props): ReactElement {
   return (
     <View className="gap-3">
       <View className="gap-1">
         <Text tone="soft">{text.dates}</Text>
         {places ? <Text tone="faint">{places}</Text> : null}
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-          <Moment
-            label="Start"
-            time={text.startTime}
-            color={MARK_COLORS.start}
-          />
-          <Moment label="End" time={text.endTime} color={MARK_COLORS.end} />
+          <Keyed kind="start" label="Start" time={text.startTime} />
+          <Keyed kind="end" label="End" time={text.endTime} />
+          {hasPhotoMarks && <Keyed kind="photo" label="Photos" />}
         </View>
       </View>
       <FigureStrip
@@ -43,6 +50,7 @@ export function TripSummary({
           },
         ]}
       />
+      {figures?.split && <TimeSplit parts={parts} {...figures.split} />}
       {figures?.caveat && (
         <View className="flex-row gap-2">
           <Info size={iconPx.small} color={colors['text-faint']} />
@@ -55,24 +63,20 @@ export function TripSummary({
   );
 }
 
-/** Its dot is the key to the marker on the map. */
-function Moment({
+function Keyed({
+  kind,
   label,
   time,
-  color,
 }: {
+  kind: 'start' | 'end' | 'photo';
   label: string;
-  time: string;
-  color: string;
+  time?: string;
 }): ReactElement {
   return (
     <View className="shrink flex-row items-center gap-2">
-      <View
-        className="h-2 w-2 rounded-full"
-        style={{ backgroundColor: color }}
-      />
+      <MarkKey kind={kind} />
       <Text tone="faint" className="shrink">
-        {`${label} `}
+        {time ? `${label} ` : label}
         <Text figure>{time}</Text>
       </Text>
     </View>
