@@ -28,7 +28,9 @@ export interface TimelineRow {
 export interface TimelineDay {
   /** Null when the whole trip lies in one day. */
   heading: { date: string; totals: string | null } | null;
-  rows: TimelineRow[];
+  rowCount: number;
+  /** Worded when asked for, since a long trip opens with its days folded. */
+  rows(): TimelineRow[];
 }
 
 export interface TimelineText {
@@ -46,78 +48,90 @@ export function describeTimeline(
   const shown = parts.filter(
     ({ fromTs, toTs, distanceM }) => toTs - fromTs >= SECOND_MS || distanceM > 0
   );
-  if (shown.length < 2 || trip.pointCount === 0) return null;
+  if (trip.pointCount === 0 || shown.every(({ kind }) => kind === 'leg'))
+    return null;
 
+  const end = endOf(trip);
   const utcOffsetMin = trip.startUtcOffsetMin;
-  const startTsOf = (part: TimelinePart | null) =>
-    part?.fromTs ?? endOf(trip).ts;
-  const startText = (part: TimelinePart | null, style: 'time' | 'weekday') =>
-    formatMoment({ ts: startTsOf(part), utcOffsetMin }, style, formats);
-  const fastestMps = fastestLegMps(parts);
-  const byDay = new Map<number, (TimelinePart | null)[]>();
-  for (const part of [...shown, null]) {
-    const day = Math.floor(
-      (startTsOf(part) + utcOffsetMin * MINUTE_MS) / DAY_MS
-    );
-    byDay.set(day, [...(byDay.get(day) ?? []), part]);
+  const textAt = (ts: number, style: 'time' | 'weekday') =>
+    formatMoment({ ts, utcOffsetMin }, style, formats);
+  const dayOf = (ts: number) =>
+    Math.floor((ts + utcOffsetMin * MINUTE_MS) / DAY_MS);
+  const byDay = new Map<number, TimelinePart[]>();
+  for (const part of shown) {
+    const day = dayOf(part.fromTs);
+    if (!byDay.has(day)) byDay.set(day, []);
+    byDay.get(day)!.push(part);
   }
-  return {
-    days: [...byDay.values()].map((dayParts) => ({
+
+  const days = [...byDay].map(([day, dayParts], index): TimelineDay => {
+    const isLast = index === byDay.size - 1;
+    return {
       heading:
         byDay.size > 1
           ? {
-              date: startText(dayParts[0], 'weekday'),
-              totals: describeTotals(
-                dayParts.filter((part) => part !== null),
-                formats
-              ),
+              date: textAt(dayParts[0].fromTs, 'weekday'),
+              totals: describeTotals(dayParts, formats),
             }
           : null,
-      rows: dayParts.map((part) => ({
-        part,
-        time: startText(part, 'time'),
-        ...describePart(part, formats, fastestMps),
-      })),
-    })),
-    zone:
-      endOf(trip).utcOffsetMin === utcOffsetMin
-        ? null
-        : `Times in ${formatUtcOffset(utcOffsetMin)}`,
-  };
+      rowCount: dayParts.length,
+      rows() {
+        const fastestMps = fastestLegMps(parts);
+        const rows = dayParts.map((part): TimelineRow => ({
+          part,
+          time: textAt(part.fromTs, 'time'),
+          ...describePart(part, formats, fastestMps),
+        }));
+        const detail = dayOf(end.ts) === day ? null : textAt(end.ts, 'weekday');
+        if (isLast)
+          rows.push({
+            part: null,
+            time: textAt(end.ts, 'time'),
+            title: 'End',
+            detail,
+          });
+        return rows;
+      },
+    };
+  });
+  const zone = `Times in ${formatUtcOffset(utcOffsetMin)}`;
+  return { days, zone: end.utcOffsetMin === utcOffsetMin ? null : zone };
 }
 
 function describeTotals(
   parts: TimelinePart[],
   formats: Formats
 ): string | null {
-  const { distanceM, durationMs } = totalOf(parts, 'leg');
-  const joinedM = totalOf(parts, 'pause').distanceM;
+  const distanceM = parts.reduce((sumM, part) => sumM + part.distanceM, 0);
+  const { durationMs } = totalOf(parts, 'leg');
   return durationMs > 0
-    ? `${formatDistance(distanceM + joinedM, formats)} · ${formatDuration(durationMs)} moving`
+    ? `${formatDistance(distanceM, formats)} · ${formatDuration(durationMs)} moving`
     : null;
 }
 
 function describePart(
-  part: TimelinePart | null,
+  part: TimelinePart,
   formats: Formats,
   fastestMps: number
 ): Pick<TimelineRow, 'title' | 'detail'> {
-  if (!part) return { title: 'End', detail: null };
-  const length = formatDuration(part.toTs - part.fromTs);
+  const durationMs = part.toTs - part.fromTs;
   const distance = formatDistance(part.distanceM, formats);
-  if (part.kind === 'stop')
-    return { title: `Stopped for ${length}`, detail: null };
-  if (part.kind === 'pause')
+  if (part.kind !== 'leg') {
+    const [verb, how] =
+      part.kind === 'stop'
+        ? ['Stopped', 'about the place']
+        : ['Paused', 'joined by you'];
     return {
-      title: `Paused for ${length}`,
-      detail: part.distanceM > 0 ? `${distance} joined by you` : null,
+      title: `${verb} for ${formatDuration(durationMs)}`,
+      detail: part.distanceM >= 1 ? `${distance} ${how}` : null,
     };
+  }
   const speedMps = averageSpeedMps([part]);
-  const duration = formatExactDuration(part.toTs - part.fromTs);
+  const speed = speedMps && formatSpeed(speedMps, formats, fastestMps).text;
   return {
     title: distance,
-    detail: speedMps
-      ? `${duration} · ${formatSpeed(speedMps, formats, fastestMps).text}`
-      : duration,
+    detail: [formatExactDuration(durationMs), speed]
+      .filter(Boolean)
+      .join(' · '),
   };
 }

@@ -16,7 +16,7 @@ const FRAME = 'min-h-touch flex-row items-center gap-3 rounded-card px-2';
 
 interface Props {
   row: TimelineRow;
-  /** In characters, of the longest time in the list, so that the rail runs straight. */
+  /** In characters, of the day's longest time, so that the rail runs straight. */
   timeLength: number;
   isChosen: boolean;
   onChoose(part: TimelinePart): void;

@@ -1,5 +1,5 @@
 import { ChevronDown, ChevronUp } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { TimelinePart } from '@/entities/trip/lib/timeline';
@@ -24,8 +24,7 @@ export function TimelineList({
   text: { days, zone },
   ...choice
 }: Choice & { text: TimelineText }): ReactElement {
-  const rows = days.flatMap((day) => day.rows);
-  const timeLength = Math.max(...rows.map(({ time }) => time.length));
+  const rowCount = days.reduce((count, day) => count + day.rowCount, 0);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -42,8 +41,7 @@ export function TimelineList({
         <Day
           key={index}
           day={day}
-          startsOpen={days.length === 1 || rows.length <= MOST_ROWS_UNFOLDED}
-          timeLength={timeLength}
+          startsOpen={rowCount <= MOST_ROWS_UNFOLDED}
           {...choice}
         />
       ))}
@@ -54,16 +52,16 @@ export function TimelineList({
 function Day({
   day: { heading, rows },
   startsOpen,
-  timeLength,
   chosen,
   onChoose,
 }: Choice & {
   day: TimelineDay;
   startsOpen: boolean;
-  timeLength: number;
 }): ReactElement {
   const [isToggled, setToggled] = useState(false);
   const isOpen = !heading || startsOpen !== isToggled;
+  const shown = useMemo(() => (isOpen ? rows() : []), [isOpen, rows]);
+  const timeLength = Math.max(...shown.map(({ time }) => time.length));
   const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
     <View className="overflow-hidden rounded-card border border-line">
@@ -85,7 +83,7 @@ function Day({
       )}
       {isOpen && (
         <View className="p-2">
-          {rows.map((row, index) => (
+          {shown.map((row, index) => (
             <TimelineEntry
               key={index}
               row={row}
