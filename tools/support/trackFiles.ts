@@ -1,4 +1,4 @@
-import type { TrackFile } from '@/features/import/lib/fileSlices';
+import type { TrackFile } from '@/features/import/lib/reading/fileSlices';
 import type { LatLon } from '@/shared/geo/sphere';
 
 export function fileOf(

@@ -9,6 +9,7 @@ import * as fc from 'fast-check';
 
 import { changeSettings } from '@/entities/settings/lib/settings';
 import { deviceCrypto as webCrypto } from '@/shared/crypto/deviceCrypto.web';
+import { crc32 } from '@/shared/files/crc32';
 import { sha256 } from '@tools/support/backupPhone';
 import {
   createBackupWorld,
@@ -17,7 +18,6 @@ import {
 } from '@tools/support/backupWorld';
 import { openNodeConnection } from '@tools/support/nodeConnection';
 
-import { crc32 } from './crc32';
 import { PART_BYTES } from './sealedStream';
 import { readZip, writeZip } from './zipStream';
 

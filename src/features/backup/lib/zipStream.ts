@@ -1,8 +1,8 @@
 import { strFromU8, Zip, type ZipInputFile } from 'fflate';
 
 import { joinBytes, viewOf } from '@/shared/crypto/bytes';
+import { crc32 } from '@/shared/files/crc32';
 
-import { crc32 } from './crc32';
 import { DamagedError } from './errors';
 
 /** A streamed zip's headers give no size, so ours carry it in an extra field. */

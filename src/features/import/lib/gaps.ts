@@ -1,7 +1,7 @@
 import { isGap } from '@/entities/footprint/lib/footprint';
 import { haversineM } from '@/shared/geo/sphere';
 
-import type { TrackPoint } from './trackPoints';
+import type { TrackPoint } from './reading/trackPoints';
 
 export const JOINABLE_GAP_M = 2000;
 

@@ -7,8 +7,8 @@ import { StagedLink, stageBatch, type ImportedPoint } from './importBatches';
 import { beginImport, discardImport, publishImport } from './importStore';
 import { advanceImports, countPendingBatches } from './importWriter';
 import type { Job, TrackSet } from './readTracks';
-import type { TrackPoint } from './trackPoints';
-import { NO_TIME } from './values';
+import type { TrackPoint } from './reading/trackPoints';
+import { NO_TIME } from './reading/values';
 
 interface Choices {
   importedAt: number;

@@ -4,10 +4,10 @@ import { strToU8, zipSync } from 'fflate';
 import { fileOf, gpxOf } from '@tools/support/trackFiles';
 
 import { readTracks } from './readTracks';
-import { MAX_FILE_BYTES } from './refusal';
-import { TrackListener } from './trackListener';
-import { NO_TIME, readTime } from './values';
-import { XmlSlices } from './xmlSlices';
+import { MAX_FILE_BYTES } from './reading/refusal';
+import { TrackListener } from './reading/trackListener';
+import { NO_TIME, readTime } from './reading/values';
+import { XmlSlices } from './reading/xmlSlices';
 
 const read = (content) => readTracks(fileOf(content));
 const rowsOf = ({ points }) =>

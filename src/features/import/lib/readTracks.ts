@@ -7,14 +7,14 @@ import {
 
 import { createPace } from '@/shared/time/pace';
 
-import { readSlices, type TrackFile } from './fileSlices';
+import { readSlices, type TrackFile } from './reading/fileSlices';
 import { stepTo } from './gaps';
 import type { ImportFormat } from './importStore';
-import { Refusal } from './refusal';
-import { TrackListener, type Track } from './trackListener';
-import type { TrackPoint, TrackPoints } from './trackPoints';
-import { NO_TIME } from './values';
-import { unescapeXml, XmlSlices } from './xmlSlices';
+import { Refusal } from './reading/refusal';
+import { TrackListener, type Track } from './reading/trackListener';
+import type { TrackPoint, TrackPoints } from './reading/trackPoints';
+import { NO_TIME } from './reading/values';
+import { unescapeXml, XmlSlices } from './reading/xmlSlices';
 
 export interface Job {
   signal?: AbortSignal;

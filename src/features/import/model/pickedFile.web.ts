@@ -1,6 +1,6 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { TrackFile } from '../lib/fileSlices';
+import type { TrackFile } from '../lib/reading/fileSlices';
 
 export function openPickedFile({
   uri,

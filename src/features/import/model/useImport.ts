@@ -10,7 +10,7 @@ import { explainError, useAction } from '@/shared/ui/useAction';
 import { readEarlierImport } from '../lib/importStore';
 import { settleImports, storeTracks } from '../lib/importTracks';
 import { readTracks, type Job, type TrackSet } from '../lib/readTracks';
-import { Refusal } from '../lib/refusal';
+import { Refusal } from '../lib/reading/refusal';
 import { openPickedFile } from './pickedFile';
 
 export interface Preview {

@@ -1,4 +1,4 @@
-import type { ImportFormat } from './importStore';
+import type { ImportFormat } from '../importStore';
 import { Refusal } from './refusal';
 import { TrackPoints } from './trackPoints';
 import { NO_TIME, readDegrees, readTime, readTuples } from './values';
