@@ -1,5 +1,6 @@
-import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
 import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
+import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { sweepMediaFiles } from '@/entities/media/lib/mediaFiles';
 import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports } from '@/features/import/lib/importTracks';
@@ -26,6 +27,7 @@ export function finishEarlierWork(
   db: Database,
   onError: (error: unknown) => void
 ): void {
+  settleTrips(db).catch(onError);
   finishImports(db).catch(onError);
   removeDroppedSegments(db).catch(onError);
   addMissingTimelines(db).catch(onError);

@@ -1,5 +1,5 @@
-import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
+import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
 import { readPath } from '@/entities/footprint/lib/pointReader';
@@ -9,6 +9,7 @@ import {
 } from '@/entities/footprint/lib/pointWriter';
 import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
 import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import type { TripPause, TripTotals } from '@/entities/trip/lib/trip';
 import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
@@ -45,6 +46,7 @@ export async function storedAndRebuilt(
 ): Promise<{ stored: object; rebuilt: object }> {
   const { db: fresh } = await openJournal();
   await removeDroppedSegments(db);
+  await settleTrips(db);
   await catchUpRegions(db, atlas);
   return db.read(async (reader) => {
     const trips = await reader.all<TripRow>(SELECT_TRIPS);

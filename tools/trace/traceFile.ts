@@ -3,6 +3,7 @@ import { open } from 'node:fs/promises';
 import { basename, extname, join } from 'node:path';
 
 import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { discardStagedImports } from '@/features/import/lib/importStore';
 import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
 import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
@@ -48,6 +49,7 @@ export async function finishLaunchWork(db: Database): Promise<void> {
   await db.write(discardStagedImports);
   await settleImports(db);
   await addMissingTimelines(db);
+  await settleTrips(db);
   await catchUpRegions(db, atlas);
 }
 

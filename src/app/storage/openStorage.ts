@@ -11,6 +11,7 @@ import { tripPlaces } from './migrations/006-trip-places';
 import { droppedSegments } from './migrations/007-dropped-segments';
 import { timelines } from './migrations/008-timelines';
 import { recorderState } from './migrations/009-recorder-state';
+import { tripSpans } from './migrations/010-trip-spans';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -23,6 +24,7 @@ export const MIGRATIONS = [
   droppedSegments,
   timelines,
   recorderState,
+  tripSpans,
 ];
 
 export async function openStorage(connection: Connection): Promise<Database> {

@@ -16,6 +16,10 @@ export interface Segment {
   startTs: number;
   endTs: number;
   edited: 0 | 1;
+  /** While a trip holds it on loan, the stretch that it goes back to. */
+  homeStretchId: number | null;
+  /** Where a trip's edge split a segment, the point before this one's first. The line from it still clears fog. */
+  leadPointId: number | null;
 }
 
 /** Within a segment, points follow each other in the order of their ids. */

@@ -12,6 +12,7 @@ const SELECT_ROUTE = `
   SELECT p.id, p.lat, p.lon, p.ts, p.segmentId, s.stretchId, s.edited
   FROM segments s CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 1`;
 
+/** What clears fog. A lead point stands in at the first point's id and time, as its line is this segment's. */
 export function readPath(
   reader: SqlReader,
   segmentId: number,
@@ -19,9 +20,14 @@ export function readPath(
   toId = Number.MAX_SAFE_INTEGER
 ): Promise<PathPoint[]> {
   return reader.all(
-    `SELECT id, lat, lon, ts FROM points
-     WHERE segmentId = ? AND accepted = 1 AND id BETWEEN ? AND ? ORDER BY id`,
-    [segmentId, fromId, toId]
+    `SELECT p.id, lead.lat, lead.lon, p.ts
+     FROM segments s CROSS JOIN points lead ON lead.id = s.leadPointId
+     CROSS JOIN points p ON p.id = (SELECT min(id) FROM points WHERE segmentId = s.id AND accepted = 1)
+     WHERE s.id = ? AND p.id BETWEEN ? AND ?
+     UNION ALL SELECT * FROM (
+       SELECT id, lat, lon, ts FROM points
+       WHERE segmentId = ? AND accepted = 1 AND id BETWEEN ? AND ? ORDER BY id LIMIT -1)`,
+    [segmentId, fromId, toId, segmentId, fromId, toId]
   );
 }
 

@@ -9,10 +9,14 @@ import type { Transaction } from '@/shared/db/database';
 import { insertRows, nextId } from '@/shared/db/insertRows';
 
 import { FOOTPRINTS_TOPIC, type Point, type Segment } from './footprint';
-import { readPath } from './pointReader';
+import { dropLostLeads, pathsOf, retimeSegments } from './segmentUpkeep';
 
 export type NewPoint = Omit<Point, 'id' | 'segmentId'>;
-export type NewSegment = Omit<Segment, 'id' | 'startTs' | 'endTs'>;
+export type NewSegment = Pick<
+  Segment,
+  'source' | 'tripId' | 'importId' | 'stretchId' | 'edited'
+> &
+  Partial<Pick<Segment, 'homeStretchId'>>;
 
 /** Points for the end of one segment: a stored one, by its id, or a new one. */
 export interface Addition {
@@ -37,6 +41,8 @@ export const SEGMENT_COLUMNS = [
   'startTs',
   'endTs',
   'edited',
+  'homeStretchId',
+  'leadPointId',
 ] as const;
 export const POINT_COLUMNS = [
   'id',
@@ -83,7 +89,14 @@ export async function appendPoints(
     if (isNew) {
       const startTs = (accepted[0] ?? points[0]).ts;
       const endTs = accepted.at(-1)?.ts ?? startTs;
-      segments.push({ ...segment, id: segmentId, startTs, endTs });
+      segments.push({
+        homeStretchId: null,
+        ...segment,
+        id: segmentId,
+        startTs,
+        endTs,
+        leadPointId: null,
+      });
     }
     if (accepted.length === 0) continue;
     const { tripId } = isNew ? segment : ends.get(segmentId)!;
@@ -121,9 +134,8 @@ export async function cutSegments(
      DELETE FROM points WHERE id IN (${cutPoints(1, 'fromPointId')} UNION ALL ${cutPoints(0, 'rejectedFromId')})`,
     [JSON.stringify(cuts)]
   );
-  await restoreFog(tx, cuts, (segmentId, fromId, toId) =>
-    readPath(tx, segmentId, fromId, toId)
-  );
+  await restoreFog(tx, cuts, pathsOf(tx));
+  await dropLostLeads(tx, cuts);
   await addToBacklog(tx, cuts);
   await tx.run(
     `DELETE FROM segments WHERE id IN (SELECT value FROM json_each(?))
@@ -163,21 +175,5 @@ async function readSegmentEnds(
       row.segmentId,
       { tripId: row.tripId, last: row.id === null ? null : row },
     ])
-  );
-}
-
-/** Sets these segments' times from their first and last accepted points, if they have any. */
-async function retimeSegments(
-  tx: Transaction,
-  segmentIds: number[]
-): Promise<void> {
-  if (segmentIds.length === 0) return;
-  const endPointTs = (order: string) =>
-    `(SELECT ts FROM points WHERE segmentId = segments.id AND accepted = 1 ORDER BY id ${order} LIMIT 1)`;
-  await tx.run(
-    `UPDATE segments
-     SET startTs = coalesce(${endPointTs('ASC')}, startTs), endTs = coalesce(${endPointTs('DESC')}, endTs)
-     WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(segmentIds)]
   );
 }

@@ -5,15 +5,20 @@ import { createPace } from '@/shared/time/pace';
 
 import { FOOTPRINTS_TOPIC } from './footprint';
 import { cutSegments, type Cut } from './pointWriter';
+import { giveBackSegments } from './segmentOwners';
 
 const POINTS_PER_STEP = 1000;
 const SEGMENTS_PER_STEP = 100;
 
-/** The trip is gone at once. `removeDroppedSegments` finishes the points and fog of a long one. */
+/**
+ * The trip is gone at once. `removeDroppedSegments` finishes the points and fog of a long one, and
+ * `settleTrips` what it gives back to always-on or an import.
+ */
 export async function deleteTrip(
   tx: Transaction,
   tripId: number
 ): Promise<void> {
+  await giveBackSegments(tx, tripId);
   const segments = await tx.all<{ id: number }>(
     'SELECT id FROM segments WHERE tripId = ?',
     [tripId]

@@ -2,7 +2,7 @@ import type { Transaction } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 
 import type { BacklogEntry } from './backlogStore';
-import type { Place } from './region';
+import { REGIONS_TOPIC, type Place } from './region';
 import { narrowVisits, widenVisits, type Gain } from './visitStore';
 
 /** What one block of a segment's points did in one area. It is what a removal takes back. */
@@ -162,4 +162,17 @@ export async function takePasses(
   for (const [regionId, cells] of cellsByRegion)
     await narrowVisits(tx, regionId, await leaveCells(tx, regionId, cells));
   return rows;
+}
+
+/** Counts these segments' passes for a trip, or for none. */
+export async function assignPasses(
+  tx: Transaction,
+  segmentIds: readonly number[],
+  tripId: number | null
+): Promise<void> {
+  await tx.run(
+    'UPDATE region_passes SET tripId = ? WHERE segmentId IN (SELECT value FROM json_each(?))',
+    [tripId, JSON.stringify(segmentIds)]
+  );
+  tx.changed(REGIONS_TOPIC);
 }

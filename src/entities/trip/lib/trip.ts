@@ -24,6 +24,10 @@ export interface FixTally {
 export interface Trip extends TripTotals, FixTally {
   id: number;
   title: string | null;
+  /** A made trip is a span of always-on. */
+  origin: 'recorded' | 'made' | 'imported';
+  /** Of the fixes in its tally, the rejected ones that now lie outside it. */
+  trimmedRejectCount: number;
   state: 'recording' | 'paused' | 'finished';
   startTs: number;
   endTs: number | null;

@@ -9,11 +9,13 @@ import {
   markEdited,
   type Addition,
 } from '@/entities/footprint/lib/pointWriter';
+import {
+  closeStretchesForEdit,
+  relabelStretches,
+} from '@/entities/footprint/lib/stretchEdits';
 import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Transaction } from '@/shared/db/database';
-
-import { closeStretchesForEdit, relabelStretches } from './stretchEdits';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
 export interface Piece {

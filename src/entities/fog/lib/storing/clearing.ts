@@ -1,6 +1,6 @@
-import { type PathPoint, traceCorridor } from './corridor';
 import { TILE_BITS, TILE_SIDE, tileKeyOf } from '../grid';
 import { emptyMask, type Mask } from '../mask';
+import { type PathPoint, traceCorridor } from './corridor';
 
 export const NO_TRIP = 0;
 
@@ -38,7 +38,7 @@ export interface Clearing {
 }
 
 /** Bounds how many points are read again to check one stamp, however long its segment. */
-const POINT_IDS_PER_BLOCK = 256;
+export const POINT_IDS_PER_BLOCK = 256;
 /** Long lines count too, so that a block of them never fills the memory. */
 const MOST_DEGREES_AT_ONCE = 1;
 

@@ -1,5 +1,6 @@
 import type { Transaction } from '@/shared/db/database';
 
+import { slotsOf } from '../mask';
 import {
   addTimes,
   type Clearing,
@@ -11,7 +12,6 @@ import {
 } from './clearing';
 import type { PathPoint } from './corridor';
 import { beginCellChanges, type CellChange, saveCellChanges } from './fogCells';
-import { slotsOf } from '../mask';
 import { retimeCells } from './retime';
 import {
   saveStamps,
@@ -84,6 +84,14 @@ function mergeBy(
   return merged;
 }
 
+async function retrace(
+  { segmentId, tripId, fromPointId, toPointId }: Stamp,
+  readPoints: ReadPoints
+): Promise<Clearing> {
+  const points = await readPoints(segmentId, fromPointId, toPointId);
+  return clearPath({ segmentId, tripId, points });
+}
+
 /** Brings back the fog of points that are already deleted, where nothing else covers it. */
 export async function restoreFog(
   tx: Transaction,
@@ -91,33 +99,37 @@ export async function restoreFog(
   readPoints: ReadPoints
 ): Promise<void> {
   if (cuts.length === 0) return;
-  const retrace = async ({
-    segmentId,
-    tripId,
-    fromPointId,
-    toPointId,
-  }: Stamp): Promise<Clearing> =>
-    clearPath({
-      segmentId,
-      tripId,
-      points: await readPoints(segmentId, fromPointId, toPointId),
-    });
-
   const lostStamps = await takeCutStamps(tx, cuts);
   const lostBySegment = mergeBy(lostStamps, 'segmentId');
   for (const { segmentId, fromPointId } of cuts) {
     const lost = lostBySegment.get(segmentId);
     if (!lost || lost.fromPointId >= fromPointId) continue;
-    const kept = await retrace({ ...lost, toPointId: fromPointId - 1 });
+    const kept = await retrace(
+      { ...lost, toPointId: fromPointId - 1 },
+      readPoints
+    );
     await saveStamps(tx, kept.stamps);
   }
+  await retimeStamped(tx, lostStamps, readPoints);
+}
 
+/** Works out again, from the stamps that are stored now, the cells whose times these gave. */
+export async function retimeStamped(
+  tx: Transaction,
+  stamps: readonly Stamp[],
+  readPoints: ReadPoints
+): Promise<void> {
   let changes: CellChange[] = [];
-  for (const [tileKey, lost] of mergeBy(lostStamps, 'tileKey')) {
+  for (const [tileKey, lost] of mergeBy(stamps, 'tileKey')) {
     const tileChanges = await beginCellChanges(tx, [
       [tileKey, slotsOf(lost.mask)],
     ]);
-    await retimeCells(tx, retrace, tileChanges, lost);
+    await retimeCells(
+      tx,
+      (stamp) => retrace(stamp, readPoints),
+      tileChanges,
+      lost
+    );
     changes.push(...tileChanges);
     if (changes.length < CELLS_PER_SAVE) continue;
     await saveCellChanges(tx, changes);

@@ -1,8 +1,8 @@
 import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader, SqlWriter } from '@/shared/db/sql';
 
-import { blockOf, type Stamp } from './clearing';
 import { addMask, maskFromBlob, maskToBlob } from '../mask';
+import { blockOf, type Stamp } from './clearing';
 
 /** A segment has lost its points from this id on. */
 export interface SegmentCut {
@@ -27,7 +27,7 @@ const COLUMNS = [
   'mask',
 ] as const;
 
-async function selectStamps(
+export async function selectStamps(
   reader: SqlReader,
   clauses: string,
   params: (string | number)[]

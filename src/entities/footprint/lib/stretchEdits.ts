@@ -1,10 +1,11 @@
-import type { Segment } from '@/entities/footprint/lib/footprint';
+import type { SqlWriter } from '@/shared/db/sql';
+
+import type { Segment } from './footprint';
 import {
   openStretch,
   readUnsealedStretches,
   type Stretch,
-} from '@/entities/footprint/lib/stretchStore';
-import type { SqlWriter } from '@/shared/db/sql';
+} from './stretchStore';
 
 /**
  * A stretch that still takes fixes remembers its last point, which an edit may remove. So those
