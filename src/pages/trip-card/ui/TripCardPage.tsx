@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MapPinOff, Maximize2 } from 'lucide-react-native';
+import { FlaskConical, MapPinOff, Maximize2 } from 'lucide-react-native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,6 +24,7 @@ import { SECOND_MS } from '@/shared/time/clock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
+import { Notice } from '@/shared/ui/Notice';
 import { Page } from '@/shared/ui/Page';
 import { StateMessage } from '@/shared/ui/StateMessage';
 import { UnreadPage } from '@/shared/ui/UnreadPage';
@@ -148,6 +149,12 @@ function Card(card: TripCard): ReactElement {
           figures={timeline && describeFigures(trip, timeline, formats)}
         />
       </View>
+      {trip.isDemo === 1 && (
+        <Notice
+          icon={FlaskConical}
+          text="This is a demo, not a walk of yours. Deleting it takes it back, with the fog that it cleared."
+        />
+      )}
       {trip.pointCount > 1 && (
         <ReplayControls replay={replay} formats={formats} />
       )}
