@@ -42,10 +42,10 @@ test('the screens say when recording was stopped, and when it has no permission'
   await page.goto('about:blank');
   await page.clock.fastForward('20:00');
   await page.goto('/');
-  await expect(shown(page, /20 min .* unrecorded/).last()).toBeVisible();
+  await expect(shown(page, /Recording stopped .* missed 20 min/).last()).toBeVisible();
   await reviewScreen(page, 'active-interrupted');
   await button(page, 'OK').last().click();
-  await expect(shown(page, /unrecorded/)).toHaveCount(0);
+  await expect(shown(page, /Recording stopped/)).toHaveCount(0);
 
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);

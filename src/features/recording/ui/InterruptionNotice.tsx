@@ -30,11 +30,11 @@ export function InterruptionNotice(): ReactNode {
     ts: data.fromTs,
     utcOffsetMin: clock.utcOffsetMin(data.fromTs),
   };
-  const when = `${formatMoment(from, 'day', formats)}, ${formatMoment(from, 'time', formats)}`;
+  const when = `${formatMoment(from, 'day', formats)} at ${formatMoment(from, 'time', formats)}`;
   return (
     <Notice
       icon={CircleAlert}
-      text={`The app was stopped, so ${formatDuration(data.lostMs)} after ${when} went unrecorded.`}
+      text={`Recording stopped on ${when}, and missed ${formatDuration(data.lostMs)}.`}
       action={{ label: 'OK', onPress: () => dismiss.run() }}
     />
   );
