@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import { cases } from './cases';
+import { cases, drift } from './cases';
 import { media } from './media';
 import { outings } from './outings';
 import { places } from './places';
@@ -12,6 +12,7 @@ import { trips } from './trips';
 
 const SUITES: Suite[] = [
   cases,
+  drift,
   trips,
   outings,
   places,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { movingMs, stopsOf } from '@/entities/trip/lib/timeline';
+import { haversineM } from '@/shared/geo/sphere';
 import { MINUTE_MS } from '@/shared/time/clock';
 import { traceFile } from '@tools/trace/traceFile';
 
@@ -10,6 +11,7 @@ const LONG_STOP_MS = 30 * MINUTE_MS;
 /** The labels are good to a few minutes at each end. */
 const LEAST_COVERED_SHARE = 0.8;
 const MAX_MEAN_ERROR = 0.12;
+const MAX_DRIFT_M = 200;
 const NEVER_STOPPING = ['real-traffic-jam', 'real-slow-switchbacks'];
 
 interface Span {
@@ -51,7 +53,29 @@ async function checkOutings(folder: string): Promise<string> {
   return figures;
 }
 
+async function checkDriftInStops(folder: string): Promise<string> {
+  let driftM = 0;
+  for (const { file, stops } of readJson<Outing[]>(`${folder}/expected.json`)) {
+    const { points } = await traceFile(`${folder}/${file}`);
+    for (const { fromTs, toTs } of stops) {
+      const inside = points.filter(
+        ({ accepted, ts }) =>
+          accepted && ts >= fromTs + MINUTE_MS && ts <= toTs - MINUTE_MS
+      );
+      for (let at = 1; at < inside.length; at++)
+        driftM += haversineM(inside[at - 1], inside[at]);
+    }
+  }
+  const figure = `${Math.round(driftM)} m in all`;
+  assert(driftM <= MAX_DRIFT_M, figure);
+  return figure;
+}
+
 export const outings: Suite = (folder) => [
+  {
+    name: 'outings: distance inside stops',
+    run: () => checkDriftInStops(`${folder}/outings`),
+  },
   {
     name: 'outings: stops and moving time',
     run: () => checkOutings(`${folder}/outings`),

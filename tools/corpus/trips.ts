@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
+import {
+  isGoodFix,
+  isReachable,
+} from '@/features/recording/lib/acceptance/limits';
 import { haversineM } from '@/shared/geo/sphere';
 import type { Fix } from '@/shared/location/locationSource';
 import { parseFixLog } from '@tools/trace/fixLog';
@@ -8,18 +12,15 @@ import { traceFile } from '@tools/trace/traceFile';
 
 import { mean, percent, readJson, type Suite } from './suite';
 
-const MAX_MEAN_ERROR = 0.07;
+const MAX_MEAN_ERROR = 0.068;
 
-/** OpenTracks' default settings: 50 m accuracy, 10 m steps, and gaps over 200 m left out. */
-function peerDistanceM(fixes: Fix[]): number {
+/** The limits on accuracy, speed and jumps alone, with every fix that passes them stored. */
+function plainDistanceM(fixes: Fix[]): number {
   let distanceM = 0;
   let last: Fix | undefined;
-  for (const fix of fixes.filter(
-    ({ accuracyM }) => accuracyM !== null && accuracyM <= 50
-  )) {
-    const stepM = last ? haversineM(last, fix) : Infinity;
-    if (stepM < 10) continue;
-    if (stepM <= 200) distanceM += stepM;
+  for (const fix of fixes.filter(isGoodFix)) {
+    if (last && !isReachable(last, fix)) continue;
+    distanceM += haversineM(last ?? fix, fix);
     last = fix;
   }
   return distanceM;
@@ -30,7 +31,7 @@ export const trips: Suite = (folder) => [
     name: 'trips: mean distance error',
     async run() {
       const ours: number[] = [];
-      const peers: number[] = [];
+      const plain: number[] = [];
       for (const { file, trueM } of readJson<{ file: string; trueM: number }[]>(
         `${folder}/trips/expected.json`
       )) {
@@ -41,13 +42,10 @@ export const trips: Suite = (folder) => [
         );
         assert(trip);
         ours.push(Math.abs(trip.distanceM / trueM - 1));
-        peers.push(Math.abs(peerDistanceM(fixes) / trueM - 1));
+        plain.push(Math.abs(plainDistanceM(fixes) / trueM - 1));
       }
-      const figures = `${percent(mean(ours))} on ${ours.length} trips; OpenTracks' rule ${percent(mean(peers))}`;
-      assert(
-        mean(ours) <= MAX_MEAN_ERROR && mean(ours) < mean(peers) / 2,
-        figures
-      );
+      const figures = `${percent(mean(ours))} on ${ours.length} trips; the three limits alone ${percent(mean(plain))}`;
+      assert(mean(ours) <= MAX_MEAN_ERROR && mean(ours) < mean(plain), figures);
       return figures;
     },
   },

@@ -43,3 +43,13 @@ export function offsetBy(from: LatLon, eastM: number, northM: number): LatLon {
     lon: unwrapLon(from.lon + eastDegrees, 0),
   };
 }
+
+/** The way to a place a short way off. */
+export function eastNorthM(from: LatLon, to: LatLon): [number, number] {
+  const eastDegrees = unwrapLon(to.lon, from.lon) - from.lon;
+  const midLat = (from.lat + to.lat) / 2;
+  return [
+    eastDegrees * METRES_PER_DEGREE * Math.cos(midLat * RADIANS_PER_DEGREE),
+    (to.lat - from.lat) * METRES_PER_DEGREE,
+  ];
+}

@@ -14,4 +14,7 @@ CREATE TABLE interruption (
   fromTs INTEGER NOT NULL,
   lostMs INTEGER NOT NULL
 );
+
+-- An open stretch goes on from its last point. An ended one takes no more fixes, so its card stays as it is.
+UPDATE stretches SET memory = iif(toTs IS NULL, '', NULL) WHERE memory IS NOT NULL;
 `;

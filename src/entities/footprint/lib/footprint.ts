@@ -29,16 +29,7 @@ export interface Point extends Fix {
   accepted: 0 | 1;
 }
 
-/** What the recording rules decided, in the order in which it applies. */
-export type PointStep =
-  | { kind: 'accept'; fix: Fix; startsSegment: boolean }
-  | { kind: 'reject'; fix: Fix }
-  /** Removes a rejected point, which is about to be accepted. */
-  | { kind: 'unreject'; fix: Fix }
-  /** Removes the newest accepted point. */
-  | { kind: 'revoke' };
-
-const GAP_M = 100;
+export const GAP_M = 100;
 
 export function isGap(distanceM: number, unseenMs: number): boolean {
   return distanceM >= GAP_M || unseenMs >= MINUTE_MS;

@@ -73,17 +73,6 @@ export function readLastRejected(
   );
 }
 
-export function readLastPointOfStretch(
-  reader: SqlReader,
-  stretchId: number
-): Promise<RoutePoint | null> {
-  return firstRow(
-    reader,
-    `${SELECT_ROUTE} WHERE s.stretchId = ? ORDER BY s.id DESC, p.id DESC LIMIT 1`,
-    [stretchId]
-  );
-}
-
 export function readLatestPlace(reader: SqlReader): Promise<LatLon | null> {
   return firstRow(
     reader,

@@ -6,6 +6,7 @@ import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM } from '@/shared/geo/sphere';
 import { START_TS, unrulyFixes } from '@tools/support/fixes';
+import { gpsScripts } from '@tools/support/gpsScript';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
 
@@ -150,4 +151,62 @@ test('deleting a trip leaves what the others alone would have made', () =>
       }
     ),
     { numRuns: 30 }
+  ));
+
+const legs = fc.array(
+  fc.record({
+    lengthM: fc.integer({ min: 150, max: 400 }),
+    turn: fc.integer({ min: -120, max: 120 }),
+    then: fc.constantFrom('stand', 'stray', 'stray in a stand'),
+  }),
+  { minLength: 3, maxLength: 5 }
+);
+
+test('a walk with strays and stands reads as the clean one, clears no fog at a stray, and agrees with a rebuild all along', () =>
+  fc.assert(
+    fc.asyncProperty(gpsScripts, legs, async (script, plan) => {
+      const indoors = { accuracyM: 12, spreadM: 6, lastsS: 20 };
+      let heading = 0;
+      for (const { lengthM, turn, then } of plan) {
+        heading += (turn * Math.PI) / 180;
+        const go = (m) =>
+          script.go(m * Math.cos(heading), m * Math.sin(heading));
+        const astray = (act) =>
+          script.astray(
+            script.between(-2000, 2000),
+            script.between(2500, 3000),
+            act
+          );
+        go(lengthM);
+        if (then === 'stray') astray(() => go(script.between(2, 150)));
+        else script.stand(script.between(120, 900), indoors);
+        if (then === 'stray in a stand')
+          astray(() => script.stand(script.between(1, 200)));
+        go(50);
+      }
+      const journal = await openJournal();
+      await journal.at(START_TS).start();
+      for (let at = 0; at < script.fixes.length; at += 7)
+        await journal.deliver(script.fixes.slice(at, at + 7));
+      const live = await storedAndRebuilt(journal.db);
+      expect(live.stored).toEqual(live.rebuilt);
+      await journal.recorder.finish();
+
+      const outcome = await readOutcome(journal.db);
+      expect(outcome).toEqual(
+        await readOutcome((await recordWhole(script.fixes)).db)
+      );
+      expect(Math.abs(outcome.trip.distanceM / script.trueM - 1)).toBeLessThan(
+        0.05
+      );
+      const cleared = new Set(outcome.cells.map(({ cellId }) => cellId));
+      const rejected = outcome.points.filter(({ accepted }) => !accepted);
+      expect(rejected.map(({ ts }) => ts)).toEqual([...script.strayTimes]);
+      expect(
+        rejected.filter(({ lat, lon }) =>
+          cleared.has(ngeohash.encode(lat, lon, 8))
+        )
+      ).toEqual([]);
+    }),
+    { numRuns: 12 }
   ));

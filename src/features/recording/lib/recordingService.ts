@@ -11,7 +11,7 @@ import type { LockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
 import type { Clock } from '@/shared/time/clock';
 
 import { readEveryday, type EverydayMode } from './everyday';
-import { isGoodFix } from './fixTests';
+import { isGoodFix } from './acceptance/limits';
 import { createLocationUpdates } from './locationUpdates';
 import {
   ALL_SAVED,

@@ -1,16 +1,13 @@
-import { readStoredTimes } from '@/entities/footprint/lib/pointReader';
 import {
   readUnsealedStretches,
-  saveStretch,
   type Stretch,
 } from '@/entities/footprint/lib/stretchStore';
 import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
-import { addToTrip, readTrip } from '@/entities/trip/lib/tripStore';
+import { readTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 
-import { FRESH_MEMORY, judgeFixes, type Memory } from './acceptance';
-import { recordSteps } from './stretchWriter';
+import { advanceStretch } from './fixWindows';
 
 /** Gives each fix to the recording that its own timestamp falls in, if any. */
 export async function recordFixes(
@@ -27,7 +24,7 @@ export async function recordFixes(
       .map((fix) => ({ ...fix, ts: fix.ts + clockShiftMs }));
     if (claimed.length === 0) continue;
     unclaimed = unclaimed.filter((fix) => !belongs(fix));
-    await advance(tx, stretch, claimed);
+    await advanceStretch(tx, stretch, claimed);
     if (
       tripId !== null &&
       toTs !== null &&
@@ -54,42 +51,5 @@ export async function endStretch(
   toTs: number
 ): Promise<void> {
   const stretch = await readOpenStretch(tx, tripId);
-  if (stretch) await advance(tx, { ...stretch, toTs }, []);
-}
-
-async function advance(
-  tx: Transaction,
-  stretch: Stretch,
-  fixes: Fix[]
-): Promise<void> {
-  const before: Memory = stretch.memory
-    ? JSON.parse(stretch.memory)
-    : FRESH_MEMORY;
-  const repeated = await findRepeatedTimes(tx, stretch.id, before, fixes);
-  const { memory, steps, tally } = judgeFixes(
-    before,
-    fixes.filter(({ ts }) => !repeated.has(ts)),
-    { ended: stretch.toTs !== null, thinsRejects: stretch.tripId === null }
-  );
-  await recordSteps(tx, stretch, steps);
-  await saveStretch(tx, { ...stretch, memory: JSON.stringify(memory) });
-  if (stretch.tripId !== null && tally.fixCount > 0)
-    await addToTrip(tx, stretch.tripId, tally);
-}
-
-/** Memory holds only recent times, so older repeats are looked for among the points. */
-async function findRepeatedTimes(
-  tx: Transaction,
-  stretchId: number,
-  { recentTimes }: Memory,
-  fixes: Fix[]
-): Promise<Set<number>> {
-  const newestTs = Math.max(...recentTimes);
-  const oldTimes = fixes
-    .map(({ ts }) => ts)
-    .filter((ts) => ts < newestTs && !recentTimes.includes(ts));
-  return new Set([
-    ...recentTimes,
-    ...(await readStoredTimes(tx, stretchId, oldTimes)),
-  ]);
+  if (stretch) await advanceStretch(tx, { ...stretch, toTs }, []);
 }
