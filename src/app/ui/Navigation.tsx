@@ -23,6 +23,8 @@ import { SettingsPage } from '@/pages/settings/ui/SettingsPage';
 import { ShareTripPage } from '@/pages/share-trip/ui/ShareTripPage';
 import { TripCardPage } from '@/pages/trip-card/ui/TripCardPage';
 import { TripListPage } from '@/pages/trip-list/ui/TripListPage';
+import { AdjustTripPage } from '@/pages/trip-span/ui/AdjustTripPage';
+import { MakeTripPage } from '@/pages/trip-span/ui/MakeTripPage';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import type { StackRoutes, TabRoutes } from '@/shared/navigation/routes';
 import { colors } from '@/shared/ui/tokens';
@@ -91,12 +93,15 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Import" component={ImportPage} />
             <Stack.Screen name="ExportAll" component={ExportAllPage} />
             <Stack.Screen name="Backup" component={BackupPage} />
-            <Stack.Screen
-              name="EditFootprints"
-              component={EditFootprintsPage}
-              // The swipe back would take strokes of the lasso.
-              options={{ gestureEnabled: false }}
-            />
+            {/* The swipe back would take strokes of the lasso, and drags of the start handle. */}
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen
+                name="EditFootprints"
+                component={EditFootprintsPage}
+              />
+              <Stack.Screen name="AdjustTrip" component={AdjustTripPage} />
+              <Stack.Screen name="MakeTrip" component={MakeTripPage} />
+            </Stack.Group>
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />

@@ -10,6 +10,7 @@ export interface LocalMoment {
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
+  exactTime: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   day: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'short', month: 'short', day: 'numeric' },
   date: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
@@ -32,7 +33,7 @@ export function formatMoment(
   const key = `${locale} ${hour12} ${style}`;
   // With `hour12` alone, some locales call midnight 24:00 or noon 0:00 pm.
   const hours =
-    style !== 'time' || hour12 === undefined
+    !('hour' in STYLES[style]) || hour12 === undefined
       ? {}
       : hour12
         ? ({ hourCycle: 'h12' } as const)

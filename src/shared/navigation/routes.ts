@@ -12,7 +12,9 @@ export type StackRoutes = {
   Region: { regionId: string };
   Island: { regionId: string };
   Import: undefined;
-  EditFootprints: undefined;
+  EditFootprints: { dayTs: number } | undefined;
+  AdjustTrip: { tripId: number };
+  MakeTrip: undefined;
   MediaPicker: { tripId: number };
   MediaViewer: { tripId: number; itemId: number };
   Backup: undefined;

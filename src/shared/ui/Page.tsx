@@ -10,6 +10,8 @@ interface PageProps {
   title: string;
   /** For a screen opened from another, as opposed to a tab. */
   back?: boolean;
+  /** Beside the title. */
+  action?: ReactNode;
   /** The main action, kept at the bottom. */
   footer?: ReactNode;
   children: ReactNode;
@@ -18,6 +20,7 @@ interface PageProps {
 export function Page({
   title,
   back,
+  action,
   footer,
   children,
 }: PageProps): ReactElement {
@@ -37,6 +40,7 @@ export function Page({
         >
           {title}
         </Text>
+        {action}
       </View>
       {children}
       {footer && (

@@ -22,21 +22,27 @@ const LONG_SEGMENTS =
 const HAS_POINTS =
   'id NOT IN dropped_segments AND EXISTS (SELECT 1 FROM points WHERE segmentId = segments.id AND accepted = 1)';
 
+/** Footprints that could become a trip: no trip or import holds them, and they are no editor's bridge. */
+export type Only = 'always-on';
+export const ALWAYS_ON = `AND source = 'everyday' AND +tripId IS NULL AND +stretchId IS NOT NULL`;
+
 /** A time on the nearest day with footprints: before `ts`, or from it on. */
 export async function readNearestTs(
   reader: SqlReader,
   side: 'before' | 'from',
-  ts: number
+  ts: number,
+  only?: Only
 ): Promise<number | null> {
+  const kind = only ? ALWAYS_ON : '';
   const [nearest, compare, order] =
     side === 'before' ? ['max', '<', 'DESC'] : ['min', '>=', 'ASC'];
   const segmentEnd = (column: string) =>
-    `SELECT (SELECT ${column} FROM segments WHERE ${column} ${compare} ? AND ${HAS_POINTS}
+    `SELECT (SELECT ${column} FROM segments WHERE ${column} ${compare} ? ${kind} AND ${HAS_POINTS}
       ORDER BY ${column} ${order} LIMIT 1) AS ts`;
   const [found] = await reader.all<{ ts: number | null }>(
     `SELECT ${nearest}(ts) AS ts FROM (
        ${segmentEnd('startTs')} UNION ALL ${segmentEnd('endTs')} UNION ALL
-       SELECT p.ts FROM ${LONG_SEGMENTS} AND endTs >= ? AND startTs < ? AND p.ts ${compare} ?)`,
+       SELECT p.ts FROM ${LONG_SEGMENTS} ${kind} AND endTs >= ? AND startTs < ? AND p.ts ${compare} ?)`,
     [ts, ts, ts, ts, ts]
   );
   return found.ts;

@@ -1,6 +1,7 @@
 import { assignStamps } from '@/entities/fog/lib/storing/restamp';
 import { assignPasses } from '@/entities/region/lib/passStore';
 import type { Transaction } from '@/shared/db/database';
+import type { SqlReader } from '@/shared/db/sql';
 
 import { FOOTPRINTS_TOPIC } from './footprint';
 
@@ -62,4 +63,17 @@ export async function giveBackSegments(
        EXISTS (SELECT 1 FROM segments WHERE homeStretchId = stretches.id))`,
     [tripId]
   );
+}
+
+/** Whether deleting the trip would leave footprints that it holds or once held. */
+export async function hasKeptFootprints(
+  reader: SqlReader,
+  tripId: number
+): Promise<boolean> {
+  const kept = await reader.all(
+    `SELECT 1 FROM segments WHERE source <> 'trip'
+     AND stretchId IN (SELECT id FROM stretches WHERE tripId = ?) LIMIT 1`,
+    [tripId]
+  );
+  return kept.length > 0;
 }

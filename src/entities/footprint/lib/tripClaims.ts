@@ -1,6 +1,7 @@
 import type { Trip } from '@/entities/trip/lib/trip';
 import type { SqlReader } from '@/shared/db/sql';
 
+import { ALWAYS_ON } from './dayReader';
 import type { Segment } from './footprint';
 import { withoutPauses, type Span } from './span';
 
@@ -44,12 +45,11 @@ export async function readClaims(
     [trip?.id ?? null]
   );
   if (trip?.origin === 'imported') return own;
-  // An editor's bridge has no stretch: it only repeats the points that it joins.
   const free = await reader.all<Claim>(
     `SELECT *, 0 AS isOwn FROM segments s WHERE id IN (
        SELECT id FROM segments WHERE endTs BETWEEN ? AND ? + ${LONG_SEGMENT_MS} UNION
        SELECT id FROM segments INDEXED BY long_segments WHERE endTs - startTs > ${LONG_SEGMENT_MS} AND endTs >= ?)
-     AND startTs <= ? AND +tripId IS NULL AND source = 'everyday' AND +stretchId IS NOT NULL AND ${HAS_POINTS}
+     AND startTs <= ? ${ALWAYS_ON} AND ${HAS_POINTS}
      ORDER BY startTs, id`,
     [fromTs, toTs, fromTs, toTs]
   );

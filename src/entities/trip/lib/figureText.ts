@@ -80,8 +80,9 @@ function lineCaveats(
 
 /** A card made from footprints that were already there has points, but has counted no fixes. */
 function signalCaveat(trip: Trip): string | null {
-  const { fixCount, poorFixCount, fastFixCount, pointCount } = trip;
-  const unusedCount = poorFixCount + fastFixCount;
+  const { poorFixCount, fastFixCount, pointCount, trimmedRejectCount } = trip;
+  const fixCount = Math.max(0, trip.fixCount - trimmedRejectCount);
+  const unusedCount = poorFixCount + fastFixCount - trimmedRejectCount;
   if (unusedCount > fixCount / 2) {
     const why = poorFixCount >= fastFixCount ? 'too poor' : 'too fast';
     return `${Math.floor((unusedCount * 100) / fixCount)}% of GPS readings were ${why} to use.`;

@@ -2,6 +2,7 @@ import {
   readDaySegments,
   readNearestTs,
   readPointsBySegment,
+  type Only,
   type Period,
 } from '@/entities/footprint/lib/dayReader';
 import type { Database } from '@/shared/db/database';
@@ -19,11 +20,14 @@ export const ALL_TIME: Period = {
   toTs: Number.MAX_SAFE_INTEGER,
 };
 
-export interface Day extends Period {
-  pieces: Piece[];
+export interface FoundDay extends Period {
   /** Times on the nearest other days that have footprints. */
   earlierTs: number | null;
   laterTs: number | null;
+}
+
+export interface Day extends FoundDay {
+  pieces: Piece[];
 }
 
 /** The year, month or day around a time, by the phone's time zone. */
@@ -51,11 +55,12 @@ export async function readTimesWithin(
   reader: SqlReader,
   { fromTs, toTs }: Period,
   unit: Unit,
-  clock: Clock
+  clock: Clock,
+  only?: Only
 ): Promise<number[]> {
   const times: number[] = [];
   for (let beforeTs = toTs; ;) {
-    const ts = await readNearestTs(reader, 'before', beforeTs);
+    const ts = await readNearestTs(reader, 'before', beforeTs, only);
     if (ts === null || ts < fromTs) return times;
     times.push(ts);
     beforeTs = periodAt(ts, unit, clock).fromTs;
@@ -63,13 +68,14 @@ export async function readTimesWithin(
 }
 
 /** The day of `ts` or, given null, the latest up to today. Null if there are no footprints at all. */
-export async function readDay(
+export async function findDay(
   db: Database,
   ts: number | null,
-  clock: Clock
-): Promise<Day | null> {
+  clock: Clock,
+  only?: Only
+): Promise<FoundDay | null> {
   const nearest = (side: 'before' | 'from', boundTs: number) =>
-    db.read((reader) => readNearestTs(reader, side, boundTs));
+    db.read((reader) => readNearestTs(reader, side, boundTs, only));
   const tomorrowTs = periodAt(clock.now(), 'day', clock).toTs;
   const dayTs =
     ts ??
@@ -78,18 +84,30 @@ export async function readDay(
   if (dayTs === null) return null;
 
   const period = periodAt(dayTs, 'day', clock);
-  const segments = await db.read((reader) => readDaySegments(reader, period));
+  return {
+    ...period,
+    earlierTs: await nearest('before', period.fromTs),
+    laterTs: await nearest('from', period.toTs),
+  };
+}
+
+export async function readDay(
+  db: Database,
+  ts: number | null,
+  clock: Clock
+): Promise<Day | null> {
+  const day = await findDay(db, ts, clock);
+  if (!day) return null;
+  const segments = await db.read((reader) => readDaySegments(reader, day));
   const pace = createPace();
   const points = await readPointsBySegment(
     (job) => pace().then(() => db.read(job)),
     segments.map(({ id }) => id)
   );
   return {
-    ...period,
+    ...day,
     pieces: segments
       .filter(({ id }) => points.has(id))
       .map((origin) => ({ origin, points: points.get(origin.id)! })),
-    earlierTs: await nearest('before', period.fromTs),
-    laterTs: await nearest('from', period.toTs),
   };
 }

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
 
-import type { Day } from '../lib/days';
+import type { FoundDay } from '../lib/days';
 
 interface Props {
-  day: Day;
+  day: FoundDay;
   label: string;
   onGoTo(ts: number): void;
   onOpenList(): void;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Period } from '@/entities/footprint/lib/dayReader';
+import type { Only, Period } from '@/entities/footprint/lib/dayReader';
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
 import { useStored } from '@/shared/db/useStored';
 import { formatMoment, wallClock } from '@/shared/format/dates';
@@ -14,17 +14,19 @@ import { ALL_TIME, periodAt, readTimesWithin, type Unit } from '../lib/days';
 
 interface Props {
   formats: Formats;
+  only?: Only;
   onPick(ts: number): void;
 }
 
 /** The years, then the months, then the days that have footprints. */
-export function DayList({ formats, onPick }: Props): ReactElement {
+export function DayList({ formats, only, onPick }: Props): ReactElement {
   const clock = useClock();
   const [{ unit, within }, setLevel] = useState<{ unit: Unit; within: Period }>(
     { unit: 'year', within: ALL_TIME }
   );
-  const times = useStored([FOOTPRINTS_TOPIC, 'times', unit, within], (reader) =>
-    readTimesWithin(reader, within, unit, clock)
+  const times = useStored(
+    [FOOTPRINTS_TOPIC, 'times', unit, within, only],
+    (reader) => readTimesWithin(reader, within, unit, clock, only)
   );
   if (times.isError)
     return <ReadFailed what="the days" onRetry={times.refetch} />;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { readDay } from '@/features/editing/lib/days';
 import { useDatabase } from '@/shared/db/DatabaseContext';
+import type { PageProps } from '@/shared/navigation/routes';
 import { useClock } from '@/shared/time/useClock';
 import { Page, PageBody } from '@/shared/ui/Page';
 import { Skeleton } from '@/shared/ui/Skeleton';
@@ -11,10 +12,15 @@ import { ReadFailed, StateMessage } from '@/shared/ui/StateMessage';
 
 import { DayEditor } from './DayEditor';
 
-export function EditFootprintsPage(): ReactElement {
+export function EditFootprintsPage({
+  route,
+}: PageProps<'EditFootprints'>): ReactElement {
   const db = useDatabase();
   const clock = useClock();
-  const [visit, setVisit] = useState({ ts: null as number | null, count: 0 });
+  const [visit, setVisit] = useState({
+    ts: route.params?.dayTs ?? null,
+    count: 0,
+  });
   // Read once for each visit and not on each commit, or a new fix would wipe the unsaved edits.
   const day = useQuery({
     queryKey: ['edited-day', visit],

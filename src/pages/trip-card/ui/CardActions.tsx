@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FileDown, Share, Trash2 } from 'lucide-react-native';
+import { FileDown, Lasso, Scissors, Share, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import type { Trip } from '@/entities/trip/lib/trip';
@@ -8,11 +8,13 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { MoreMenu } from '@/shared/ui/MoreMenu';
 
 import { useDeleteTrip } from '../model/useDeleteTrip';
+import { useEditFootprints } from '../model/useEditFootprints';
 
 /** The round controls at the map's top right. */
 export function CardActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
-  const remove = useDeleteTrip(trip.id, navigation.goBack);
+  const remove = useDeleteTrip(trip, navigation.goBack);
+  const edit = useEditFootprints(trip.id);
   const exportGpx = useExportGpx(trip);
   return (
     <>
@@ -24,6 +26,16 @@ export function CardActions({ trip }: { trip: Trip }): ReactElement {
       <MoreMenu
         title="This trip"
         items={[
+          {
+            label: 'Adjust start and end',
+            icon: Scissors,
+            run: () => navigation.navigate('AdjustTrip', { tripId: trip.id }),
+          },
+          trip.pointCount > 0 && {
+            label: 'Edit footprints',
+            icon: Lasso,
+            ...edit,
+          },
           trip.pointCount > 0 && {
             label: 'Export GPX',
             icon: FileDown,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Route, SearchX } from 'lucide-react-native';
+import { Plus, Route, SearchX } from 'lucide-react-native';
 import {
   useCallback,
   useMemo,
@@ -12,6 +12,7 @@ import { SectionList, View } from 'react-native';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
+import { Button } from '@/shared/ui/Button';
 import { Page } from '@/shared/ui/Page';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed, StateMessage } from '@/shared/ui/StateMessage';
@@ -40,7 +41,18 @@ export function TripListPage(): ReactElement {
   );
 
   return (
-    <Page title="Trips">
+    <Page
+      title="Trips"
+      action={
+        <Button
+          kind="link"
+          icon={Plus}
+          label="Make a trip"
+          className="max-w-[60%]"
+          onPress={() => navigation.navigate('MakeTrip')}
+        />
+      }
+    >
       {(query !== '' || months.length > 0) && (
         <SearchField query={query} onChange={setQuery} />
       )}

@@ -1,0 +1,116 @@
+import { ROUTE_PAGE_POINTS } from '@/entities/footprint/lib/pointReader';
+import { holds, pausesWithin, type Span } from '@/entities/footprint/lib/span';
+import { claimedTimes, readClaims } from '@/entities/footprint/lib/tripClaims';
+import { RoutePath } from '@/entities/trip/lib/routePath';
+import type { RoutePoint } from '@/entities/trip/lib/routePoint';
+import {
+  extendTimeline,
+  finishTimeline,
+  startTimeline,
+  type TimelinePart,
+} from '@/entities/trip/lib/timeline';
+import type { Trip } from '@/entities/trip/lib/trip';
+import type { Database } from '@/shared/db/database';
+import { createPace } from '@/shared/time/pace';
+
+/** All that a trip could hold, as its card would count it. */
+export interface Survey {
+  /** How far the handles go. */
+  range: Span;
+  path: RoutePath;
+  pauses: Span[];
+  parts: TimelinePart[];
+  /** The times at which a handle settles, in order. */
+  marks: number[];
+}
+
+interface Scope {
+  trip: Trip | null;
+  /** Where to look for points. */
+  window: Span;
+  pauses: Span[];
+  /** Times that the range holds even without a point, and at which a handle settles. */
+  anchors: number[];
+}
+
+/** The route over the window, a page at a time, linked as it would be once the trip held it. */
+async function readRoute(
+  db: Database,
+  { trip, window, pauses }: Scope,
+  onPage: (page: RoutePoint[]) => void
+): Promise<void> {
+  const pace = createPace();
+  let last: RoutePoint | undefined;
+  let [segmentId, stretchId] = [0, 0];
+  for (const claim of await db.read((reader) =>
+    readClaims(reader, trip, window)
+  )) {
+    for (const { fromTs, toTs } of claimedTimes(claim, window, pauses)) {
+      if (fromTs > claim.endTs || toTs < claim.startTs) continue;
+      for (
+        let afterId = 0, count = ROUTE_PAGE_POINTS;
+        count === ROUTE_PAGE_POINTS;
+      ) {
+        await pace();
+        const page = await db.read((reader) =>
+          reader.all<RoutePoint>(
+            `SELECT id, lat, lon, ts FROM points WHERE segmentId = ? AND accepted = 1 AND id > ?
+             AND ts BETWEEN ? AND ? ORDER BY id LIMIT ${ROUTE_PAGE_POINTS}`,
+            [claim.id, afterId, fromTs, toTs]
+          )
+        );
+        if ((count = page.length) === 0) break;
+        if (afterId === 0 && last && claim.leadPointId !== last.id) {
+          const between = { fromTs: last.ts, toTs: page[0].ts };
+          segmentId++;
+          if (
+            pauses.some(
+              (pause) =>
+                holds(between, pause.fromTs) && holds(between, pause.toTs)
+            )
+          )
+            stretchId++;
+        }
+        for (const point of page) {
+          point.segmentId = segmentId;
+          point.stretchId =
+            trip?.origin === 'imported' ? claim.stretchId : stretchId;
+        }
+        last = page[count - 1];
+        afterId = last.id;
+        onPage(page);
+      }
+    }
+  }
+}
+
+/** Null if the window has neither a point nor an anchor. */
+export async function readSurvey(
+  db: Database,
+  scope: Scope
+): Promise<Survey | null> {
+  const { pauses, anchors } = scope;
+  const path = new RoutePath();
+  const startOf = (ts: number) => {
+    const fromTs = Math.min(ts, ...anchors);
+    const ahead = pausesWithin({ fromTs, toTs: Infinity }, pauses);
+    return { fromTs, ahead, draft: startTimeline(fromTs) };
+  };
+  let start: ReturnType<typeof startOf> | undefined;
+  await readRoute(db, scope, (page) => {
+    start ??= startOf(page[0].ts);
+    extendTimeline(start.draft, page, start.ahead);
+    path.append(page);
+  });
+  if (!start && anchors.length === 0) return null;
+  const { fromTs, draft } = start ?? startOf(Infinity);
+  const range = { fromTs, toTs: Math.max(path.last?.ts ?? fromTs, ...anchors) };
+  const { parts } = finishTimeline(
+    draft,
+    range.toTs,
+    pausesWithin(range, pauses)
+  );
+  const edges = [range, ...parts].flatMap((span) => [span.fromTs, span.toTs]);
+  const marks = [...new Set([...edges, ...anchors])].sort((a, b) => a - b);
+  return { range, path, pauses, parts, marks };
+}

@@ -1,0 +1,101 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { MapPinOff } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Span } from '@/entities/footprint/lib/span';
+import { setTripSpan, spanOf } from '@/entities/footprint/lib/tripSpan';
+import { useFormats } from '@/entities/settings/model/useSettings';
+import { endOf, startOf } from '@/entities/trip/lib/trip';
+import { measureSpan } from '@/features/trip-span/lib/choice';
+import { surveyTrip } from '@/features/trip-span/lib/scopes';
+import { useSpanSave } from '@/features/trip-span/model/useSpanSave';
+import { useDatabase } from '@/shared/db/DatabaseContext';
+import type { PageProps } from '@/shared/navigation/routes';
+import { Button } from '@/shared/ui/Button';
+import { Page } from '@/shared/ui/Page';
+import { StateMessage } from '@/shared/ui/StateMessage';
+import { Text } from '@/shared/ui/Text';
+import { unreadOf, UnreadPage } from '@/shared/ui/UnreadPage';
+
+import { SpanScreen } from './SpanScreen';
+
+export function AdjustTripPage({
+  route,
+  navigation,
+}: PageProps<'AdjustTrip'>): ReactElement {
+  const { tripId } = route.params;
+  const db = useDatabase();
+  const formats = useFormats();
+  const [reachLevel, setReachLevel] = useState(0);
+  const [chosen, setChosen] = useState<Span | null>(null);
+  // Read at opening and not on each commit, or a new fix would move the slider under the finger.
+  const query = useQuery({
+    queryKey: ['trip-survey', tripId, reachLevel],
+    queryFn: () => surveyTrip(db, tripId, reachLevel),
+    gcTime: 0,
+    structuralSharing: false,
+    placeholderData: keepPreviousData,
+  });
+  const save = useSpanSave(
+    'Could not adjust the trip',
+    (tx, span) => setTripSpan(tx, tripId, span),
+    () => navigation.isFocused() && navigation.goBack()
+  );
+
+  const survey = query.data;
+  if (survey === undefined)
+    return <UnreadPage state={unreadOf(query)} what="the route" />;
+  if (survey === null)
+    return (
+      <Page title="" back>
+        <StateMessage
+          icon={MapPinOff}
+          title="This trip was deleted"
+          detail="Go back to see your other trips."
+        />
+      </Page>
+    );
+
+  const { trip } = survey;
+  const span = chosen ?? spanOf(trip);
+  const isChanged = span.fromTs !== trip.startTs || span.toTs !== trip.endTs;
+  const losesRoute =
+    trip.pointCount > 0 && measureSpan(survey, span).pointCount === 0;
+  return (
+    <SpanScreen
+      survey={survey}
+      span={span}
+      formats={formats}
+      utcOffsetMinOf={(handle) =>
+        (handle === 'fromTs' ? startOf : endOf)(trip).utcOffsetMin
+      }
+      heading={
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="shrink">
+            <Text role="heading" size="heading" bold>
+              Adjust start and end
+            </Text>
+            <Text size="label" tone="faint">
+              {losesRoute
+                ? 'Choose a time with footprints.'
+                : 'What you trim stays on the map.'}
+            </Text>
+          </View>
+          {survey.hasMore && (
+            <Button
+              kind="link"
+              label="More time"
+              busy={query.isPlaceholderData}
+              onPress={() => setReachLevel(reachLevel + 1)}
+            />
+          )}
+        </View>
+      }
+      saveLabel="Save"
+      canSave={isChanged && !losesRoute}
+      save={save}
+      onChange={setChosen}
+    />
+  );
+}
