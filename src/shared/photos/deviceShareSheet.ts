@@ -1,5 +1,4 @@
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { deviceFile } from '@/shared/files/deviceFiles';
 import { MINUTE_MS } from '@/shared/time/clock';
@@ -11,6 +10,6 @@ export const deviceShareSheet: ShareSheet = {
     const { uri, type } = deviceFile(path);
     await shareAsync(uri, { mimeType: mimeType ?? (type || undefined) });
   },
-  // Android returns as the other app closes, which may go on uploading.
-  lingerMs: Platform.OS === 'android' ? 10 * MINUTE_MS : 0,
+  // Android returns as the other app closes, which may go on uploading, and iOS can while its sheet is open.
+  lingerMs: 10 * MINUTE_MS,
 };

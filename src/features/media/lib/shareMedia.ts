@@ -54,6 +54,5 @@ export async function shareWithoutLocation(
     await clearUp();
     throw error;
   }
-  if (shareSheet.lingerMs > 0) setTimeout(clearUp, shareSheet.lingerMs);
-  else await clearUp();
+  setTimeout(clearUp, shareSheet.lingerMs);
 }
