@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import {
   exportAll,
   ZIP_TYPE,
@@ -33,8 +34,9 @@ export function useExportAll(): ExportState {
     const { signal } = (running.current = new AbortController());
     setPercent(0);
     try {
-      // Until then a fresh import's points are not among the others.
+      // Until then, points may be waiting to be stored, or on their way to or from a trip.
       await settleImports(db);
+      await settleTrips(db);
       setArchive(
         await exportAll({
           db,
