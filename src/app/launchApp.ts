@@ -9,6 +9,7 @@ import {
   keepBoundariesForOffline,
   readBoundaryFile,
 } from '@/entities/region/model/boundaryFiles';
+import { keepSummariesFinished } from '@/entities/footprint/lib/tripFootprint';
 import type { Backups } from '@/features/backup/model/BackupContext';
 import { keepRegionsCaughtUp } from '@/features/regions/lib/regionBacklog';
 import { whenVisible } from '@/shared/react/whenVisible';
@@ -45,6 +46,7 @@ export const launchApp = onceItWorks(async (): Promise<LaunchedApp> => {
 
   keepBoundariesForOffline();
   keepRegionsCaughtUp(db, atlas, whenVisible);
+  keepSummariesFinished(db, onError);
   finishEarlierWork(db, onError);
   backups.service.stop().catch(onError);
   return { ...services, atlas, backups, queryClient: createQueryClient(db) };

@@ -2,15 +2,20 @@ import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
-import { readPath } from '@/entities/footprint/lib/pointReader';
+import { readPath, readRoutePage } from '@/entities/footprint/lib/pointReader';
 import {
   POINT_COLUMNS,
   SEGMENT_COLUMNS,
 } from '@/entities/footprint/lib/pointWriter';
 import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
-import { measureTrip } from '@/entities/footprint/lib/tripFootprint';
+import { readJoinedPausesMs } from '@/entities/footprint/lib/tripFootprint';
 import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
+import {
+  countStep,
+  noTotals,
+  type RoutePoint,
+} from '@/entities/trip/lib/routePoint';
 import type { TripPause, TripTotals } from '@/entities/trip/lib/trip';
 import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import type { Database } from '@/shared/db/database';
@@ -24,6 +29,21 @@ const SELECT_TRIPS =
   'SELECT id, distanceM, gapM, recordedMs, pointCount FROM trips ORDER BY id';
 
 type TripRow = TripTotals & { id: number };
+
+async function measureTrip(
+  reader: SqlReader,
+  tripId: number
+): Promise<TripTotals> {
+  const totals = noTotals();
+  let last: RoutePoint | null = null;
+  for (let page; (page = await readRoutePage(reader, tripId, last)).length > 0;)
+    for (const point of page as RoutePoint[]) {
+      countStep(totals, last, point);
+      last = point;
+    }
+  totals.recordedMs -= await readJoinedPausesMs(reader, tripId);
+  return totals;
+}
 
 async function readDerived(reader: SqlReader, trips: TripRow[]) {
   return {
@@ -67,7 +87,7 @@ export async function storedAndRebuilt(
       }
       const measured = trips.map(async ({ id }) => ({
         id,
-        ...(await measureTrip(tx, id)).totals,
+        ...(await measureTrip(tx, id)),
       }));
       return Promise.all(measured);
     });

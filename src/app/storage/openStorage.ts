@@ -12,6 +12,7 @@ import { droppedSegments } from './migrations/007-dropped-segments';
 import { timelines } from './migrations/008-timelines';
 import { recorderState } from './migrations/009-recorder-state';
 import { tripSpans } from './migrations/010-trip-spans';
+import { summaryDrafts } from './migrations/011-summary-drafts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -25,6 +26,7 @@ export const MIGRATIONS = [
   timelines,
   recorderState,
   tripSpans,
+  summaryDrafts,
 ];
 
 export async function openStorage(connection: Connection): Promise<Database> {

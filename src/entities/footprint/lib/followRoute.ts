@@ -11,7 +11,7 @@ export function followRoute(
   tripId: number,
   listener: { onPath(path: RoutePath): void; onError(error: unknown): void }
 ): () => void {
-  const path = new RoutePath();
+  let path = new RoutePath();
   let changedFromTs = Infinity;
   let reading = false;
   let stopped = false;
@@ -23,6 +23,9 @@ export function followRoute(
     try {
       for (let more = true; more && !stopped;) {
         const page = await db.read((reader) => {
+          // The screen keeps the old one until all of the new is there.
+          if (changedFromTs < (path.first?.ts ?? -Infinity))
+            path = new RoutePath();
           path.dropFrom(changedFromTs);
           changedFromTs = Infinity;
           return readRoutePage(reader, tripId, path.last);

@@ -20,7 +20,7 @@ import {
   readClaims,
   type Claim,
 } from './tripClaims';
-import { summariseTrip } from './tripFootprint';
+import { finishSummaries, summariseTrip } from './tripFootprint';
 import { spanOf } from './tripSpan';
 
 const SEGMENTS_PER_STEP = 100;
@@ -112,4 +112,5 @@ export async function settleTrips(
     mostCount = Math.max(mostCount, count);
     onProgress((share = Math.max(share, 1 - count / mostCount)));
   }
+  await finishSummaries(db);
 }

@@ -84,17 +84,25 @@ function mergePieces(pieces: RoutePiece[], invisibleM: number): RoutePiece[] {
   return merged;
 }
 
-/** The route in a bounded number of vertices, so that a card opens as fast for any trip. */
-export function overviewOf(detailed: RoutePiece[]): {
+/** A route that strays from the points by about this much. */
+export interface Overview {
   pieces: RoutePiece[];
   toleranceM: number;
-} {
-  let pieces = mergePieces(detailed, 0);
-  let toleranceM = FULL_DETAIL_M;
+}
+
+/** The route in a bounded number of vertices, so that a card opens as fast for any trip. */
+export const overviewOf = (
+  pieces: RoutePiece[],
+  toleranceM = FULL_DETAIL_M
+): Overview => coarsen({ pieces, toleranceM }, OVERVIEW_VERTICES);
+
+export function coarsen(route: Overview, mostVertices: number): Overview {
+  let pieces = mergePieces(route.pieces, 0);
+  let { toleranceM } = route;
   const vertexCount = () =>
     pieces.reduce((sum, piece) => sum + piece.coordinates.length, 0);
   // Pieces between pauses never merge, so the budget leaves them their ends.
-  const budget = OVERVIEW_VERTICES + 4 * mergePieces(pieces, Infinity).length;
+  const budget = mostVertices + 4 * mergePieces(pieces, Infinity).length;
   while (vertexCount() > budget && toleranceM < HALF_EARTH_M) {
     toleranceM *= vertexCount() > 8 * budget ? 4 : 2;
     pieces = simplifyPieces(mergePieces(pieces, toleranceM), toleranceM);

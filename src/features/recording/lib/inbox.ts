@@ -1,3 +1,4 @@
+import { summariseAhead } from '@/entities/footprint/lib/tripFootprint';
 import type { Database, Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 import type { Clock } from '@/shared/time/clock';
@@ -123,6 +124,7 @@ export function createInbox(db: Database, clock: Clock): Inbox {
           await saveClockReading(tx, { nowTs: toClockTs(readTs), stepMs });
           for (const run of inTimeOrder(fixes, knownMs))
             await recordFixes(tx, run);
+          if (fixes.length > 0) await summariseAhead(tx);
           return work({ tx, toClockTs });
         },
         // A tap is flushed. A flush for each batch of fixes would keep the disk awake all day.
