@@ -1,3 +1,4 @@
+import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { moveStamps } from '@/entities/fog/lib/storing/restamp';
 import { addToBacklog } from '@/entities/region/lib/backlogStore';
 import type { Transaction } from '@/shared/db/database';
@@ -5,8 +6,9 @@ import { insertRows, nextId } from '@/shared/db/insertRows';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 
 import { FOOTPRINTS_TOPIC, type Segment } from './footprint';
+import { readPath } from './pointReader';
 import { markEdited, SEGMENT_COLUMNS } from './pointWriter';
-import { restampAround, retimeSegments } from './segmentUpkeep';
+import { dropLead, restampAround, retimeSegments } from './segmentUpkeep';
 
 export const POINT_IDS_PER_SHIFT = 8000;
 const LAST_ID = Number.MAX_SAFE_INTEGER;
@@ -28,6 +30,9 @@ interface Pair {
   earlierId: number;
   laterId: number;
 }
+
+const isHeadShorter = ({ firstId, lastId }: Extent, atId: number): boolean =>
+  atId - firstId < lastId - atId;
 
 async function readExtent(reader: SqlReader, id: number): Promise<Extent> {
   const [extent] = await reader.all<Extent>(
@@ -133,7 +138,7 @@ export async function splitStep(
 ): Promise<void> {
   const segment = await readExtent(tx, segmentId);
   const { firstId, lastId } = segment;
-  const movesHead = atId - firstId < lastId - atId;
+  const movesHead = isHeadShorter(segment, atId);
   const pair = await firstRow<Pair>(
     tx,
     `${SELECT_PAIRS} AND ${movesHead ? 'b' : 'a'}.id = ?`,
@@ -163,6 +168,39 @@ export async function splitStep(
         other,
         Math.max(atId, lastId - POINT_IDS_PER_SHIFT)
       ));
+}
+
+/** Parts a segment for good before an accepted point other than its first, with no line between. The shorter side moves. */
+export async function breakSegment(
+  tx: Transaction,
+  segmentId: number,
+  atId: number
+): Promise<Pair> {
+  const segment = await readExtent(tx, segmentId);
+  const other = { ...segment, id: await nextId(tx, 'segments') };
+  await insertRows(tx, 'segments', SEGMENT_COLUMNS, [other]);
+  const [earlier, later] = isHeadShorter(segment, atId)
+    ? [other, segment]
+    : [segment, other];
+  await moveBorder(tx, earlier, later, atId);
+  await dropLead(tx, later.id);
+  return { earlierId: earlier.id, laterId: later.id };
+}
+
+/** Adds a line and a segment's points to the end of another of the same trip or none, whose ids are all lower. */
+export async function joinSegments(
+  tx: Transaction,
+  earlierId: number,
+  laterId: number
+): Promise<void> {
+  await dropLead(tx, laterId);
+  const earlier = await readExtent(tx, earlierId);
+  const later = await readExtent(tx, laterId);
+  await moveBorder(tx, earlier, later, LAST_ID);
+  const points = await readPath(tx, earlierId, earlier.lastId, later.firstId);
+  await extendFog(tx, [
+    { segmentId: earlierId, tripId: earlier.tripId, points },
+  ]);
 }
 
 /** One short step in making split segments whole where their parts have one owner again. It says whether any were left. */

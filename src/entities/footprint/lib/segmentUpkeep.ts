@@ -61,11 +61,27 @@ export async function dropLostLeads(
     (id, cut) => Math.min(id, cut.fromPointId),
     Infinity
   );
+  await dropLeads(
+    tx,
+    'leadPointId >= ? AND NOT EXISTS (SELECT 1 FROM points WHERE points.id = leadPointId)',
+    lowestId
+  );
+}
+
+/** Brings back the fog along the line that leads into a segment, if one does. */
+export function dropLead(tx: Transaction, segmentId: number): Promise<void> {
+  return dropLeads(tx, 'id = ? AND leadPointId IS NOT NULL', segmentId);
+}
+
+async function dropLeads(
+  tx: Transaction,
+  condition: string,
+  id: number
+): Promise<void> {
   const followers = await tx.all<Segment & { firstId: number | null }>(
-    `UPDATE segments SET leadPointId = NULL
-     WHERE leadPointId >= ? AND NOT EXISTS (SELECT 1 FROM points WHERE points.id = leadPointId)
+    `UPDATE segments SET leadPointId = NULL WHERE ${condition}
      RETURNING id, tripId, (SELECT min(p.id) FROM points p WHERE p.segmentId = segments.id AND accepted = 1) AS firstId`,
-    [lowestId]
+    [id]
   );
   for (const { firstId, ...segment } of followers)
     if (firstId !== null)

@@ -1,21 +1,18 @@
-import {
-  readPointsBySegment,
-  type DaySegment,
-} from '@/entities/footprint/lib/dayReader';
+import type { DaySegment } from '@/entities/footprint/lib/dayReader';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
-import {
-  appendPoints,
-  cutSegments,
-  markEdited,
-  type Addition,
-} from '@/entities/footprint/lib/pointWriter';
 import {
   closeStretchesForEdit,
   relabelStretches,
 } from '@/entities/footprint/lib/stretchEdits';
-import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
+import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
+import {
+  finishSummaries,
+  summariseTrip,
+} from '@/entities/footprint/lib/tripFootprint';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
-import type { Transaction } from '@/shared/db/database';
+import type { Database, Transaction } from '@/shared/db/database';
+
+import { replacePieces } from './pieceWriter';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
 export interface Piece {
@@ -32,7 +29,7 @@ export class StaleEditError extends Error {
   }
 }
 
-/** Replaces the pieces that an edit changed, with their fog, regions and trips. */
+/** Replaces the pieces that an edit changed. `finishEdits` does the rest, if it is long. */
 export async function saveDraft(
   tx: Transaction,
   before: readonly Piece[],
@@ -44,9 +41,13 @@ export async function saveDraft(
   const origins = removed.map(({ origin }) => origin);
   if (origins.some(({ locked }) => locked)) throw new StaleEditError();
 
-  const added = await withLatePoints(tx, removed, without(after, before));
+  const { stored, edited } = await withLatePoints(
+    tx,
+    removed,
+    without(after, before)
+  );
   await closeStretchesForEdit(tx, origins);
-  await replacePieces(tx, removed, added);
+  await replacePieces(tx, stored, edited);
   tx.changed(REGIONS_WANTED_TOPIC);
   for (const tripId of new Set(origins.map(({ tripId }) => tripId))) {
     if (tripId === null) continue;
@@ -64,6 +65,12 @@ export async function saveDraft(
   }
 }
 
+/** Removes long runs of deleted points, and sums up long trips again, in short steps. */
+export async function finishEdits(db: Database): Promise<void> {
+  await finishSummaries(db);
+  await removeDroppedSegments(db);
+}
+
 function without(pieces: readonly Piece[], others: readonly Piece[]): Piece[] {
   const known = new Set(others);
   return pieces.filter((piece) => !known.has(piece));
@@ -73,55 +80,28 @@ function without(pieces: readonly Piece[], others: readonly Piece[]): Piece[] {
 async function withLatePoints(
   tx: Transaction,
   removed: Piece[],
-  edited: Piece[]
-): Promise<Piece[]> {
-  const stored = await readPointsBySegment(
-    (job) => job(tx),
-    removed.map(({ origin }) => origin.id)
-  );
-  const pieces = [...edited];
-  for (const { origin, points } of removed) {
-    const current = stored.get(origin.id) ?? [];
-    const last = points[points.length - 1];
-    if (current[points.length - 1]?.id !== last.id) throw new StaleEditError();
-    const late = current.slice(points.length);
-    if (late.length === 0) continue;
-    const at = pieces.findIndex((piece) => piece.points.at(-1) === last);
-    if (at < 0) pieces.push({ origin, points: late });
-    else pieces[at] = { ...pieces[at], points: pieces[at].points.concat(late) };
-  }
-  return pieces;
-}
-
-/** Points follow each other by id, so all but a segment's unchanged start is inserted again. */
-async function replacePieces(
-  tx: Transaction,
-  removed: Piece[],
   added: Piece[]
-): Promise<void> {
-  const storedByStart = new Map(
-    removed.map(({ points }) => [points[0], points])
-  );
-  const lastKeptIds = new Map<number, number>();
-  const additions = added.map(({ origin, points }): Addition => {
-    const stored = storedByStart.get(points[0]) ?? [];
-    let keptCount = 0;
-    while (keptCount < stored.length && stored[keptCount] === points[keptCount])
-      keptCount++;
-    if (keptCount === 0) return { segment: { ...origin, edited: 1 }, points };
-    lastKeptIds.set(points[0].segmentId, points[keptCount - 1].id);
-    return { segment: points[0].segmentId, points: points.slice(keptCount) };
-  });
-  const removedIds = removed.map(({ origin }) => origin.id);
-  await markEdited(tx, removedIds);
-  await cutSegments(
-    tx,
-    removedIds.map((segmentId) => ({
-      segmentId,
-      fromPointId: (lastKeptIds.get(segmentId) ?? -1) + 1,
-      // Rejected fixes would keep, unseen, the places that the user has just deleted.
-      rejectedFromId: 0,
-    }))
-  );
-  await appendPoints(tx, additions);
+): Promise<{ stored: Piece[]; edited: Piece[] }> {
+  const stored: Piece[] = [];
+  const edited = [...added];
+  for (const { origin, points } of removed) {
+    const last = points[points.length - 1];
+    const accepted = 'FROM points WHERE segmentId = ? AND accepted = 1';
+    const [{ count, lastId }] = await tx.all<{ count: number; lastId: number }>(
+      `SELECT count(*) AS count, max(id) AS lastId ${accepted} AND id <= ? AND segmentId NOT IN dropped_segments`,
+      [origin.id, last.id]
+    );
+    if (count !== points.length || lastId !== last.id)
+      throw new StaleEditError();
+    const late = await tx.all<Point>(
+      `SELECT * ${accepted} AND id > ? ORDER BY id`,
+      [origin.id, last.id]
+    );
+    stored.push({ origin, points: points.concat(late) });
+    if (late.length === 0) continue;
+    const at = edited.findIndex((piece) => piece.points.at(-1) === last);
+    if (at < 0) edited.push({ origin, points: late });
+    else edited[at] = { ...edited[at], points: edited[at].points.concat(late) };
+  }
+  return { stored, edited };
 }

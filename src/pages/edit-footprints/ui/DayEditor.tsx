@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
 import type { Day } from '@/features/editing/lib/days';
-import { saveDraft } from '@/features/editing/lib/editWriter';
+import { finishEdits, saveDraft } from '@/features/editing/lib/editWriter';
 import { useDraft } from '@/features/editing/model/useDraft';
 import { DayBar } from '@/features/editing/ui/DayBar';
 import { DayList } from '@/features/editing/ui/DayList';
@@ -16,12 +16,12 @@ import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import { useClock } from '@/shared/time/useClock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { Button } from '@/shared/ui/Button';
-import { confirm } from '@/shared/ui/dialog';
+import { confirm, tell } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Notice } from '@/shared/ui/Notice';
 import { Segmented } from '@/shared/ui/Segmented';
-import { useAction } from '@/shared/ui/useAction';
+import { explainError, useAction } from '@/shared/ui/useAction';
 
 import { DraftMap } from './DraftMap';
 
@@ -49,6 +49,9 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
   const save = useAction('Could not save the edits', async () => {
     await db.write((tx) => saveDraft(tx, day.pieces, draft.pieces));
     onOpenDay(day.fromTs);
+    finishEdits(db).catch((error) =>
+      tell('The edits are saved, but not all shown yet', explainError(error))
+    );
   });
   const isBusy = save.busy || isLoading;
   const hasUnsavedEdits = draft.isChanged && !isLoading;

@@ -31,6 +31,11 @@ export async function moveStamps(
       blockOf(from.toPointId),
     ]
   );
+  // Any that wait for `creditStep` still do.
+  await tx.run(
+    'REPLACE INTO fog_credit_backlog SELECT ?, -1, 0 FROM fog_credit_backlog WHERE segmentId = ?',
+    [toSegmentId, from.segmentId]
+  );
 }
 
 /**
