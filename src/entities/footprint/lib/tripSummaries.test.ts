@@ -9,15 +9,16 @@ import { saveDraft } from '@/features/editing/lib/editWriter';
 import { fixAt, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
 
+import { addMissingTimelines } from './missingTimelines';
 import {
   finishSummaries,
   keepSummariesFinished,
   summariseTrip,
 } from './tripFootprint';
 
-/** A winding ride with a fix each 2 s, and ten minutes' wait after each 2,500. */
+/** A winding ride with a fix each 2 s, and half an hour's wait after each 2,500. */
 const rideFix = (at) =>
-  fixAt(at * 2 + Math.floor(at / 2500) * 600, at * 12, 40 * Math.sin(at / 4));
+  fixAt(at * 2 + Math.floor(at / 2500) * 1800, at * 12, 40 * Math.sin(at / 4));
 const ride = (from, to) =>
   Array.from({ length: to - from }, (_, at) => rideFix(from + at));
 
@@ -33,6 +34,9 @@ async function cardAfresh(journal, tripId) {
     await summariseTrip(tx, tripId);
   });
   await finishSummaries(journal.db);
+  // This way of finding the timeline stores no draft.
+  await journal.db.write((tx) => tx.run('DELETE FROM trip_timelines'));
+  await addMissingTimelines(journal.db);
   return cardOf(journal, tripId);
 }
 
