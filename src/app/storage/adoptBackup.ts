@@ -1,5 +1,6 @@
 import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
 import { sealStretches } from '@/entities/footprint/lib/stretchStore';
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { createRecorder } from '@/features/recording/lib/recorder';
 import type { Database } from '@/shared/db/database';
@@ -35,6 +36,7 @@ export async function adoptBackup(connection: Connection): Promise<Database> {
       readRouteEnd(reader, trip.id)
     );
     await recorder.finish(lastPoint?.ts ?? trip.startTs);
+    await settleTrips(db);
   }
   await db.write((tx) => sealStretches(tx, Number.MAX_SAFE_INTEGER));
   return db;

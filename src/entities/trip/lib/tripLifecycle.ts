@@ -39,7 +39,6 @@ export async function resumeTrip(
   });
 }
 
-/** `endTs` may lie in the past, when the trip ends at its last movement. */
 export async function endTrip(
   tx: Transaction,
   tripId: number,

@@ -1,3 +1,4 @@
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { durationMs } from '@/entities/trip/lib/trip';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import { offsetBy } from '@/shared/geo/sphere';
@@ -79,7 +80,7 @@ describe('taps', () => {
     expect(durationMs(await trip())).toBe(600_000);
   });
 
-  test('a forgotten trip ends at the last movement, dropping later wander and pauses', async () => {
+  test('a forgotten trip ends at the last movement, without later wander and pauses', async () => {
     const wander = Array.from({ length: 12 }, (_, step) =>
       fixAt(600 + step * 300, 300, step % 2 ? 12 : -12)
     );
@@ -100,6 +101,7 @@ describe('taps', () => {
     const restTs = await forgottenSince();
     expect((restTs - START_TS) / 1000).toBe(200);
     await at(5000).finish(restTs);
+    await settleTrips(journal.db);
     await journal.deliver([fixAt(3990, 330)]);
     expect(await trip()).toMatchObject({
       endTs: restTs,

@@ -4,10 +4,9 @@ import {
   saveStretch,
   sealStretches,
 } from '@/entities/footprint/lib/stretchStore';
-import {
-  cutTripAfter,
-  summariseTrip,
-} from '@/entities/footprint/lib/tripFootprint';
+import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
+import { reopenTrip } from '@/entities/footprint/lib/tripReopening';
+import { setTripSpan } from '@/entities/footprint/lib/tripSpan';
 import {
   beginTrip,
   endTrip,
@@ -49,8 +48,10 @@ export interface Recorder {
   start(): Promise<number>;
   pause(): Promise<void>;
   resume(): Promise<void>;
-  /** Gives the finished trip's id. With `atTs`, it ends then and drops what came after. */
+  /** Gives the finished trip's id. With `atTs` it ends then, and `settleTrips` trims off what came after. */
   finish(atTs?: number): Promise<number | null>;
+  /** Records the newest finished trip further. The time since its end is a pause. */
+  continueTrip(tripId: number): Promise<void>;
   /** `paused` lasts an hour. */
   setEveryday(mode: EverydayMode): Promise<void>;
   permitEveryday(permitted: boolean): Promise<void>;
@@ -71,6 +72,18 @@ async function forgetHeldFixes(tx: Transaction): Promise<void> {
   for (const stretch of await readUnsealedStretches(tx))
     if (stretch.toTs === null)
       await saveStretch(tx, { ...stretch, memory: '' });
+}
+
+async function resumeOpenTrip(tx: Transaction, tapTs: number): Promise<void> {
+  const trip = await readOpenTrip(tx);
+  if (trip?.state !== 'paused') return;
+  const { id: tripId, clockShiftMs } = trip;
+  await resumeTrip(tx, tripId, tapTs + clockShiftMs);
+  await openStretch(tx, {
+    tripId,
+    fromTs: tapTs + clockShiftMs,
+    clockShiftMs,
+  });
 }
 
 export function createRecorder(db: Database, clock: Clock): Recorder {
@@ -147,29 +160,26 @@ export function createRecorder(db: Database, clock: Clock): Recorder {
         await pauseTrip(tx, trip.id, tapTs + trip.clockShiftMs);
       }),
 
-    resume: () =>
-      tap(async (tx, tapTs) => {
-        const trip = await readOpenTrip(tx);
-        if (trip?.state !== 'paused') return;
-        const { id: tripId, clockShiftMs } = trip;
-        await resumeTrip(tx, tripId, tapTs + clockShiftMs);
-        await openStretch(tx, {
-          tripId,
-          fromTs: tapTs + clockShiftMs,
-          clockShiftMs,
-        });
-      }),
+    resume: () => tap(resumeOpenTrip),
 
     finish: (atTs) =>
       tap(async (tx, tapTs) => {
         const trip = await readOpenTrip(tx);
         if (!trip) return null;
-        const endTs = atTs ?? tapTs + trip.clockShiftMs;
+        const endTs = tapTs + trip.clockShiftMs;
         await endStretch(tx, trip.id, endTs);
-        if (atTs !== undefined) await cutTripAfter(tx, trip.id, atTs);
-        await endTrip(tx, trip.id, endTs, clock.utcOffsetMin(endTs));
+        await endTrip(tx, trip.id, endTs, clock.utcOffsetMin(atTs ?? endTs));
         await summariseTrip(tx, trip.id);
+        if (atTs !== undefined)
+          await setTripSpan(tx, trip.id, { fromTs: trip.startTs, toTs: atTs });
         return trip.id;
+      }),
+
+    continueTrip: (tripId) =>
+      tap(async (tx, tapTs) => {
+        if ((await readOpenTrip(tx))?.id === tripId) return;
+        await reopenTrip(tx, tripId, tapTs);
+        await resumeOpenTrip(tx, tapTs);
       }),
 
     setEveryday: (mode) =>

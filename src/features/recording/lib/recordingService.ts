@@ -1,3 +1,4 @@
+import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { elapsedMs } from '@/entities/trip/lib/trip';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Database } from '@/shared/db/database';
@@ -10,8 +11,8 @@ import type {
 import type { LockScreenTimer } from '@/shared/lock-screen/lockScreenTimer';
 import type { Clock } from '@/shared/time/clock';
 
-import { readEveryday, type EverydayMode } from './everyday';
 import { isGoodFix } from './acceptance/limits';
+import { readEveryday, type EverydayMode } from './everyday';
 import { createLocationUpdates } from './locationUpdates';
 import {
   ALL_SAVED,
@@ -47,6 +48,8 @@ export interface RecordingService {
   pauseTrip(): Promise<void>;
   resumeTrip(): Promise<void>;
   finishTrip(atTs?: number): Promise<number | null>;
+  /** Asks for precise location if need be, and says whether the trip is recording again. */
+  continueTrip(tripId: number): Promise<boolean>;
   setEveryday(mode: EverydayMode): Promise<void>;
   /** Resolves to whether precise location is granted. */
   requestPrecise(): Promise<boolean>;
@@ -180,7 +183,16 @@ export function createRecordingService({
       (await requestPrecise()) ? thenSync(recorder.start()) : null,
     pauseTrip: () => thenSync(recorder.pause()),
     resumeTrip: () => thenSync(recorder.resume()),
-    finishTrip: (atTs) => thenSync(recorder.finish(atTs)),
+    async finishTrip(atTs) {
+      const tripId = await thenSync(recorder.finish(atTs));
+      if (atTs !== undefined) await settleTrips(db);
+      return tripId;
+    },
+    async continueTrip(tripId) {
+      if (!(await requestPrecise())) return false;
+      await thenSync(recorder.continueTrip(tripId));
+      return true;
+    },
     async setEveryday(mode) {
       if (mode === 'on' && !(await requestPrecise())) return;
       await thenSync(recorder.setEveryday(mode));

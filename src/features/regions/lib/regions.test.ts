@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { cutSegments } from '@/entities/footprint/lib/pointWriter';
 import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
-import { cutTripAfter } from '@/entities/footprint/lib/tripFootprint';
 import { createAtlas } from '@/entities/region/lib/atlas';
 import { countBacklog } from '@/entities/region/lib/backlogStore';
 import { isCounted } from '@/entities/region/lib/region';
@@ -72,7 +72,16 @@ test('visits equal a rebuild after any cut', () =>
         ];
         await catchUpRegions(journal.db, atlas);
         const cutTs = START_TS + (which * 1000 + cutS) * 1000;
-        await journal.db.write((tx) => cutTripAfter(tx, tripIds[which], cutTs));
+        await journal.db.write(async (tx) =>
+          cutSegments(
+            tx,
+            await tx.all(
+              `SELECT segmentId, min(p.id) AS fromPointId FROM points p JOIN segments s ON s.id = segmentId
+             WHERE tripId = ? AND ts > ? GROUP BY segmentId`,
+              [tripIds[which], cutTs]
+            )
+          )
+        );
         const { stored, rebuilt } = await storedAndRebuilt(journal.db);
         for (const name of ['regions', 'regionCells', 'tripPlaces'])
           expect(stored[name]).toEqual(rebuilt[name]);

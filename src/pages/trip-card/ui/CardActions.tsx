@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FileDown, Lasso, Scissors, Share, Trash2 } from 'lucide-react-native';
+import {
+  FileDown,
+  Lasso,
+  Play,
+  Scissors,
+  Share,
+  Trash2,
+} from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import type { Trip } from '@/entities/trip/lib/trip';
@@ -7,6 +14,7 @@ import { useExportGpx } from '@/features/export/model/useExportGpx';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MoreMenu } from '@/shared/ui/MoreMenu';
 
+import { useContinueTrip } from '../model/useContinueTrip';
 import { useDeleteTrip } from '../model/useDeleteTrip';
 import { useEditFootprints } from '../model/useEditFootprints';
 
@@ -14,6 +22,7 @@ import { useEditFootprints } from '../model/useEditFootprints';
 export function CardActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const remove = useDeleteTrip(trip, navigation.goBack);
+  const goOn = useContinueTrip(trip.id);
   const edit = useEditFootprints(trip.id);
   const exportGpx = useExportGpx(trip);
   return (
@@ -26,6 +35,7 @@ export function CardActions({ trip }: { trip: Trip }): ReactElement {
       <MoreMenu
         title="This trip"
         items={[
+          goOn !== null && { label: 'Continue this trip', icon: Play, ...goOn },
           {
             label: 'Adjust start and end',
             icon: Scissors,
