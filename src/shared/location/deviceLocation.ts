@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import { type Clock, MINUTE_MS } from '@/shared/time/clock';
+import { type Clock, SECOND_MS } from '@/shared/time/clock';
 
 import type {
   Fix,
@@ -14,7 +14,7 @@ import { updateOptions } from './updateOptions';
 
 /** The system remembers this name across app updates. */
 const TASK_NAME = 'record-location';
-const RECENT_POSITION_MS = 2 * MINUTE_MS;
+const RECENT_POSITION_MS = 15 * SECOND_MS;
 
 let listener: FixListener;
 let announceListener: () => void;

@@ -1,4 +1,4 @@
-import { type Clock, MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
+import { type Clock, SECOND_MS } from '@/shared/time/clock';
 
 import type {
   FixListener,
@@ -6,7 +6,7 @@ import type {
   LocationSource,
 } from './locationSource';
 
-const ONE_POSITION = { maximumAge: MINUTE_MS, timeout: 10 * SECOND_MS };
+const ONE_POSITION = { maximumAge: 15 * SECOND_MS, timeout: 10 * SECOND_MS };
 
 const queryPermission = () =>
   navigator.permissions.query({ name: 'geolocation' });

@@ -1,4 +1,4 @@
-import type { SqlReader, SqlWriter } from '@/shared/db/sql';
+import { firstRow, type SqlReader, type SqlWriter } from '@/shared/db/sql';
 
 /** From Start or Resume to Pause or Finish, or one spell of always-on. Both ends count. */
 export interface Stretch {
@@ -12,10 +12,31 @@ export interface Stretch {
   memory: string;
 }
 
-/** Those that still take fixes: trips' before always-on's, then oldest first. */
-export function readUnsealedStretches(reader: SqlReader): Promise<Stretch[]> {
+const SELECT_UNSEALED =
+  'SELECT * FROM stretches INDEXED BY unsealed_stretches WHERE memory IS NOT NULL';
+
+/** Those that still take fixes, from these times of the phone's if given: trips' before always-on's, then oldest first. */
+export function readUnsealedStretches(
+  reader: SqlReader,
+  fromTs = Number.MIN_SAFE_INTEGER,
+  toTs = Number.MAX_SAFE_INTEGER
+): Promise<Stretch[]> {
   return reader.all(
-    'SELECT * FROM stretches INDEXED BY unsealed_stretches WHERE memory IS NOT NULL ORDER BY tripId IS NULL, id'
+    `${SELECT_UNSEALED} AND (toTs IS NULL OR toTs - clockShiftMs >= ?) AND fromTs - clockShiftMs <= ?
+     ORDER BY tripId IS NULL, id`,
+    [fromTs, toTs]
+  );
+}
+
+/** The open stretch of a trip or, with a null id, of always-on. */
+export function readOpenStretch(
+  reader: SqlReader,
+  tripId: number | null
+): Promise<Stretch | null> {
+  return firstRow(
+    reader,
+    `${SELECT_UNSEALED} AND toTs IS NULL AND tripId IS ?`,
+    [tripId]
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  readOpenStretch,
   saveStretch,
   sealStretches,
 } from '@/entities/footprint/lib/stretchStore';
@@ -11,7 +12,7 @@ import {
   readEveryday,
   updateEverydayStretch,
 } from './everyday';
-import { endStretch, readOpenStretch } from './stretchRecording';
+import { endStretch } from './stretchRecording';
 
 export interface ClockReading {
   nowTs: number;

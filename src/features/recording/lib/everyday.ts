@@ -1,10 +1,13 @@
-import { openStretch } from '@/entities/footprint/lib/stretchStore';
+import {
+  openStretch,
+  readOpenStretch,
+} from '@/entities/footprint/lib/stretchStore';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import { HOUR_MS } from '@/shared/time/clock';
 
-import { endStretch, readOpenStretch } from './stretchRecording';
+import { endStretch } from './stretchRecording';
 
 export const EVERYDAY_TOPIC = 'everyday';
 export const PAUSE_MS = HOUR_MS;

@@ -3,6 +3,7 @@ import type { Database, Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 import type { Clock } from '@/shared/time/clock';
 
+import { BELIEVED_PLACE_TOPIC } from './believedPlace';
 import {
   isStepInTrip,
   readLastClockReading,
@@ -125,6 +126,7 @@ export function createInbox(db: Database, clock: Clock): Inbox {
           for (const run of inTimeOrder(fixes, knownMs))
             await recordFixes(tx, run);
           if (fixes.length > 0) await summariseAhead(tx);
+          tx.changed(BELIEVED_PLACE_TOPIC);
           return work({ tx, toClockTs });
         },
         // A tap is flushed. A flush for each batch of fixes would keep the disk awake all day.

@@ -1,9 +1,8 @@
-import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import { HOUR_MS, MINUTE_MS } from '@/shared/time/clock';
 
-import { readOpenStretch } from './stretchRecording';
+import { readRunningStretch } from './stretchRecording';
 
 export const INTERRUPTION_TOPIC = 'interruption';
 
@@ -29,13 +28,12 @@ export async function noteInterruption(
   lastReadTs: number,
   nowTs: number
 ): Promise<void> {
-  const trip = await readOpenTrip(tx);
-  const tripId = trip?.state === 'recording' ? trip.id : null;
-  const stretch = await readOpenStretch(tx, tripId);
+  const stretch = await readRunningStretch(tx);
   if (!stretch) return;
   const fromTs = Math.max(lastReadTs, stretch.fromTs - stretch.clockShiftMs);
   const lostMs = nowTs - fromTs;
-  if (lostMs < WORTH_TELLING_MS[tripId === null ? 'everyday' : 'trip']) return;
+  if (lostMs < WORTH_TELLING_MS[stretch.tripId === null ? 'everyday' : 'trip'])
+    return;
   await tx.run(
     `INSERT INTO interruption VALUES (1, ?, ?)
      ON CONFLICT DO UPDATE SET lostMs = lostMs + excluded.lostMs`,

@@ -1,10 +1,12 @@
 import {
+  readOpenStretch,
   readUnsealedStretches,
   type Stretch,
 } from '@/entities/footprint/lib/stretchStore';
 import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
-import { readTrip } from '@/entities/trip/lib/tripStore';
+import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
+import type { SqlReader } from '@/shared/db/sql';
 import type { Fix } from '@/shared/location/locationSource';
 
 import { advanceStretch } from './fixWindows';
@@ -15,7 +17,12 @@ export async function recordFixes(
   fixes: readonly Fix[]
 ): Promise<void> {
   let unclaimed = [...fixes].sort((a, b) => a.ts - b.ts);
-  for (const stretch of await readUnsealedStretches(tx)) {
+  const [oldest, newest] = [unclaimed.at(0), unclaimed.at(-1)];
+  for (const stretch of await readUnsealedStretches(
+    tx,
+    oldest?.ts,
+    newest?.ts
+  )) {
     const { fromTs, toTs, clockShiftMs, tripId } = stretch;
     const belongs = ({ ts }: Fix) =>
       ts + clockShiftMs >= fromTs && ts + clockShiftMs <= (toTs ?? Infinity);
@@ -35,13 +42,12 @@ export async function recordFixes(
   }
 }
 
-export async function readOpenStretch(
-  tx: Transaction,
-  tripId: number | null
-): Promise<Stretch | undefined> {
-  return (await readUnsealedStretches(tx)).find(
-    (stretch) => stretch.tripId === tripId && stretch.toTs === null
-  );
+/** The recording trip's, or else always-on's. */
+export async function readRunningStretch(
+  reader: SqlReader
+): Promise<Stretch | null> {
+  const trip = await readOpenTrip(reader);
+  return readOpenStretch(reader, trip?.state === 'recording' ? trip.id : null);
 }
 
 /** Ends the open stretch of a trip or, with a null id, of always-on. */

@@ -38,8 +38,7 @@ export function LiveMap({
   const drawn = useTripPath(tripId);
   const { position, lastPlace } = useWhereabouts();
   const map = useRef<MapHandle>(null);
-  // The route's end comes first, so that a stray fix never drags the map away.
-  const here = drawn?.path.last ?? position;
+  const here = position ?? drawn?.path.last;
   const [lat, lon] = [here?.lat, here?.lon];
 
   useEffect(() => {
@@ -59,7 +58,10 @@ export function LiveMap({
     >
       <FogLayer />
       <PathLines drawn={drawn} />
-      <RouteMarks start={lonLat(drawn?.path.first)} position={lonLat(here)} />
+      <RouteMarks
+        start={lonLat(drawn?.path.first)}
+        position={lonLat(position)}
+      />
     </MapView>
   );
 }
