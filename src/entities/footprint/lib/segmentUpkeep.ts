@@ -28,12 +28,16 @@ export async function retimeSegments(
   if (segmentIds.length === 0) return;
   const endPointTs = (order: string) =>
     `(SELECT ts FROM points WHERE segmentId = segments.id AND accepted = 1 ORDER BY id ${order} LIMIT 1)`;
-  await tx.run(
-    `UPDATE segments
-     SET startTs = coalesce(${endPointTs('ASC')}, startTs), endTs = coalesce(${endPointTs('DESC')}, endTs)
-     WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(segmentIds)]
-  );
+  // Apart and only on a change, because SQLite rewrites the index pages of any column that is set.
+  for (const [column, order] of [
+    ['startTs', 'ASC'],
+    ['endTs', 'DESC'],
+  ])
+    await tx.run(
+      `UPDATE segments SET ${column} = ${endPointTs(order)}
+       WHERE id IN (SELECT value FROM json_each(?)) AND ${column} != ${endPointTs(order)}`,
+      [JSON.stringify(segmentIds)]
+    );
 }
 
 /** Makes a segment's stamps around a point id match its points, and gives the old ones. */
