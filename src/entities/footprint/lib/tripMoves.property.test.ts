@@ -1,72 +1,27 @@
 import * as fc from 'fast-check';
 
+import { durationMs } from '@/entities/trip/lib/trip';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
-import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
-import { readTracks } from '@/features/import/lib/readTracks';
-import { fixAt, unrulyFixes } from '@tools/support/fixes';
+import { readDay } from '@/features/editing/lib/days';
+import { deleteSelected } from '@/features/editing/lib/edits';
+import { finishEdits, saveDraft } from '@/features/editing/lib/editWriter';
+import { measureSpan, newTripOf } from '@/features/trip-span/lib/choice';
+import { surveyDay, surveyTrip } from '@/features/trip-span/lib/scopes';
+import { DAY_MS } from '@/shared/time/clock';
+import { START_TS, walkEast } from '@tools/support/fixes';
+import { days, play, shares } from '@tools/support/livedDays';
 import { storedAndRebuilt } from '@tools/support/rebuild';
-import { openJournal } from '@tools/support/testJournal';
-import { fileOf, gpxOf } from '@tools/support/trackFiles';
 import { adjust, make, readCard, readGround } from '@tools/support/tripSpans';
 
 import { deleteTrip, removeDroppedSegments } from './tripDeletion';
 import { settleTrips } from './tripMoves';
-import { spanOf } from './tripSpan';
-
-/** Laps over the line between Kansas and Missouri, long enough to fill several blocks of ids. */
-const laps = fc.integer({ min: 50, max: 700 }).map((count) =>
-  Array.from({ length: count }, (_, at) =>
-    fixAt(at * 8, 500 * Math.sin(at / 12), 300 * Math.cos(at / 17), {
-      lat: 39.05,
-      lon: -94.607,
-    })
-  )
-);
-const shares = (count) =>
-  fc
-    .array(fc.nat(100), { minLength: count, maxLength: count })
-    .map((all) => all.map((share) => share / 100).sort((a, b) => a - b));
-const days = fc.record({
-  fixes: fc.oneof(unrulyFixes, laps),
-  taps: shares(4),
-  isOn: fc.boolean(),
-  resumes: fc.boolean(),
-});
-
-/** A trip with a pause, perhaps amid always-on, and an import of the very same way and times. */
-async function play({ fixes, taps, isOn, resumes }) {
-  const journal = await openJournal();
-  const [firstTs, lastTs] = [fixes[0].ts, fixes.at(-1).ts];
-  const tsAt = (share) => Math.round(firstTs + share * (lastTs - firstTs));
-  await journal.at(firstTs).setEveryday(isOn ? 'on' : 'off');
-  let [left, tripId] = [fixes, 0];
-  for (const [at, tap] of ['start', 'pause', 'resume', 'finish'].entries()) {
-    const tapTs = tsAt(taps[at]);
-    await journal.deliver(left.filter(({ ts }) => ts < tapTs));
-    left = left.filter(({ ts }) => ts >= tapTs);
-    if (tap !== 'resume' || resumes)
-      tripId = (await journal.at(tapTs)[tap]()) ?? tripId;
-  }
-  await journal.deliver(left);
-  await journal.at(lastTs + 1).setEveryday('off');
-  const tracks = await readTracks(fileOf(gpxOf(fixes.slice(0, 40))));
-  await storeTracks(journal.db, tracks, { importedAt: 0, joinsGaps: false });
-  await settleImports(journal.db);
-  await settleTrips(journal.db);
-  const spanOfShares = ([from, to]) => ({ fromTs: tsAt(from), toTs: tsAt(to) });
-  return { journal, db: journal.db, tripId, spanOfShares };
-}
+import { canContinue } from './tripReopening';
+import { makeTrip, offerSegments, spanOf } from './tripSpan';
 
 const readRows = (db, clause) =>
   db.read((reader) =>
     reader.all(
       `SELECT p.id FROM points p JOIN segments s ON s.id = segmentId WHERE ${clause} ORDER BY p.id`
-    )
-  );
-const readImported = (db) =>
-  db.read((reader) =>
-    reader.all(
-      `SELECT * FROM segments s JOIN points p ON s.id = segmentId WHERE importId`
     )
   );
 
@@ -115,34 +70,112 @@ test(
   60_000
 );
 
+const within = ({ range: { fromTs, toTs } }, shares) => {
+  const [from, to] = shares.map((share) =>
+    Math.round(fromTs + share * (toTs - fromTs))
+  );
+  return { fromTs: from, toTs: to };
+};
+
+async function expectAsPreviewed(db, tripId, survey, span) {
+  const { trip } = await readCard(db, tripId);
+  expect(measureSpan(survey, span)).toMatchObject({
+    distanceM: trip.distanceM,
+    durationMs: durationMs(trip),
+  });
+}
+
+/** What a user can do, each to one of the cards and with a pair of shares. */
+const CHANGES = {
+  async adjust({ db }, trip, shares) {
+    const survey = await surveyTrip(db, trip.id);
+    const span = within(survey, shares);
+    await adjust(db, trip.id, span);
+    await expectAsPreviewed(db, trip.id, survey, span);
+  },
+  async make({ db }, _, shares) {
+    const survey = await surveyDay(db, {
+      fromTs: START_TS,
+      toTs: START_TS + DAY_MS,
+    });
+    if (!survey) return;
+    const span = within(survey, shares);
+    const { tripId } = await db.write((tx) =>
+      makeTrip(tx, newTripOf(survey, span))
+    );
+    await settleTrips(db);
+    await expectAsPreviewed(db, tripId, survey, span);
+  },
+  async continue(journal, trip) {
+    if (!(await journal.db.read((reader) => canContinue(reader, trip.id))))
+      return;
+    const fromS = Math.ceil((journal.clock.ts - START_TS) / 1000) + 60;
+    await journal.at(START_TS + fromS * 1000).continueTrip(trip.id);
+    await journal.deliver(walkEast(fromS, fromS + 100));
+    await journal.recorder.finish();
+  },
+  delete: ({ db }, trip) => remove(db, trip.id),
+  async addImportAsTrip({ db }) {
+    await db.write(async (tx) => {
+      const segments = await tx.all(
+        'SELECT * FROM segments WHERE importId ORDER BY startTs'
+      );
+      const { stretchIds } = await makeTrip(tx, {
+        origin: 'imported',
+        title: null,
+        stretches: [
+          { fromTs: segments[0].startTs, toTs: segments.at(-1).endTs },
+        ],
+        startUtcOffsetMin: 0,
+        endUtcOffsetMin: 0,
+      });
+      await offerSegments(
+        tx,
+        stretchIds[0],
+        segments.map(({ id }) => id)
+      );
+    });
+    await settleTrips(db);
+  },
+  async edit({ db, clock }, trip, [share]) {
+    const { pieces } = await readDay(db, trip.startTs, clock);
+    const piece = pieces.find(({ origin }) => origin.source === 'trip');
+    if (!piece) return;
+    const point = piece.points[Math.round(share * (piece.points.length - 1))];
+    await db.write((tx) =>
+      saveDraft(tx, pieces, deleteSelected(pieces, new Map([[piece, [point]]])))
+    );
+    await finishEdits(db);
+  },
+};
+
 const changes = fc.array(
   fc.record({
-    kind: fc.constantFrom('adjust', 'adjust', 'make', 'make', 'delete'),
+    kind: fc.constantFrom('adjust', 'adjust', 'make', ...Object.keys(CHANGES)),
     which: fc.nat(),
     span: shares(2),
   }),
-  { minLength: 1, maxLength: 6, size: 'max' }
+  { minLength: 1, maxLength: 8, size: 'max' }
 );
 
 test(
-  'after any mix of changes, all that is derived equals a rebuild, and other sources are whole',
+  'after any mix of changes, cards are as previewed, all equals a rebuild, and other sources are whole',
   () =>
     fc.assert(
       fc.asyncProperty(days, changes, async (day, all) => {
-        const { db, spanOfShares } = await play(day);
-        const imported = await readImported(db);
+        const { journal, db } = await play(day);
+        const imported = await readRows(db, `source = 'import' AND importId`);
         const alwaysOn = await readRows(db, `source = 'everyday'`);
         for (const { kind, which, span } of all) {
           const trips = await db.read((reader) => readFinishedTrips(reader));
           const trip = trips[which % trips.length];
-          if (kind === 'make' || !trip) await make(db, spanOfShares(span));
-          else if (kind === 'adjust')
-            await adjust(db, trip.id, spanOfShares(span));
-          else await remove(db, trip.id);
+          await CHANGES[trip ? kind : 'make'](journal, trip, span);
         }
         const { stored, rebuilt } = await storedAndRebuilt(db);
         expect(stored).toEqual(rebuilt);
-        expect(await readImported(db)).toEqual(imported);
+        expect(await readRows(db, `source = 'import' AND importId`)).toEqual(
+          imported
+        );
         const left = new Set(
           (await readRows(db, `source = 'everyday'`)).map(({ id }) => id)
         );
