@@ -162,7 +162,7 @@ test('at twice the text size, no word is broken or cut off', async ({
   await review('settings');
   for (const [name, sign] of [
     ['Edit Footprints', /segment/],
-    ['Import Footprints', 'Choose a file'],
+    ['Import Footprints', 'Choose files'],
     ['Backup & Storage', 'Back up now'],
   ]) {
     await button(page, name).click();

@@ -82,8 +82,8 @@ for (const history of ['day', 'decade']) {
       () => chooseFile(page, 'spiral.gpx', gpxOf(spiral)),
       figure(page, 'Points')
     );
-    await time('importMs', tapping('Import'), button(page, 'Done'));
-    await button(page, 'Done').click();
+    await time('importMs', tapping('Import'), button(page, 'Import more'));
+    await button(page, 'Back').click();
 
     await openTab(page, 'Trips');
     await page.getByTestId('trip-list-card').first().click();

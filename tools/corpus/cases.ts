@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 
-import ngeohash from 'ngeohash';
-
 import { durationMs } from '@/entities/trip/lib/trip';
-import { haversineM, type LatLon } from '@/shared/geo/sphere';
+import type { LatLon } from '@/shared/geo/sphere';
 import { traceFile } from '@tools/trace/traceFile';
 
+import { assertClear, assertFogged } from './fogChecks';
 import { readJson, type Suite } from './suite';
 
 interface Expected {
@@ -25,9 +24,8 @@ const madeUpLogs =
     readJson<Expected[]>(`${folder}/${set}/expected.json`).map((expected) => ({
       name: `${set}/${expected.file}`,
       async run() {
-        const { trip, points, cells } = await traceFile(
-          `${folder}/${set}/${expected.file}`
-        );
+        const trace = await traceFile(`${folder}/${set}/${expected.file}`);
+        const { trip, points, cells } = trace;
         assert(trip);
         const accepted = points.filter((point) => point.accepted);
         const counts = {
@@ -51,25 +49,8 @@ const madeUpLogs =
             `distance is ${trip.distanceM} m`
           );
         }
-        if (stayFogged) {
-          const cellCentres = cells
-            .map((cell) => ngeohash.decode(cell))
-            .map(({ latitude, longitude }) => ({
-              lat: latitude,
-              lon: longitude,
-            }));
-          const inside = (place: LatLon) =>
-            haversineM(place, stayFogged) <= stayFogged.radiusM;
-          assert(
-            ![...accepted, ...cellCentres].some(inside),
-            'fog cleared where it should stay'
-          );
-        }
-        if (clearAt)
-          assert(
-            cells.includes(ngeohash.encode(clearAt.lat, clearAt.lon, 8)),
-            'fog stayed where it should clear'
-          );
+        if (stayFogged) assertFogged(trace, stayFogged);
+        if (clearAt) assertClear(trace, clearAt);
       },
     }));
 

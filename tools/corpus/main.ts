@@ -5,6 +5,7 @@ import { media } from './media';
 import { outings } from './outings';
 import { places } from './places';
 import { released } from './released';
+import { reported } from './reported';
 import { resting } from './resting';
 import type { Suite } from './suite';
 import { tracks } from './tracks';
@@ -17,6 +18,7 @@ const SUITES: Suite[] = [
   outings,
   places,
   tracks,
+  reported,
   media,
   released,
   resting,

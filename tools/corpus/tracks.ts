@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 
-import type { Point } from '@/entities/footprint/lib/footprint';
-import { openJournal } from '@tools/support/testJournal';
-import { importFile } from '@tools/trace/traceFile';
+import { describeFigures } from '@/entities/trip/lib/figureText';
+import { durationMs } from '@/entities/trip/lib/trip';
+import { documentsOf } from '@/features/import/lib/reading/documents';
+import { readDocument } from '@/features/import/lib/reading/readDocument';
+import { FIELDS, TS } from '@/features/import/lib/reading/trackPoints';
+import { NO_TIME } from '@/features/import/lib/reading/values';
+import { createPace } from '@/shared/time/pace';
+import { withTrackFile } from '@tools/trace/importFile';
+import type { TracedTrip } from '@tools/trace/readTrace';
+import { traceFile } from '@tools/trace/traceFile';
 
+import { referenceCards } from './referenceCards';
 import { readJson, type Suite } from './suite';
 
 interface Expected {
@@ -16,32 +25,61 @@ interface Expected {
   bbox: [west: number, south: number, east: number, north: number];
 }
 
-const IMPORTED_AT = Date.UTC(2100, 0);
 const BBOX_TOLERANCE_DEGREES = 1e-6;
+const DISTANCE_TOLERANCE_M = 0.5;
+const FORMATS = { units: 'metric', locale: 'en-GB' } as const;
+
+/** The file's own point times, before any is filled in. */
+function readOwnTimes(path: string): Promise<number[]> {
+  const job = { pace: createPace(), onProgress() {}, onOtherFormat() {} };
+  return withTrackFile(path, async (file) => {
+    const times: number[] = [];
+    for await (const { slices } of documentsOf(file, job)) {
+      const { points } = await readDocument(slices, job.pace);
+      points.slice(0, points.count).forEach((value, at) => {
+        if (at % FIELDS === TS && value !== NO_TIME) times.push(value);
+      });
+    }
+    return times;
+  });
+}
+
+function checkCards(path: string, trips: TracedTrip[]): void {
+  const cards = referenceCards(readFileSync(path));
+  assert.deepEqual(
+    trips.map((trip) => ({
+      title: trip.title,
+      startTs: trip.startTs,
+      endTs: trip.endTs,
+      durationMs: durationMs(trip),
+    })),
+    cards.map(({ distanceM: _, ...card }) => card)
+  );
+  for (const [index, trip] of trips.entries()) {
+    const { distanceM } = cards[index];
+    assert(
+      Math.abs(trip.distanceM - distanceM) <= DISTANCE_TOLERANCE_M,
+      `${trip.distanceM} m, not ${distanceM} m`
+    );
+    assert.equal(describeFigures(trip, trip.timeline, FORMATS).caveat, null);
+  }
+}
 
 export const tracks: Suite = (folder) =>
   readJson<Expected[]>(`${folder}/tracks/expected.json`).map((expected) => ({
     name: `tracks/${expected.file}`,
     async run() {
-      const { db } = await openJournal();
-      const importing = importFile(
-        db,
-        `${folder}/tracks/${expected.file}`,
-        IMPORTED_AT
-      );
+      const path = `${folder}/tracks/${expected.file}`;
       if (expected.error)
-        return assert.rejects(importing, { message: expected.error });
+        return assert.rejects(traceFile(path), { message: expected.error });
 
-      await importing;
-      const points = await db.read((reader) =>
-        reader.all<Point>('SELECT * FROM points ORDER BY id')
-      );
-      const timed = points.filter(({ ts }) => ts !== IMPORTED_AT);
+      const { points, trips } = await traceFile(path);
+      const times = await readOwnTimes(path);
       assert.deepEqual(
         [
           points.length,
-          timed.length,
-          timed.length > 0 ? new Date(timed[0].ts).toISOString() : null,
+          times.length,
+          times.length > 0 ? new Date(times[0]).toISOString() : null,
         ],
         [expected.points, expected.timedPoints, expected.firstTs]
       );
@@ -58,5 +96,6 @@ export const tracks: Suite = (folder) =>
         ),
         `bbox is ${bbox}`
       );
+      checkCards(path, trips);
     },
   }));

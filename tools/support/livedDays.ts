@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
 import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
-import { readTracks } from '@/features/import/lib/readTracks';
 
 import { fixAt, unrulyFixes } from './fixes';
+import { importFiles } from './importing';
 import { openJournal } from './testJournal';
 import { fileOf, gpxOf } from './trackFiles';
 
@@ -53,9 +52,13 @@ export async function play({
   }
   await journal.deliver(left);
   await journal.at(lastTs + 1).setEveryday('off');
-  const tracks = await readTracks(fileOf(gpxOf(fixes.slice(0, 40))));
-  await storeTracks(journal.db, tracks, { importedAt: 0, joinsGaps: false });
-  await settleImports(journal.db);
+  await importFiles(
+    journal.db,
+    [fileOf(gpxOf(fixes.slice(0, 40)))],
+    0,
+    { addsTrips: false },
+    'all'
+  );
   await settleTrips(journal.db);
   const spanOfShares = ([from, to]: number[]) => ({
     fromTs: tsAt(from),

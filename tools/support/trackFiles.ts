@@ -1,11 +1,16 @@
-import type { TrackFile } from '@/features/import/lib/reading/fileSlices';
+import { strToU8, zipSync, type ZipOptions } from 'fflate';
+
+import type { TrackFile } from '@/features/import/lib/reading/trackFile';
 import type { LatLon } from '@/shared/geo/sphere';
 
-export function fileOf(
-  content: string | Uint8Array,
-  name = 'a.gpx'
-): TrackFile {
-  const bytes = typeof content === 'string' ? Buffer.from(content) : content;
+type Content = string | Uint8Array;
+type Line = (LatLon & { ts?: number })[];
+
+const bytesOf = (content: Content): Uint8Array =>
+  typeof content === 'string' ? strToU8(content) : content;
+
+export function fileOf(content: Content, name = 'a.gpx'): TrackFile {
+  const bytes = bytesOf(content);
   return {
     name,
     sizeBytes: bytes.length,
@@ -13,8 +18,19 @@ export function fileOf(
   };
 }
 
+export function zipOf(
+  files: Record<string, Content>,
+  options?: ZipOptions
+): Uint8Array {
+  const entries = Object.entries(files).map(([path, content]) => [
+    path,
+    bytesOf(content),
+  ]);
+  return zipSync(Object.fromEntries(entries), options);
+}
+
 /** One track, with a `trkseg` for each list. */
-export function gpxOf(...lines: (LatLon & { ts?: number })[][]): string {
+export function namedGpxOf(name: string, ...lines: Line[]): string {
   const segments = lines.map((line) => {
     const points = line.map(({ lat, lon, ts }) => {
       const time =
@@ -23,5 +39,8 @@ export function gpxOf(...lines: (LatLon & { ts?: number })[][]): string {
     });
     return `<trkseg>${points.join('\n')}</trkseg>`;
   });
-  return `<gpx><trk><name>Morning walk</name>${segments.join('')}</trk></gpx>`;
+  return `<gpx><trk><name>${name}</name>${segments.join('')}</trk></gpx>`;
 }
+
+export const gpxOf = (...lines: Line[]): string =>
+  namedGpxOf('Morning walk', ...lines);

@@ -54,13 +54,16 @@ function cardLines(trip: TracedTrip): (string | null)[] {
 
 function asCard(
   file: string,
-  { trips, points, cells, regions }: Trace
+  { trips, points, cells, regions, problems = [] }: Trace
 ): string {
   const acceptedCount = points.filter(({ accepted }) => accepted).length;
   const lines = [
     ...trips.flatMap(cardLines),
     `${acceptedCount} points accepted, ${points.length - acceptedCount} rejected, ${cells.length} cells cleared`,
     regions.map(({ name }) => name).join(', '),
+    ...problems.map(
+      ({ name, title, detail }) => `${name}: ${title}. ${detail}`
+    ),
   ];
   return [file, ...lines.filter(Boolean)].join('\n  ');
 }
@@ -82,9 +85,9 @@ async function main(): Promise<void> {
           (values.json ? asJson : asCard)(file, await traceFile(path))
         );
     } catch (cause) {
-      const error = (cause as Error).message;
-      if (values.json) console.log(JSON.stringify({ file, error }));
-      else console.error(`${file}: ${error}`);
+      const { message: error, detail } = cause as Error & { detail?: string };
+      if (values.json) console.log(JSON.stringify({ file, error, detail }));
+      else console.error(`${file}: ${error}${detail ? `. ${detail}` : ''}`);
       process.exitCode = 1;
     }
   }

@@ -6,6 +6,7 @@ import type { Timeline } from '@/entities/trip/lib/timeline';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
+import type { Problem } from '@/features/import/lib/preview';
 import type { SqlReader } from '@/shared/db/sql';
 
 export type TracedTrip = Trip & { timeline: Timeline };
@@ -20,6 +21,8 @@ export interface Trace {
   })[];
   cells: string[];
   regions: Pick<Region, 'id' | 'level' | 'name'>[];
+  /** The files in an archive that could not be read. */
+  problems?: Problem[];
 }
 
 export async function readEveryFinishedTrip(

@@ -1,12 +1,11 @@
-import { readFileSync, statSync } from 'node:fs';
-import { open } from 'node:fs/promises';
-import { basename, extname, join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { extname, join } from 'node:path';
 
 import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
 import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { discardStagedImports } from '@/features/import/lib/importStore';
-import { settleImports, storeTracks } from '@/features/import/lib/importTracks';
-import { readTracks, type TrackSet } from '@/features/import/lib/readTracks';
+import type { Problem } from '@/features/import/lib/preview';
+import { settleImports } from '@/features/import/lib/settleImports';
+import { discardStagedImports } from '@/features/import/lib/storing/importStore';
 import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import type { Database } from '@/shared/db/database';
 import { atlas } from '@tools/support/boundaryFiles';
@@ -15,34 +14,12 @@ import { openJournal } from '@tools/support/testJournal';
 
 import { copyDatabase } from './databaseCopy';
 import { parseFixLog } from './fixLog';
+import { importFile } from './importFile';
 import { playLog } from './playLog';
 import { readTrace, type Trace } from './readTrace';
 
 const FIX_LOG_EXTENSIONS = ['.csv', '.tsv', '.txt', '.log', ''];
 const DATABASE_EXTENSIONS = ['.db', '.sqlite', '.sqlite3'];
-
-export async function readTrackFile(path: string): Promise<TrackSet> {
-  const handle = await open(path);
-  return readTracks({
-    name: basename(path),
-    sizeBytes: statSync(path).size,
-    read: async (offset, length) =>
-      (await handle.read(Buffer.alloc(length), 0, length, offset)).buffer,
-  }).finally(() => handle.close());
-}
-
-/** What the Import screen does, with its switch off. */
-export async function importFile(
-  db: Database,
-  path: string,
-  importedAt: number
-): Promise<void> {
-  await storeTracks(db, await readTrackFile(path), {
-    importedAt,
-    joinsGaps: false,
-  });
-  await settleImports(db);
-}
 
 /** What the app does behind its first screen. */
 export async function finishLaunchWork(db: Database): Promise<void> {
@@ -62,7 +39,7 @@ function kindOf(path: string): 'log' | 'database' | 'tracks' {
 /** Runs a file through the app's own code into a database that lasts as long as `work` does. */
 export async function withFileLoaded<T>(
   path: string,
-  work: (db: Database) => Promise<T>,
+  work: (db: Database, problems: Problem[]) => Promise<T>,
   importedAt = Date.now()
 ): Promise<T> {
   const kind = kindOf(path);
@@ -73,9 +50,10 @@ export async function withFileLoaded<T>(
     try {
       if (kind === 'log')
         await playLog(journal, parseFixLog(readFileSync(path)));
-      if (kind === 'tracks') await importFile(journal.db, path, importedAt);
+      const problems =
+        kind === 'tracks' ? await importFile(journal.db, path, importedAt) : [];
       await finishLaunchWork(journal.db);
-      return await work(journal.db);
+      return await work(journal.db, problems);
     } finally {
       await journal.db.close();
     }
@@ -88,7 +66,10 @@ export async function traceFile(
 ): Promise<Trace> {
   const trace = await withFileLoaded(
     path,
-    (db) => db.read(readTrace),
+    async (db, problems) => ({
+      ...(await db.read(readTrace)),
+      ...(problems.length > 0 && { problems }),
+    }),
     importedAt
   );
   if (kindOf(path) !== 'log') return trace;

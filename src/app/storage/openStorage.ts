@@ -13,6 +13,7 @@ import { timelines } from './migrations/008-timelines';
 import { recorderState } from './migrations/009-recorder-state';
 import { tripSpans } from './migrations/010-trip-spans';
 import { summaryDrafts } from './migrations/011-summary-drafts';
+import { importCards } from './migrations/012-import-cards';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS = [
@@ -27,6 +28,7 @@ export const MIGRATIONS = [
   recorderState,
   tripSpans,
   summaryDrafts,
+  importCards,
 ];
 
 export async function openStorage(connection: Connection): Promise<Database> {

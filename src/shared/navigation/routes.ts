@@ -1,8 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Bounds } from '@/shared/geo/sphere';
+
 export type TabRoutes = {
-  Map: undefined;
+  /** With bounds, it shows them in place of the user's position. */
+  Map: { bounds: Bounds } | undefined;
   Trips: undefined;
   Footprints: undefined;
   Settings: undefined;

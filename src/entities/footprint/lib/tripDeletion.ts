@@ -1,9 +1,10 @@
+import { clearingEffort, STEP_EFFORT } from '@/entities/fog/lib/storing/effort';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
 import type { Database, Transaction } from '@/shared/db/database';
 import { createPace } from '@/shared/time/pace';
 
-import { FOOTPRINTS_TOPIC } from './footprint';
+import { FOOTPRINTS_TOPIC, type Point } from './footprint';
 import { cutSegments, type Cut } from './pointWriter';
 import { giveBackSegments } from './segmentOwners';
 
@@ -50,20 +51,43 @@ export async function dropSegments(
     params
   );
   tx.changed(FOOTPRINTS_TOPIC);
-  await removeStep(tx);
+  await removeDroppedStep(tx);
+}
+
+/** A dropped segment with no points left has a row with no id. */
+type Tail = Pick<Point, 'segmentId' | 'lat' | 'lon' | 'accepted'> & {
+  id: number | null;
+};
+
+/** As many of these points, newest first, as bring their fog back in one short step. */
+function cutsOf(tails: Tail[]): Cut[] {
+  const cuts: Cut[] = [];
+  let effort = 0;
+  for (const [index, point] of tails.entries()) {
+    const { segmentId, id, accepted } = point;
+    if (segmentId !== cuts.at(-1)?.segmentId) {
+      if (cuts.length === SEGMENTS_PER_STEP) break;
+      cuts.push({ segmentId, fromPointId: 0 });
+    }
+    if (id !== null)
+      cuts.at(-1)![accepted ? 'fromPointId' : 'rejectedFromId'] = id;
+    if (!accepted) continue;
+    const before = tails[index + 1];
+    const hasLine = before?.accepted && before.segmentId === segmentId;
+    effort += clearingEffort(hasLine ? before : null, point);
+    if (effort >= STEP_EFFORT) break;
+  }
+  return cuts;
 }
 
 /** Takes dropped segments' points from the end, accepted ones first. It says whether it found any. */
-async function removeStep(tx: Transaction): Promise<boolean> {
-  const cuts = await tx.all<Cut>(
-    `SELECT segmentId,
-       coalesce(min(id) FILTER (WHERE accepted), 0) AS fromPointId,
-       min(id) FILTER (WHERE NOT accepted) AS rejectedFromId
-     FROM (
-       SELECT d.segmentId, p.id, p.accepted
+export async function removeDroppedStep(tx: Transaction): Promise<boolean> {
+  const cuts = cutsOf(
+    await tx.all<Tail>(
+      `SELECT d.segmentId, p.id, p.accepted, p.lat, p.lon
        FROM dropped_segments d LEFT JOIN points p ON p.segmentId = d.segmentId
-       ORDER BY d.segmentId DESC, p.accepted DESC, p.id DESC LIMIT ${POINTS_PER_STEP})
-     GROUP BY segmentId ORDER BY segmentId DESC LIMIT ${SEGMENTS_PER_STEP}`
+       ORDER BY d.segmentId DESC, p.accepted DESC, p.id DESC LIMIT ${POINTS_PER_STEP}`
+    )
   );
   if (cuts.length === 0) return false;
   await cutSegments(tx, cuts);
@@ -74,5 +98,5 @@ async function removeStep(tx: Transaction): Promise<boolean> {
 /** In short transactions, so that a kill loses nothing and the next launch goes on. */
 export async function removeDroppedSegments(db: Database): Promise<void> {
   const pace = createPace();
-  while (await db.write(removeStep)) await pace();
+  while (await db.write(removeDroppedStep)) await pace();
 }

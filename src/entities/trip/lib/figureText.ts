@@ -38,7 +38,11 @@ export function describeFigures(
   );
   const movingMs = totalOf(timeline.parts, 'leg').durationMs;
   const stoppedMs = totalOf(timeline.parts, 'stop').durationMs;
-  const caveats = [...lineCaveats(trip, timeline, formats), signalCaveat(trip)];
+  // How often another app logged says nothing of its GPS.
+  const caveats =
+    trip.origin === 'imported'
+      ? []
+      : [...lineCaveats(trip, timeline, formats), signalCaveat(trip)];
   return {
     speedLabel: speed.label,
     speed: speed.text,

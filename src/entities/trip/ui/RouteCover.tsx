@@ -17,12 +17,15 @@ const CLEARING = { widths: [44, 39, 34, 30, 26, 22, 18], opacityStep: 0.05 };
 export function RouteCover({
   pieces,
   position,
+  marksEnds = true,
 }: {
   pieces: RoutePiece[];
   position?: LonLat;
+  /** False for several routes at once. */
+  marksEnds?: boolean;
 }): ReactElement {
   const sketch = useMemo(() => sketchRoute(pieces, BOX), [pieces]);
-  const marks = { ...endsOf(pieces), position };
+  const marks = { ...(marksEnds && endsOf(pieces)), position };
   return (
     <View className="absolute inset-0 items-center justify-center gap-2 bg-ground">
       <View

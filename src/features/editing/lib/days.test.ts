@@ -1,6 +1,4 @@
-import { StagedLink, stageBatch } from '@/features/import/lib/importBatches';
-import { beginImport, publishImport } from '@/features/import/lib/importStore';
-import { advanceImports } from '@/features/import/lib/importWriter';
+import { appendPoints } from '@/entities/footprint/lib/pointWriter';
 import { DAY_MS, HOUR_MS } from '@/shared/time/clock';
 import { HOME, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
@@ -11,25 +9,24 @@ import { ALL_TIME, periodAt, readDay, readTimesWithin } from './days';
 async function journalOf(...lines: number[][]) {
   const journal = await openJournal();
   journal.clock.ts = START_TS;
-  await journal.db.write(async (tx) => {
-    const importId = await beginImport(tx, {
-      fileName: 'a.gpx',
-      format: 'gpx',
-      fingerprint: '',
-      importedAt: START_TS,
-      pointCount: lines.flat().length,
-    });
-    const points = lines.flatMap((times) =>
-      times.map((ts, at) => ({
-        ...HOME,
-        ts,
-        link: at ? StagedLink.line : StagedLink.none,
-      }))
-    );
-    await stageBatch(tx, importId, points);
-    await publishImport(tx, importId);
-    await advanceImports(tx);
-  });
+  const segment = {
+    source: 'import',
+    tripId: null,
+    importId: null,
+    stretchId: null,
+    edited: 0,
+  } as const;
+  const additions = lines.map((times) => ({
+    segment,
+    points: times.map((ts) => ({
+      ...HOME,
+      ts,
+      accuracyM: null,
+      speedMps: null,
+      accepted: 1 as const,
+    })),
+  }));
+  await journal.db.write((tx) => appendPoints(tx, additions));
   return journal;
 }
 

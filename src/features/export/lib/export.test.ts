@@ -20,7 +20,7 @@ import { withTemporaryFolder } from '@tools/support/temporaryFolder';
 import { openJournal, type Journal } from '@tools/support/testJournal';
 import { gpxOf } from '@tools/support/trackFiles';
 import { readTrace } from '@tools/trace/readTrace';
-import { importFile } from '@tools/trace/traceFile';
+import { importFile } from '@tools/trace/importFile';
 
 import { exportAll } from './exportAll';
 import { exportTrip } from './exportTrip';

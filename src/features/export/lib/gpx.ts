@@ -12,7 +12,7 @@ export interface TrackPoint extends LatLon {
 export interface Track {
   name: string;
   /** Tells a reader that this is no single outing. */
-  type?: 'always-on';
+  type?: 'always-on' | 'footprints';
   /** In order, so that no track is ever in memory whole. */
   pages: AsyncIterable<TrackPoint[]>;
 }

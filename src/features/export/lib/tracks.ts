@@ -88,7 +88,11 @@ export function importTrack(
       [segmentId, after?.id ?? 0, id, segmentId]
     );
   });
-  return { name: fileName, pages: withBreaks(pages, isNewSegment, importedAt) };
+  return {
+    name: fileName,
+    type: 'footprints',
+    pages: withBreaks(pages, isNewSegment, importedAt),
+  };
 }
 
 function readEverydayPage(

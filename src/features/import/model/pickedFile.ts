@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 
 import { readRange } from '@/shared/files/deviceFiles';
 
-import type { TrackFile } from '../lib/reading/fileSlices';
+import type { TrackFile } from '../lib/reading/trackFile';
 
 /** The picker has copied the file into the cache, which `release` undoes. */
 export function openPickedFile({

@@ -1,6 +1,6 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { TrackFile } from '../lib/reading/fileSlices';
+import type { TrackFile } from '../lib/reading/trackFile';
 
 export function openPickedFile({
   uri,

@@ -6,7 +6,7 @@ import {
   ZIP_TYPE,
   type Archive,
 } from '@/features/export/lib/exportAll';
-import { settleImports } from '@/features/import/lib/importTracks';
+import { settleImports } from '@/features/import/lib/settleImports';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { deviceFiles } from '@/shared/files/deviceFiles';
 import { deviceShareSheet } from '@/shared/photos/deviceShareSheet';

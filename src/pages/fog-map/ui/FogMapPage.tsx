@@ -1,4 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import { LocateFixed } from 'lucide-react-native';
 import {
   useEffect,
@@ -25,6 +30,7 @@ import { RecordingNotices } from '@/features/recording/ui/RecordingNotices';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import type { MapHandle } from '@/shared/map/mapTypes';
 import { CAN_DRAW_MAP, MapView } from '@/shared/map/MapView';
+import type { TabRoutes } from '@/shared/navigation/routes';
 import { tell } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
@@ -45,12 +51,21 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
   const { position, lastPlace, locate } = useWhereabouts();
   const [exploredShare, setExploredShare] = useState(0);
   const map = useRef<MapHandle>(null);
-  const following = useRef(true);
+  const bounds = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.bounds;
+  const following = useRef(!bounds);
   const focused = useIsFocused();
 
   const home = position ?? lastPlace;
   const [lat, lon] = [home?.lat, home?.lon];
   const loaded = lastPlace !== undefined;
+  const shownBounds = useRef(bounds);
+  useEffect(() => {
+    if (!focused || !loaded || !bounds || bounds === shownBounds.current)
+      return;
+    shownBounds.current = bounds;
+    following.current = false;
+    map.current?.moveTo({ bounds });
+  }, [bounds, loaded, focused]);
   useEffect(() => {
     if (focused && following.current && lat !== undefined && lon !== undefined)
       map.current?.moveTo(cameraOn({ lat, lon }, NEIGHBOURHOOD_ZOOM));
@@ -78,7 +93,9 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
           <MapView
             ref={map}
             label="Fog map"
-            initialCamera={cameraOn(home, NEIGHBOURHOOD_ZOOM)}
+            initialCamera={
+              bounds ? { bounds } : cameraOn(home, NEIGHBOURHOOD_ZOOM)
+            }
             coveredPx={coveredPx}
             onUserMove={() => (following.current = false)}
           >

@@ -1,169 +1,143 @@
-import { useNavigation } from '@react-navigation/native';
-import { Check, FileUp, FileX, TriangleAlert } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FileX, TriangleAlert } from 'lucide-react-native';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
-import {
-  useImport,
-  type ImportStep,
-  type Preview,
-} from '@/features/import/model/useImport';
-import { TrackPreview } from '@/features/import/ui/TrackPreview';
-import { formatCount } from '@/shared/format/counts';
+import { useImport, type ImportStep } from '@/features/import/model/useImport';
+import { ProblemList } from '@/features/import/ui/ProblemList';
 import { Button } from '@/shared/ui/Button';
 import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
-import { Page, PageBody } from '@/shared/ui/Page';
+import { PageBody } from '@/shared/ui/Page';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { StateMessage } from '@/shared/ui/StateMessage';
 import { Text } from '@/shared/ui/Text';
 
+import { usePastImportActions } from '../model/usePastImportActions';
+import { DoneStep } from './DoneStep';
+import { ImportFrame } from './ImportFrame';
+import { PreviewStep } from './PreviewStep';
+import { StartStep } from './StartStep';
+
+const CARRIES_ON = 'This carries on if you leave.';
 const STEPS: Record<ImportStep, { title: string; detail: string }> = {
-  reading: { title: 'Reading the file', detail: 'Nothing is imported yet.' },
-  saving: { title: 'Saving the tracks', detail: 'Nothing is imported yet.' },
+  reading: { title: 'Reading', detail: 'Nothing is imported yet.' },
   clearing: {
     title: 'Clearing fog',
-    detail: 'The tracks are saved. This carries on if you leave.',
+    detail: `The tracks are saved. ${CARRIES_ON}`,
   },
+  carding: { title: 'Adding trips', detail: CARRIES_ON },
+  removing: { title: 'Removing', detail: CARRIES_ON },
 };
 
 export function ImportPage(): ReactElement {
-  const navigation = useNavigation();
   const { locale } = useFormats();
-  const { state, choose, accept, cancel } = useImport();
+  const importing = useImport();
+  const actions = usePastImportActions(importing);
+  const { state, choose } = importing;
 
   switch (state.kind) {
     case 'start':
       return (
-        <Frame footer={<Button label="Choose a file" onPress={choose} />}>
-          <StateMessage
-            icon={FileUp}
-            title="Bring in older routes"
-            detail="Tracks from a GPX, KML or KMZ file of up to 50 MB clear fog and count toward your regions. The file stays on this phone."
-          />
-        </Frame>
+        <StartStep
+          notice={state.notice}
+          importing={importing}
+          actions={actions}
+        />
       );
-    case 'refused':
+    case 'preview':
       return (
-        <Frame footer={<Button label="Choose another file" onPress={choose} />}>
-          <StateMessage
-            icon={FileX}
-            title={state.title}
-            detail={state.detail}
-          />
-        </Frame>
+        <PreviewStep
+          preview={state.preview}
+          onImport={importing.accept}
+          onCancel={importing.cancel}
+        />
       );
+    case 'done':
+      return (
+        <DoneStep
+          outcome={state.outcome}
+          actions={actions}
+          onMore={choose}
+          onUndo={state.undo}
+        />
+      );
+    case 'refused': {
+      const { problems } = state;
+      const [{ name, title, detail }] = problems;
+      return (
+        <ImportFrame
+          footer={<Button label="Choose other files" onPress={choose} />}
+        >
+          <PageBody>
+            {problems.length === 1 ? (
+              <StateMessage
+                icon={FileX}
+                title={title}
+                detail={`${name}\n${detail}`}
+              />
+            ) : (
+              <>
+                <StateMessage
+                  icon={FileX}
+                  title="No tracks could be read"
+                  detail="Nothing was changed."
+                />
+                <ProblemList problems={problems} locale={locale} />
+              </>
+            )}
+          </PageBody>
+        </ImportFrame>
+      );
+    }
     case 'working': {
-      const { title, detail } = STEPS[state.step];
+      const { step, percent, onStop } = state;
+      const { title, detail } = STEPS[step];
       return (
-        <Frame
+        <ImportFrame
           footer={
-            state.step !== 'clearing' && (
+            onStop && (
               <DoubleTapGuard>
-                <Button kind="outline" label="Cancel" onPress={cancel} />
+                <Button
+                  kind="outline"
+                  label={step === 'reading' ? 'Cancel' : 'Stop and undo'}
+                  onPress={onStop}
+                />
               </DoubleTapGuard>
             )
           }
         >
-          <View className="grow justify-center gap-3 px-6">
+          <View className="grow justify-center gap-3 px-8">
             <Text size="heading" figure className="text-center">
-              {`${title} · ${state.percent}%`}
+              {`${title} · ${percent}%`}
             </Text>
-            <ProgressBar label={title} share={state.percent / 100} />
+            <ProgressBar label={title} share={percent / 100} />
             <Text tone="faint" className="text-center">
               {detail}
             </Text>
           </View>
-        </Frame>
+        </ImportFrame>
       );
     }
-    case 'preview':
-      return (
-        <PreviewStep preview={state} onImport={accept} onCancel={cancel} />
-      );
     case 'stalled':
       return (
-        <Frame footer={<Button label="Try again" onPress={state.retry} />}>
-          <StateMessage
-            icon={TriangleAlert}
-            title="Saved, but not all on the map yet"
-            detail={state.detail}
-          />
-        </Frame>
-      );
-    case 'done':
-      return (
-        <Frame
+        <ImportFrame
           footer={
             <DoubleTapGuard className="gap-2">
-              <Button label="Done" onPress={navigation.goBack} />
-              <Button
-                kind="quiet"
-                label="Import another file"
-                onPress={choose}
-              />
+              <Button label="Try again" onPress={state.retry} />
+              {state.undo && (
+                <Button kind="quiet" label="Undo" onPress={state.undo} />
+              )}
             </DoubleTapGuard>
           }
         >
-          <StateMessage
-            icon={Check}
-            title={`Imported ${formatCount(state.pointCount, 'point', locale)}`}
-            detail="Your fog and regions are up to date."
-          />
-        </Frame>
+          <PageBody>
+            <StateMessage
+              icon={TriangleAlert}
+              title="Saved, but not all on the map yet"
+              detail={state.detail}
+            />
+          </PageBody>
+        </ImportFrame>
       );
   }
-}
-
-function Frame({
-  footer,
-  children,
-}: {
-  footer: ReactNode;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Page title="Import Footprints" back footer={footer}>
-      <PageBody>{children}</PageBody>
-    </Page>
-  );
-}
-
-function PreviewStep({
-  preview,
-  onImport,
-  onCancel,
-}: {
-  preview: Preview;
-  onImport(preview: Preview, joinsGaps: boolean): void;
-  onCancel(): void;
-}): ReactElement {
-  const formats = useFormats();
-  const [joinsGaps, setJoinsGaps] = useState(false);
-  return (
-    <Frame
-      footer={
-        <View className="flex-row gap-2">
-          <Button
-            kind="outline"
-            label="Cancel"
-            className="flex-1"
-            onPress={onCancel}
-          />
-          <Button
-            label="Import"
-            className="flex-1"
-            onPress={() => onImport(preview, joinsGaps)}
-          />
-        </View>
-      }
-    >
-      <TrackPreview
-        preview={preview}
-        formats={formats}
-        joinsGaps={joinsGaps}
-        onJoinsGaps={setJoinsGaps}
-      />
-    </Frame>
-  );
 }

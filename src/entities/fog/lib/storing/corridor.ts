@@ -30,7 +30,7 @@ const LONGEST_PIECE_ROWS = 8;
 /** A power of two, and more rows than one piece can touch. */
 const OPEN_ROWS = 16;
 /** Within 11 km of a pole the corridor narrows, or one fix would clear a million slivers. */
-const LEAST_NARROWING = Math.cos((89.9 * Math.PI) / 180);
+export const LEAST_NARROWING = Math.cos((89.9 * Math.PI) / 180);
 const RADIUS_SQUARED = RADIUS_ROWS * RADIUS_ROWS;
 const HALF_WORLD_COLS = CELLS_PER_AXIS / 2;
 const NO_COL = 4 * CELLS_PER_AXIS;

@@ -4,6 +4,7 @@ import {
   addTimes,
   type CellTimes,
   type Clearing,
+  NO_TRIP,
   type Stamp,
 } from './clearing';
 import type { CellChange } from './fogCells';
@@ -39,17 +40,28 @@ async function settle(
     slot,
     times: after!,
   }));
-  const couldBetter = (stamp: Stamp, { times }: Doubt): boolean =>
+  // Of equal first times the lowest trip id wins, so nothing betters one of no trip.
+  const couldBetter = (
+    stamp: Stamp,
+    { times }: Doubt,
+    tripId: number
+  ): boolean =>
     end === 'firstTs'
-      ? stamp.firstTs <= times.firstTs
+      ? stamp.firstTs < times.firstTs ||
+        (stamp.firstTs === times.firstTs && tripId < times.firstTripId)
       : stamp.lastTs > times.lastTs;
 
   const page = { offset: 0, limit: FIRST_PAGE_SIZE };
   while (doubts.length > 0) {
     const stamps = await readStampsFrom(reader, end, tileKey, period, page);
     for (const stamp of stamps) {
-      doubts = doubts.filter((doubt) => couldBetter(stamp, doubt));
-      if (!doubts.some(({ slot }) => hasSlot(stamp.mask, slot))) continue;
+      doubts = doubts.filter((doubt) => couldBetter(stamp, doubt, NO_TRIP));
+      const matters = doubts.some(
+        (doubt) =>
+          hasSlot(stamp.mask, doubt.slot) &&
+          couldBetter(stamp, doubt, stamp.tripId)
+      );
+      if (!matters) continue;
       const cells = (await retrace(stamp)).tiles.get(tileKey);
       for (const { slot, times } of doubts) {
         const cell = cells?.get(slot);

@@ -1,18 +1,15 @@
-import { isOnEarth, type LatLon } from '@/shared/geo/sphere';
+import { isOnEarth } from '@/shared/geo/sphere';
 
-export interface TrackPoint extends LatLon {
-  ts: number;
-  /** It is the first of a `trkseg`, a `LineString` or a `gx:Track`. */
-  startsLine: boolean;
-}
+/** A packed point is four numbers. As read, its link is 1 at the start of a `trkseg`, a `LineString` or a `gx:Track`. */
+export const [LAT, LON, TS, LINK] = [0, 1, 2, 3];
+export const FIELDS = 4;
 
 const POINTS_PER_BLOCK = 2048;
-const FIELDS = 4;
 
 /** A file's points in its own order, packed: 50 MB can hold millions. */
 export class TrackPoints {
   count = 0;
-  /** Out of range or unreadable. */
+  /** Out of range, unreadable, or at the 0,0 that devices write when they have no position. */
   skippedCount = 0;
   private readonly blocks: Float64Array[] = [];
   private atLineStart = true;
@@ -23,47 +20,46 @@ export class TrackPoints {
 
   /** Gives the point's index, or null if it was skipped. */
   add(lat: number, lon: number, ts: number): number | null {
-    if (!isOnEarth({ lat, lon })) {
+    if (!isOnEarth({ lat, lon }) || (lat === 0 && lon === 0)) {
       this.skippedCount++;
       return null;
     }
     const at = (this.count % POINTS_PER_BLOCK) * FIELDS;
     if (at === 0) this.blocks.push(new Float64Array(POINTS_PER_BLOCK * FIELDS));
     const block = this.blocks[this.blocks.length - 1];
-    block[at] = lat;
-    block[at + 1] = lon;
-    block[at + 2] = ts;
-    block[at + 3] = this.atLineStart ? 1 : 0;
+    block[at + LAT] = lat;
+    block[at + LON] = lon;
+    block[at + TS] = ts;
+    block[at + LINK] = this.atLineStart ? 1 : 0;
     this.atLineStart = false;
     return this.count++;
   }
 
   setTime(index: number, ts: number): void {
     const block = this.blocks[Math.floor(index / POINTS_PER_BLOCK)];
-    block[(index % POINTS_PER_BLOCK) * FIELDS + 2] = ts;
+    block[(index % POINTS_PER_BLOCK) * FIELDS + TS] = ts;
   }
 
-  *pages(): Generator<TrackPoint[]> {
-    for (const [index, block] of this.blocks.entries()) {
-      const left = this.count - index * POINTS_PER_BLOCK;
-      const end = Math.min(left, POINTS_PER_BLOCK) * FIELDS;
-      const page: TrackPoint[] = [];
-      for (let at = 0; at < end; at += FIELDS)
-        page.push({
-          lat: block[at],
-          lon: block[at + 1],
-          ts: block[at + 2],
-          startsLine: block[at + 3] === 1,
-        });
-      yield page;
+  /** A packed copy of the points from one index up to another. */
+  slice(from: number, to: number): Float64Array {
+    const packed = new Float64Array((to - from) * FIELDS);
+    for (let index = from; index < to;) {
+      const start = index % POINTS_PER_BLOCK;
+      const count = Math.min(to - index, POINTS_PER_BLOCK - start);
+      const block = this.blocks[(index - start) / POINTS_PER_BLOCK];
+      packed.set(
+        block.subarray(start * FIELDS, (start + count) * FIELDS),
+        (index - from) * FIELDS
+      );
+      index += count;
     }
+    return packed;
   }
 
-  /** The same for the same points, whatever the file's name or layout. */
-  async fingerprint(pace: () => Promise<void>): Promise<string> {
+  /** The same for the same points, whatever the file's layout. It goes on from that of an archive's files before it. */
+  async fingerprint(pace: () => Promise<void>, before = ''): Promise<string> {
     const { imul } = Math;
-    let low = 1;
-    let high = 2;
+    let [count, low, high] = (before || '0,1,2').split(',').map(Number);
     for (const block of this.blocks) {
       const words = new Int32Array(block.buffer);
       for (let at = 0; at < words.length; at++) {
@@ -72,6 +68,6 @@ export class TrackPoints {
       }
       await pace();
     }
-    return [this.count, low, high].join();
+    return [count + this.count, low, high].join();
   }
 }

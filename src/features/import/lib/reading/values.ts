@@ -5,6 +5,12 @@ import { Refusal } from './refusal';
 /** Stands for a missing time until the import gives its own. */
 export const NO_TIME = Infinity;
 
+export const FIRST_REAL_TS = Date.UTC(1971, 0);
+
+/** A time of 1970 or earlier is a placeholder, from a device whose clock was not set. */
+export const isRealTime = (ts: number): boolean =>
+  ts >= FIRST_REAL_TS && ts !== NO_TIME;
+
 const ISO_TIME =
   /^\s*(\d{4})-(\d\d?)-(\d\d?)(?:[T ]([01]?\d|2[0-4]):([0-5]\d)(?::([0-5]\d|60)(?:[.,](\d{1,3})\d*)?)?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?\s*$/i;
 
@@ -28,6 +34,13 @@ export function readTime(text: string): number {
   return dayTs + minutes * MINUTE_MS + milliseconds;
 }
 
+/** A KML feature's time, which may be only a year, a month or a day. Noon is that day nearly everywhere. */
+export function readLooseTime(text: string): { ts: number; isExact: boolean } {
+  const day = /^\s*(\d{4})(-\d\d)?(-\d\d)?\s*$/.exec(text);
+  const whole = day && `${day[1]}${day[2] ?? '-01'}${day[3] ?? '-01'}T12:00`;
+  return { ts: readTime(whole ?? text), isExact: !day };
+}
+
 /** NaN if it is missing or unreadable, and never 0. */
 export function readDegrees(text = ''): number {
   return +text || (text.trim() ? +text.replace(',', '.') : NaN);
@@ -48,7 +61,7 @@ export function readTuples(
   const settledLength = complete ? Infinity : text.length - UNSETTLED_CHARS;
   TUPLE.lastIndex = 0;
   for (let tuple; (tuple = TUPLE.exec(text));) {
-    if (tuple[0].length > MAX_TUPLE_CHARS) throw new Refusal('unsupported');
+    if (tuple[0].length > MAX_TUPLE_CHARS) throw new Refusal('damaged');
     if (TUPLE.lastIndex > settledLength) return text.slice(tuple.index);
     if (tuple[0] !== ',') onPlace(+tuple[2], +tuple[1]);
   }

@@ -46,15 +46,19 @@ const labelParser = new XMLParser({ parseTagValue: false, htmlEntities: true });
 
 /** Resolves XML's own escapes, such as `&amp;`. The file's entities stay as written. */
 export function unescapeXml(text: string): string {
+  if (!text.includes('&')) return text;
   return labelParser.parse(`<label>${text}</label>`).label;
 }
 
-function parse(xml: string): XmlNode[] {
+const TRACK_ROOT = /<(\w+:)?(gpx|kml)\b/;
+
+function parse(xml: string, hasRoot: boolean): XmlNode[] {
   try {
     return parser.parse(xml);
   } catch (error) {
+    if (!hasRoot && !TRACK_ROOT.test(xml)) throw new Refusal('otherFormat');
     const tooDeep = /nested tags/.test((error as Error).message);
-    throw new Refusal(tooDeep ? 'tooDeep' : 'unsupported');
+    throw new Refusal(tooDeep ? 'tooDeep' : 'damaged');
   }
 }
 
@@ -77,11 +81,16 @@ export class XmlSlices {
       .replace(TIMED_POINT, `$1 ${FOLDED_TIME}="$2"/>`);
     const reopened = this.path.map((name) => `<${name}>`).join('');
     this.reopenedCount = this.path.length;
-    this.walk(parse(`${reopened}${xml}<cut/>`), true);
+    this.walk(parse(`${reopened}${xml}<cut/>`, this.hasRoot), true);
   }
 
   end(): void {
-    if (!this.hasRoot || this.path.length > 0) throw new Refusal('unsupported');
+    if (
+      this.path.length > 0 ||
+      (!this.hasRoot && TRACK_ROOT.test(this.carried))
+    )
+      throw new Refusal('cutOff');
+    if (!this.hasRoot) throw new Refusal('otherFormat');
   }
 
   /** Drops comments, turns CDATA into text, and carries over whatever the slice cut in two. */
@@ -104,7 +113,8 @@ export class XmlSlices {
     const lastTagAt = xml.lastIndexOf('<');
     if (lastTagAt < 0 || WHOLE_TAG.test(xml.slice(lastTagAt))) return xml;
     this.carried = xml.slice(lastTagAt) + this.carried;
-    if (this.carried.length > MAX_TAG_CHARS) throw new Refusal('unsupported');
+    if (this.carried.length > MAX_TAG_CHARS)
+      throw new Refusal(this.hasRoot ? 'damaged' : 'otherFormat');
     return xml.slice(0, lastTagAt);
   }
 
@@ -131,7 +141,7 @@ export class XmlSlices {
 
   private open(name: string, attributes?: Attributes): void {
     const { path } = this;
-    if (path.length === 0 && this.hasRoot) throw new Refusal('unsupported');
+    if (path.length === 0 && this.hasRoot) throw new Refusal('damaged');
     this.hasRoot = true;
     this.listener.open(name, path[path.length - 1], attributes);
     path.push(name);
