@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 
 import { cases, drift } from './cases';
+import { gpxExports } from './gpxExports';
 import { media } from './media';
 import { outings } from './outings';
 import { places } from './places';
@@ -21,6 +22,7 @@ const SUITES: Suite[] = [
   reported,
   media,
   released,
+  gpxExports,
   resting,
 ];
 
