@@ -69,11 +69,11 @@ export async function readClaims(
 
 /** The times at which a claim's points belong to a trip of this span and these pauses. */
 export function claimedTimes(
-  { isOwn, tripId, startTs, endTs }: Claim,
+  { isOwn, homeStretchId, edited, tripId, startTs, endTs }: Claim,
   span: Span,
   pauses: readonly Span[]
 ): Span[] {
-  if (!isOwn)
+  if (!isOwn || (homeStretchId !== null && !edited))
     return withoutPauses(span, pauses).filter(
       ({ fromTs, toTs }) => fromTs < toTs
     );

@@ -1,6 +1,10 @@
 import { ROUTE_PAGE_POINTS } from '@/entities/footprint/lib/pointReader';
 import { holds, pausesWithin, type Span } from '@/entities/footprint/lib/span';
-import { claimedTimes, readClaims } from '@/entities/footprint/lib/tripClaims';
+import {
+  claimedTimes,
+  readClaims,
+  type Claim,
+} from '@/entities/footprint/lib/tripClaims';
 import { RoutePath } from '@/entities/trip/lib/routePath';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import {
@@ -33,40 +37,56 @@ interface Scope {
   anchors: number[];
 }
 
-/** The route over the window, a page at a time, linked as it would be once the trip held it. */
+/** A claim's points of one time, a page at a time, each page with the id of the point that leads to it. */
+async function readPages(
+  db: Database,
+  claim: Claim,
+  { fromTs, toTs }: Span,
+  onPage: (page: RoutePoint[], leadId: number | null) => Promise<void>
+): Promise<void> {
+  if (fromTs > claim.endTs || toTs < claim.startTs) return;
+  const IN_SEGMENT = 'FROM points WHERE segmentId = ? AND accepted = 1';
+  for (let afterId = 0; ;) {
+    const page = await db.read((reader) =>
+      reader.all<RoutePoint>(
+        `SELECT id, lat, lon, ts ${IN_SEGMENT} AND id > ? AND ts BETWEEN ? AND ?
+         ORDER BY id LIMIT ${ROUTE_PAGE_POINTS}`,
+        [claim.id, afterId, fromTs, toTs]
+      )
+    );
+    if (page.length === 0) return;
+    const [lead] = await db.read((reader) =>
+      reader.all<{ id: number | null }>(
+        `SELECT max(id) AS id ${IN_SEGMENT} AND id < ?`,
+        [claim.id, page[0].id]
+      )
+    );
+    await onPage(page, lead.id ?? claim.leadPointId);
+    if (page.length < ROUTE_PAGE_POINTS) return;
+    afterId = page[page.length - 1].id;
+  }
+}
+
+/** The route over the window, linked as it would be once the trip held it. */
 async function readRoute(
   db: Database,
   { trip, window, pauses }: Scope,
   onPage: (page: RoutePoint[]) => void
 ): Promise<void> {
   const pace = createPace();
+  const claims = await db.read((reader) => readClaims(reader, trip, window));
   let last: RoutePoint | undefined;
   let [segmentId, stretchId] = [0, 0];
-  for (const claim of await db.read((reader) =>
-    readClaims(reader, trip, window)
-  )) {
-    for (const { fromTs, toTs } of claimedTimes(claim, window, pauses)) {
-      if (fromTs > claim.endTs || toTs < claim.startTs) continue;
-      for (
-        let afterId = 0, count = ROUTE_PAGE_POINTS;
-        count === ROUTE_PAGE_POINTS;
-      ) {
-        await pace();
-        const page = await db.read((reader) =>
-          reader.all<RoutePoint>(
-            `SELECT id, lat, lon, ts FROM points WHERE segmentId = ? AND accepted = 1 AND id > ?
-             AND ts BETWEEN ? AND ? ORDER BY id LIMIT ${ROUTE_PAGE_POINTS}`,
-            [claim.id, afterId, fromTs, toTs]
-          )
-        );
-        if ((count = page.length) === 0) break;
-        if (afterId === 0 && last && claim.leadPointId !== last.id) {
+  for (const claim of claims)
+    for (const time of claimedTimes(claim, window, pauses))
+      await readPages(db, claim, time, (page, leadId) => {
+        if (last && leadId !== last.id) {
           const between = { fromTs: last.ts, toTs: page[0].ts };
           segmentId++;
           if (
             pauses.some(
-              (pause) =>
-                holds(between, pause.fromTs) && holds(between, pause.toTs)
+              ({ fromTs, toTs }) =>
+                holds(between, fromTs) && holds(between, toTs)
             )
           )
             stretchId++;
@@ -76,12 +96,10 @@ async function readRoute(
           point.stretchId =
             trip?.origin === 'imported' ? claim.stretchId : stretchId;
         }
-        last = page[count - 1];
-        afterId = last.id;
+        last = page.at(-1);
         onPage(page);
-      }
-    }
-  }
+        return pace();
+      });
 }
 
 /** Null if the window has neither a point nor an anchor. */
