@@ -5,12 +5,16 @@ const SHORTEST_STOP_MS = 5 * MINUTE_MS;
 const STOP_SPEED_MPS = 0.2;
 /** Two places within 100 m of one spot can be further than that from each other. */
 const STOP_REACH_M = 150;
+/** The first fix after a silence indoors is often well off. */
+const UNSEEN_REACH_M = 300;
 /** Points are averaged over this long, so that a dense track's jitter is not read as travel. */
 const SAMPLE_MS = 20 * SECOND_MS;
 const SAMPLE_REACH_M = 50;
 const DWELL_REACH_M = 25;
 /** No walker stays within one dwell for this long. */
 const STILL_MS = MINUTE_MS;
+/** A walk across this much is still part of a stop. */
+const STOP_WIDTH_M = 100;
 const WALK_MPS = 1.3;
 const RIDE_MPS = 10;
 
@@ -41,6 +45,8 @@ export interface StopFinder {
   routeM: number;
   /** Whether the last step between dwells was at a vehicle's speed. */
   isRiding: boolean;
+  /** Whether it was a slow one, across a silence. */
+  isUnseen: boolean;
   stops: Stay[];
 }
 
@@ -51,6 +57,7 @@ export const startStopFinder = (start: Milestone): StopFinder => ({
   rest: null,
   routeM: 0,
   isRiding: false,
+  isUnseen: false,
   stops: [],
 });
 
@@ -107,13 +114,17 @@ function takeSample(finder: StopFinder, { lat, lon, from, to }: Stay): void {
     return;
   }
   // Whoever turns up close by after a silence was indoors for all of it but the walk.
-  if (isSlow(stepM, from.ts - dwell.to.ts)) {
-    const walkMs = Math.round((stepM / WALK_MPS) * SECOND_MS);
+  const isUnseen = isSlow(stepM, from.ts - dwell.to.ts);
+  if (isUnseen) {
+    const walkMs = Math.round(
+      (Math.max(0, stepM - STOP_WIDTH_M) / WALK_MPS) * SECOND_MS
+    );
     dwell.to = { ...dwell.to, ts: from.ts - walkMs };
   }
   finder.isRiding = stepM > (RIDE_MPS * (from.ts - dwell.from.ts)) / SECOND_MS;
   takeDwell(finder, dwell);
   finder.routeM += stepM;
+  finder.isUnseen = isUnseen;
   finder.dwell = { lat, lon, from, to };
 }
 
@@ -123,7 +134,8 @@ function takeDwell(finder: StopFinder, dwell: Stay): void {
   const dwellMs = lengthMs(dwell);
   const isNear =
     rest !== null &&
-    haversineM(rest, dwell) < STOP_REACH_M &&
+    haversineM(rest, dwell) <
+      (finder.isUnseen ? UNSEEN_REACH_M : STOP_REACH_M) &&
     dwell.from.ts - rest.to.ts < SHORTEST_STOP_MS;
   if (!isNear) endRest(finder);
   if (dwellMs < STILL_MS) return;

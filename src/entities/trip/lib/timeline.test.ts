@@ -53,7 +53,7 @@ test.each([
   [
     'indoors, and out by another door',
     [WALK, [60, 160, 'unseen'], WALK],
-    [[10, 68]],
+    [[10, 69]],
   ],
   ['a change of table', [WALK, [20, 0], [1, 60], [20, 0], WALK], [[10, 51]]],
   [
@@ -63,6 +63,11 @@ test.each([
       [10, 30],
       [34, 54],
     ],
+  ],
+  [
+    'indoors, with one far fix',
+    [WALK, [60, 220, 'unseen'], [0.01, 0], [60, -220, 'unseen'], WALK],
+    [[10, 129]],
   ],
   ['a tunnel', [RIDE, [10, 9000, 'unseen'], RIDE], []],
   ['a crawl', [WALK, [40, 720], WALK], []],
