@@ -5,6 +5,7 @@ import { selectWithin } from '@/features/editing/lib/lasso';
 import { offsetBy } from '@/shared/geo/sphere';
 import { fixAt, HOME, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
+import { adjust, make, spanAt } from '@tools/support/tripSpans';
 
 import { describeFigures } from './figureText';
 import { readTimeline } from './timelineStore';
@@ -100,6 +101,38 @@ test('the note tells lost GPS from an edit', async () => {
   expect(caveat).toMatch(
     /4\d\d m of the distance is a straight line where you edited/
   );
+});
+
+test('poor readings count only while they lie within the trip', async () => {
+  const journal = await openJournal();
+  const indoors = go(610, 1200, 3590, 0).map((fix) => ({
+    ...fix,
+    accuracyM: 65,
+  }));
+  const id = await journal.recordTrip([...go(0, 0, 600), ...indoors]);
+  const caveatUntil = async (endS) => {
+    await adjust(journal.db, id, spanAt(0, endS));
+    return (await cardOf(journal, id)).caveat;
+  };
+  expect(await caveatUntil(600)).toBeNull();
+  expect(await caveatUntil(1800)).toBe(
+    '66% of GPS readings were too poor to use.'
+  );
+  expect(await caveatUntil(4200)).toBe(
+    '85% of GPS readings were too poor to use.'
+  );
+});
+
+test('a card made of always-on has its stop, and no complaint about the signal', async () => {
+  const journal = await openJournal();
+  await journal.at(START_TS).setEveryday('on');
+  await journal.deliver([...go(0, 0, 1800), ...go(5400, 3600, 1800)]);
+  await journal.recorder.setEveryday('off');
+  const id = await make(journal.db, spanAt(0, 7200));
+  expect(await cardOf(journal, id)).toMatchObject({
+    split: { stopped: '1 h' },
+    caveat: null,
+  });
 });
 
 async function pausedTrip(resumeS) {

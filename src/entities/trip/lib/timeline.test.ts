@@ -66,7 +66,7 @@ test.each([
   ],
   [
     'indoors, with one far fix',
-    [WALK, [60, 220, 'unseen'], [0.01, 0], [60, -220, 'unseen'], WALK],
+    [WALK, [60, 180, 'unseen'], [0.01, 0], [60, -180, 'unseen'], WALK],
     [[10, 129]],
   ],
   ['a tunnel', [RIDE, [10, 9000, 'unseen'], RIDE], []],

@@ -16,7 +16,9 @@ import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
 import type { Spot } from '@/entities/trip/ui/SpotMarks';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { useStored } from '@/shared/db/useStored';
+import { tell } from '@/shared/ui/dialog';
 import { unreadOf, type Unread } from '@/shared/ui/UnreadPage';
+import { explainError } from '@/shared/ui/useAction';
 
 export interface TripCard {
   trip: Trip;
@@ -54,7 +56,11 @@ export function useTimeline({ trip, timeline }: TripCard): Timeline | null {
   const db = useDatabase();
   const added = useQuery({
     queryKey: [TRIPS_TOPIC, 'added-timeline', trip.id],
-    queryFn: () => addTimeline(db, trip.id),
+    queryFn: () =>
+      addTimeline(db, trip.id).catch((error) => {
+        void tell('Could not find the trip’s stops', explainError(error));
+        return null;
+      }),
     enabled: timeline === null,
   });
   return timeline ?? added.data ?? null;
