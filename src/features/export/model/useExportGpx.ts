@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import type { Trip } from '@/entities/trip/lib/trip';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { deviceFiles } from '@/shared/files/deviceFiles';
 import { deviceShareSheet } from '@/shared/photos/deviceShareSheet';
+import { useAwakeWhile } from '@/shared/react/useAwakeWhile';
 import { confirm } from '@/shared/ui/dialog';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -10,6 +13,8 @@ import { GPX_TYPE } from '../lib/gpx';
 
 export function useExportGpx(trip: Trip): { run(): void; busy: boolean } {
   const db = useDatabase();
+  const [isWriting, setWriting] = useState(false);
+  useAwakeWhile(isWriting);
   return useAction('Could not export the trip', async () => {
     const sure = await confirm({
       title: 'Export as GPX?',
@@ -17,10 +22,11 @@ export function useExportGpx(trip: Trip): { run(): void; busy: boolean } {
         'The file holds exact places and times, the start and end included. Other map and fitness apps can open it.',
       label: 'Export',
     });
-    if (sure)
-      await deviceShareSheet.share(
-        await exportTrip(db, deviceFiles, trip),
-        GPX_TYPE
-      );
+    if (!sure) return;
+    setWriting(true);
+    const file = await exportTrip(db, deviceFiles, trip).finally(() =>
+      setWriting(false)
+    );
+    await deviceShareSheet.share(file, GPX_TYPE);
   });
 }
