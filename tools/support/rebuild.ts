@@ -8,7 +8,7 @@ import {
   SEGMENT_COLUMNS,
 } from '@/entities/footprint/lib/pointWriter';
 import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
-import { readJoinedPausesMs } from '@/entities/footprint/lib/tripFootprint';
+import { readJoinedPausesMs } from '@/entities/footprint/lib/tripSummaries';
 import { settleTrips } from '@/entities/footprint/lib/tripMoves';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import {

@@ -20,7 +20,7 @@ import {
   readClaims,
   type Claim,
 } from './tripClaims';
-import { finishSummaries, summariseTrip } from './tripFootprint';
+import { finishSummaries, summariseTrip } from './tripSummaries';
 import { spanOf } from './tripSpan';
 
 const SEGMENTS_PER_STEP = 100;

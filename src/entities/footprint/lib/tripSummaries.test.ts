@@ -14,7 +14,7 @@ import {
   finishSummaries,
   keepSummariesFinished,
   summariseTrip,
-} from './tripFootprint';
+} from './tripSummaries';
 
 /** A winding ride with a fix each 2 s, and half an hour's wait after each 2,500. */
 const rideFix = (at) =>

@@ -8,7 +8,7 @@ import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
 import {
   finishSummaries,
   summariseTrip,
-} from '@/entities/footprint/lib/tripFootprint';
+} from '@/entities/footprint/lib/tripSummaries';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Database, Transaction } from '@/shared/db/database';
 

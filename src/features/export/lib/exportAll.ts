@@ -23,7 +23,7 @@ export interface Archive {
   counts: Record<Folder, number>;
 }
 
-interface Job {
+interface ExportWork {
   db: Database;
   files: FileStore;
   clock: Clock;
@@ -67,7 +67,7 @@ function createNamer(): (stem: string) => string {
 }
 
 async function* writeArchive(
-  job: Job,
+  job: ExportWork,
   counts: Archive['counts']
 ): AsyncGenerator<Uint8Array> {
   const pace = createPace(job.signal);
@@ -109,7 +109,7 @@ async function* writeArchive(
 }
 
 /** Writes a zip of every trip, import and month of always-on. It leaves the whole file or none. */
-export async function exportAll(job: Job): Promise<Archive> {
+export async function exportAll(job: ExportWork): Promise<Archive> {
   const { files, clock } = job;
   // An earlier one may be very large.
   await files.remove(outgoingFolder('archive'));

@@ -9,7 +9,11 @@ import {
 } from './preview';
 import { Refusal } from './reading/refusal';
 import type { TrackFile } from './reading/trackFile';
-import { clearDroppedImports, UNFLUSHED, type Job } from './settleImports';
+import {
+  clearDroppedImports,
+  UNFLUSHED,
+  type ImportControls,
+} from './settleImports';
 import { problemOf, stageFile } from './stageFile';
 import { compareWithStored, markRepeats } from './standings';
 import { deleteSomeBatches } from './storing/importBatches';
@@ -19,7 +23,7 @@ import { beginImport, dropImports, updateImport } from './storing/importStore';
 export async function removeImports(
   db: Database,
   importIds: readonly number[],
-  onProgress?: Job['onProgress']
+  onProgress?: ImportControls['onProgress']
 ): Promise<void> {
   await db.write((tx) => dropImports(tx, importIds));
   await clearDroppedImports(db, onProgress);
@@ -33,7 +37,7 @@ export async function readFiles(
   db: Database,
   chosen: readonly TrackFile[],
   importedAt: number,
-  { signal, onProgress }: Job = {}
+  { signal, onProgress }: ImportControls = {}
 ): Promise<Preview> {
   const pace = createPace(signal);
   const preview: Preview = { files: [], problems: [] };

@@ -8,7 +8,7 @@ import { countLeavingSegments, removalStep } from './storing/importRemoval';
 import { holdImports } from './storing/importStore';
 import { addStep } from './storing/importWriter';
 
-export interface Job {
+export interface ImportControls {
   signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?(share: number): void;
@@ -21,7 +21,7 @@ const STEPS_PER_COUNT = 8;
 /** Takes out what is left of the imports that were cancelled, replaced or removed. */
 export async function clearDroppedImports(
   db: Database,
-  onProgress?: Job['onProgress']
+  onProgress?: ImportControls['onProgress']
 ): Promise<void> {
   const pace = createPace();
   let allCount = 0;
@@ -41,7 +41,7 @@ export async function clearDroppedImports(
  */
 export async function settleImports(
   db: Database,
-  onProgress?: Job['onProgress']
+  onProgress?: ImportControls['onProgress']
 ): Promise<void> {
   const pace = createPace();
   const batchCount = await db.read(countPendingBatches);

@@ -16,7 +16,7 @@ import {
 } from '../lib/importFiles';
 import { readImportCards } from '../lib/pastImports';
 import type { Choices, Preview, PreviewFile, Problem } from '../lib/preview';
-import { settleImports, type Job } from '../lib/settleImports';
+import { settleImports, type ImportControls } from '../lib/settleImports';
 import { holdImports } from '../lib/storing/importStore';
 import { openPickedFile } from './pickedFile';
 
@@ -83,7 +83,7 @@ export function useImport(): Importing {
   function begin(
     step: ImportStep,
     onStop?: () => void
-  ): Required<Job> & { show(next: ImportState): void } {
+  ): Required<ImportControls> & { show(next: ImportState): void } {
     stop();
     const { signal } = (running.current = new AbortController());
     const show = (next: ImportState) => void (signal.aborted || setState(next));

@@ -4,7 +4,7 @@ import {
   saveStretch,
   sealStretches,
 } from '@/entities/footprint/lib/stretchStore';
-import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
+import { summariseTrip } from '@/entities/footprint/lib/tripSummaries';
 import { reopenTrip } from '@/entities/footprint/lib/tripReopening';
 import { setTripSpan } from '@/entities/footprint/lib/tripSpan';
 import {

@@ -3,7 +3,7 @@ import {
   readUnsealedStretches,
   type Stretch,
 } from '@/entities/footprint/lib/stretchStore';
-import { summariseTrip } from '@/entities/footprint/lib/tripFootprint';
+import { summariseTrip } from '@/entities/footprint/lib/tripSummaries';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';

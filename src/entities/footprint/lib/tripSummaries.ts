@@ -17,7 +17,6 @@ import { createPace } from '@/shared/time/pace';
 
 import { routeTopic } from './footprint';
 import { readRoutePage, ROUTE_PAGE_POINTS } from './pointReader';
-import { cutSegments, type Cut } from './pointWriter';
 import {
   countUndrafted,
   readDueTripId,
@@ -113,26 +112,4 @@ export function keepSummariesFinished(
       finishSummaries(db).catch(onError);
   });
   finishSummaries(db).catch(onError);
-}
-
-/** Removes what a trip recorded after this time. It then takes no more fixes. */
-export async function cutTripAfter(
-  tx: Transaction,
-  tripId: number,
-  ts: number
-): Promise<void> {
-  await tx.run(
-    `DELETE FROM points WHERE accepted = 0 AND ts > ?
-     AND segmentId IN (SELECT id FROM segments WHERE tripId = ?)`,
-    [ts, tripId]
-  );
-  const cuts = await tx.all<Cut>(
-    `SELECT id AS segmentId, coalesce(
-       (SELECT min(id) FROM points WHERE segmentId = segments.id AND accepted = 1 AND ts > ?), 0
-     ) AS fromPointId
-     FROM segments WHERE tripId = ? AND endTs > ?`,
-    [ts, tripId, ts]
-  );
-  await cutSegments(tx, cuts);
-  await tx.run('UPDATE stretches SET memory = NULL WHERE tripId = ?', [tripId]);
 }
