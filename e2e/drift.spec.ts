@@ -43,10 +43,8 @@ test('a walk with a cached first fix, a stray and a café gives the right card',
   await reviewScreen(page, 'card-after-drift');
 
   for (const place of [cached, stray]) {
-    await standAt(page, place);
+    await standAt(page, offsetBy(place, 0, 100));
     await page.reload();
-    await expect
-      .poll(() => isFoggedAt(page, offsetBy(place, 14, 0)))
-      .toBe(true);
+    await expect.poll(() => isFoggedAt(page, place)).toBe(true);
   }
 });
