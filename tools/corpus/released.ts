@@ -3,6 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
+import { spanOf } from '@/entities/footprint/lib/tripSpan';
 import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import { offsetBy } from '@/shared/geo/sphere';
@@ -15,9 +16,14 @@ import {
 } from '@tools/support/backupWorld';
 import { openNodeConnection } from '@tools/support/nodeConnection';
 import { withTemporaryFolder } from '@tools/support/temporaryFolder';
+import { adjust, readCard, readGround } from '@tools/support/tripSpans';
 import { copyDatabase, copyWritable } from '@tools/trace/databaseCopy';
 import { readTrace, type Trace } from '@tools/trace/readTrace';
-import { finishLaunchWork, traceFile } from '@tools/trace/traceFile';
+import {
+  finishLaunchWork,
+  traceFile,
+  withFileLoaded,
+} from '@tools/trace/traceFile';
 
 import { readJson, type Check, type Suite } from './suite';
 
@@ -121,6 +127,28 @@ async function checkCardsUnchanged({ databasePath }: Release): Promise<void> {
   );
 }
 
+function checkTrimmingUndone({ databasePath }: Release): Promise<void> {
+  return withFileLoaded(databasePath, async (db) => {
+    const ground = await readGround(db);
+    for (const trip of (await db.read(readTrace)).trips) {
+      const card = await readCard(db, trip.id);
+      const span = spanOf(trip);
+      const thirdMs = Math.floor((span.toTs - span.fromTs) / 3);
+      await adjust(db, trip.id, {
+        fromTs: span.fromTs + thirdMs,
+        toTs: span.toTs - thirdMs,
+      });
+      assert(
+        (await readCard(db, trip.id)).trip.distanceM < trip.distanceM,
+        'nothing was trimmed'
+      );
+      await adjust(db, trip.id, span);
+      assert.deepEqual(await readCard(db, trip.id), card);
+    }
+    assert.deepEqual(await readGround(db), ground);
+  });
+}
+
 async function checkCarryingOn(
   release: Release,
   world: BackupWorld
@@ -213,6 +241,7 @@ function checksOf(name: string, release: Release): Check[] {
   const runs: Record<string, Check['run']> = {
     'opens whole': () => checkOpening(release),
     'keeps its cards': () => checkCardsUnchanged(release),
+    'gets its cards back after a trim': () => checkTrimmingUndone(release),
     'carries its open trip on': () =>
       withWorld(release, (world) => checkCarryingOn(release, world)),
     'restores its backup': () =>

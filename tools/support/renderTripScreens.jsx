@@ -27,9 +27,15 @@ const { FogMapPage } = jest.requireActual('@/pages/fog-map/ui/FogMapPage');
 const { TripCardPage } = jest.requireActual(
   '@/pages/trip-card/ui/TripCardPage'
 );
+const { AdjustTripPage } = jest.requireActual(
+  '@/pages/trip-span/ui/AdjustTripPage'
+);
+const { MakeTripPage } = jest.requireActual(
+  '@/pages/trip-span/ui/MakeTripPage'
+);
 const Stack = createNativeStackNavigator();
 
-/** Fog Map, Active Trip and Trip Card on a journal, with the real recording service. */
+/** Fog Map and the screens of a trip on a journal, with the real recording service. */
 export async function renderTripScreens(
   { db, clock },
   { route = 'Tabs', tripId, grant = 'precise' } = {}
@@ -63,6 +69,8 @@ export async function renderTripScreens(
               component={TripCardPage}
               initialParams={{ tripId }}
             />
+            <Stack.Screen name="AdjustTrip" component={AdjustTripPage} />
+            <Stack.Screen name="MakeTrip" component={MakeTripPage} />
           </Stack.Navigator>
           <DialogHost />
         </BottomSheetModalProvider>

@@ -5,18 +5,22 @@ import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import { readDay } from '@/features/editing/lib/days';
 import { deleteSelected } from '@/features/editing/lib/edits';
 import { finishEdits, saveDraft } from '@/features/editing/lib/editWriter';
+import { addAsTrips } from '@/features/import/lib/addAsTrips';
+import { removeImports } from '@/features/import/lib/importFiles';
 import { measureSpan, newTripOf } from '@/features/trip-span/lib/choice';
 import { surveyDay, surveyTrip } from '@/features/trip-span/lib/scopes';
 import { DAY_MS } from '@/shared/time/clock';
-import { START_TS, walkEast } from '@tools/support/fixes';
+import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
+import { importFiles } from '@tools/support/importing';
 import { days, play, shares } from '@tools/support/livedDays';
 import { storedAndRebuilt } from '@tools/support/rebuild';
+import { fileOf, gpxOf } from '@tools/support/trackFiles';
 import { adjust, make, readCard, readGround } from '@tools/support/tripSpans';
 
 import { deleteTrip, removeDroppedSegments } from './tripDeletion';
 import { settleTrips } from './tripMoves';
 import { canContinue } from './tripReopening';
-import { makeTrip, offerSegments, spanOf } from './tripSpan';
+import { makeTrip, spanOf } from './tripSpan';
 
 const readRows = (db, clause) =>
   db.read((reader) =>
@@ -115,27 +119,27 @@ const CHANGES = {
     await journal.recorder.finish();
   },
   delete: ({ db }, trip) => remove(db, trip.id),
-  async addImportAsTrip({ db }) {
-    await db.write(async (tx) => {
-      const segments = await tx.all(
-        'SELECT * FROM segments WHERE importId ORDER BY startTs'
-      );
-      const { stretchIds } = await makeTrip(tx, {
-        origin: 'imported',
-        title: null,
-        stretches: [
-          { fromTs: segments[0].startTs, toTs: segments.at(-1).endTs },
-        ],
-        startUtcOffsetMin: 0,
-        endUtcOffsetMin: 0,
-      });
-      await offerSegments(
-        tx,
-        stretchIds[0],
-        segments.map(({ id }) => id)
-      );
-    });
-    await settleTrips(db);
+  addImportAsTrips: ({ db }) => addAsTrips(db, 1),
+  async import({ db, clock }, _, [share, other]) {
+    const track = walkEast(
+      Math.round(share * 900),
+      1000,
+      fixAt(0, 0, other * 60)
+    );
+    await importFiles(
+      db,
+      [fileOf(gpxOf(track.slice(0, 60), track.slice(70)))],
+      clock.ts
+    );
+  },
+  async removeImport({ db }) {
+    const later = await db.read((reader) =>
+      reader.all('SELECT id FROM imports WHERE id > 1 LIMIT 1')
+    );
+    await removeImports(
+      db,
+      later.map(({ id }) => id)
+    );
   },
   async edit({ db, clock }, trip, [share]) {
     const { pieces } = await readDay(db, trip.startTs, clock);
@@ -151,7 +155,13 @@ const CHANGES = {
 
 const changes = fc.array(
   fc.record({
-    kind: fc.constantFrom('adjust', 'adjust', 'make', ...Object.keys(CHANGES)),
+    kind: fc.constantFrom(
+      'adjust',
+      'adjust',
+      'make',
+      'import',
+      ...Object.keys(CHANGES)
+    ),
     which: fc.nat(),
     span: shares(2),
   }),
@@ -164,7 +174,10 @@ test(
     fc.assert(
       fc.asyncProperty(days, changes, async (day, all) => {
         const { journal, db } = await play(day);
-        const imported = await readRows(db, `source = 'import' AND importId`);
+        const imported = await readRows(
+          db,
+          `source = 'import' AND importId = 1`
+        );
         const alwaysOn = await readRows(db, `source = 'everyday'`);
         for (const { kind, which, span } of all) {
           const trips = await db.read((reader) => readFinishedTrips(reader));
@@ -173,9 +186,9 @@ test(
         }
         const { stored, rebuilt } = await storedAndRebuilt(db);
         expect(stored).toEqual(rebuilt);
-        expect(await readRows(db, `source = 'import' AND importId`)).toEqual(
-          imported
-        );
+        expect(
+          await readRows(db, `source = 'import' AND importId = 1`)
+        ).toEqual(imported);
         const left = new Set(
           (await readRows(db, `source = 'everyday'`)).map(({ id }) => id)
         );

@@ -15,7 +15,10 @@ import {
 } from '@/entities/trip/lib/timeline';
 import type { Trip } from '@/entities/trip/lib/trip';
 import type { Database } from '@/shared/db/database';
+import { SECOND_MS } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
+
+const STEPS_MS = 45 * SECOND_MS;
 
 /** All that a trip could hold, as its card would count it. */
 export interface Survey {
@@ -102,6 +105,22 @@ async function readRoute(
       });
 }
 
+/** A stop takes in the last steps to it and the first from it. A handle that settles there must not cut those off. */
+function giveStepsToLegs(parts: TimelinePart[], path: RoutePath): void {
+  parts.forEach((stop, at) => {
+    if (stop.kind !== 'stop' || path.pointCount === 0) return;
+    const [before, after] = [parts[at - 1], parts[at + 1]];
+    const tsAt = (index: number) =>
+      path.pointAt(Math.max(0, Math.min(index, path.pointCount - 1))).ts;
+    const arrivalTs = tsAt(path.countUntil(stop.fromTs + STEPS_MS) - 1);
+    const departureTs = tsAt(path.countUntil(stop.toTs - STEPS_MS));
+    if (before?.kind === 'leg' && holds(stop, arrivalTs))
+      before.toTs = stop.fromTs = arrivalTs;
+    if (after?.kind === 'leg' && holds(stop, departureTs))
+      after.fromTs = stop.toTs = departureTs;
+  });
+}
+
 /** Null if the window has neither a point nor an anchor. */
 export async function readSurvey(
   db: Database,
@@ -128,6 +147,7 @@ export async function readSurvey(
     range.toTs,
     pausesWithin(range, pauses)
   );
+  giveStepsToLegs(parts, path);
   const edges = [range, ...parts].flatMap((span) => [span.fromTs, span.toTs]);
   const marks = [...new Set([...edges, ...anchors])].sort((a, b) => a - b);
   return { range, path, pauses, parts, marks };
