@@ -102,6 +102,7 @@ test('forgot Start: a part of always-on becomes a card, and Delete gives it back
   await button(page, 'Always-on Off').click();
   await choose(page, 'Turn on');
   await expect(button(page, 'Always-on On')).toBeVisible();
+  await page.waitForFunction(() => window.fixDelivery.size > 0);
   await standAt(page, offsetBy(MUNICH, 0, 0.1));
   await walk(page, toLake, { stepS: 30 });
   await rest(page);

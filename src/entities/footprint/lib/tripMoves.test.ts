@@ -145,6 +145,22 @@ test('a move of a long segment can be cut short at any step, and undone from the
   await expectRebuilt();
 }, 60_000);
 
+test('always-on that shares the trip’s hours after a clock step is never taken in', async () => {
+  await at(0).setEveryday('on');
+  const tripId = await journal.recordTrip(ride(1000, 1400));
+  await at(1100).setEveryday('on');
+  await journal.deliver(
+    ride(1100, 1300).map((fix) => ({ ...fix, lat: fix.lat + 0.1 }))
+  );
+  const first = await readCard(db, tripId);
+  expect((await readGround(db)).points.length).toBeGreaterThan(
+    first.trip.pointCount
+  );
+  await adjust(db, tripId, spanAt(1050, 1350));
+  await adjust(db, tripId, spanOf(first.trip));
+  expect(await readCard(db, tripId)).toEqual(first);
+});
+
 test('a bad span is refused and changes nothing', async () => {
   const tripId = await journal.recordTrip(ride(0, 100));
   const first = await readCard(db, tripId);

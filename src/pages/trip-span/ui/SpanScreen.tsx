@@ -16,13 +16,13 @@ import { HANDLES, SpanSlider } from '@/features/trip-span/ui/SpanSlider';
 import { formatIsoDay, formatMoment } from '@/shared/format/dates';
 import {
   formatDistance,
-  formatDuration,
+  formatExactDuration,
   type Formats,
 } from '@/shared/format/measures';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import { BackButton } from '@/shared/ui/BackButton';
 import { Button } from '@/shared/ui/Button';
-import { FigureStrip } from '@/shared/ui/Figure';
+import { Figure } from '@/shared/ui/Figure';
 import { MapPage } from '@/shared/ui/MapPage';
 
 interface Props {
@@ -75,19 +75,22 @@ export function SpanScreen({
         <SpanMap survey={survey} span={span} coveredPx={coveredPx} />
       )}
     >
-      <View className="gap-2" pointerEvents={save.busy ? 'none' : 'auto'}>
-        {heading}
+      <View className="gap-1" pointerEvents={save.busy ? 'none' : 'auto'}>
+        <View className="mb-1">{heading}</View>
         {picker || (
           <>
-            <FigureStrip
-              figures={[
-                {
-                  label: 'Distance',
-                  value: formatDistance(distanceM, formats),
-                },
-                { label: 'Duration', value: formatDuration(durationMs) },
-              ]}
-            />
+            <View className="flex-row flex-wrap justify-evenly gap-x-4">
+              <Figure
+                size="title"
+                label="Distance"
+                value={formatDistance(distanceM, formats)}
+              />
+              <Figure
+                size="title"
+                label="Duration"
+                value={formatExactDuration(durationMs)}
+              />
+            </View>
             <SpanSlider
               survey={survey}
               span={span}
