@@ -6,6 +6,7 @@ import { media } from './media';
 import { outings } from './outings';
 import { places } from './places';
 import { released } from './released';
+import { releasedImports } from './releasedImports';
 import { reported } from './reported';
 import { resting } from './resting';
 import type { Suite } from './suite';
@@ -23,6 +24,7 @@ const SUITES: Suite[] = [
   media,
   released,
   gpxExports,
+  releasedImports,
   resting,
 ];
 
