@@ -22,6 +22,7 @@ import {
   reviewScreen,
   shown,
 } from './support/journey';
+import { attach, makeShot } from './support/mediaFiles';
 
 const BOULDER = { lat: 40.015, lon: -105.27 };
 const kmlOf = (body) => `<kml><Document>${body}</Document></kml>`;
@@ -70,7 +71,7 @@ test('check 7: a KML of placemarks has no tracks, and changes nothing', async ({
   await reviewScreen(page, 'import-refused');
   await chooseFile(page, 'cut.gpx', gpxOf([peak]).slice(0, -8));
   await expect(shown(page, 'Unsupported file')).toBeVisible();
-  await expect(shown(page, /It is cut off/)).toBeVisible();
+  await expect(shown(page, /^cut.gpx is cut off/)).toBeVisible();
   await chooseFile(page, 'whole.gpx', gpxOf([peak]));
   await button(page, 'Cancel').click();
   await expect(shown(page, /Nothing was changed/)).toBeVisible();
@@ -218,10 +219,17 @@ test('a wrong file can be undone or removed, and the user’s own trip along tha
   await button(page, 'Add as trips').click();
   await choose(page, 'View trips');
   await expect(cards).toHaveCount(2);
+  await cards.last().click();
+  await attach(page, [
+    await makeShot(page, 'view.jpg', { ...MUNICH, at: '2019-07-04T00:02:00Z' }),
+  ]);
+  await button(page, 'Back').click();
 
   await openFromSettings(page, 'Import Footprints');
-  await button(page, 'Remove').click();
-  await expect(shown(page, /its footprints and its 1 trip/)).toBeVisible();
+  await button(page, 'Remove wrong.gpx').click();
+  await expect(
+    shown(page, /its footprints and its 1 trip.*attached 1 photo.*only copy/)
+  ).toBeVisible();
   await reviewScreen(page, 'import-remove');
   await choose(page, 'Remove import');
   await expect(shown(page, 'Removed wrong.gpx.')).toBeVisible();

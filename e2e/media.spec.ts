@@ -25,6 +25,8 @@ import {
   startTrip,
 } from './support/journey';
 import {
+  attach,
+  giveFiles,
   makeShot,
   openedSize,
   sha256Of,
@@ -42,21 +44,6 @@ const taken = (time, northM = 0, day = '09') => ({
 const tiles = (page) =>
   page.getByTestId('media-tile').filter({ visible: true });
 const boxes = (page) => page.getByRole('checkbox');
-
-async function giveFiles(page, paths, buttonName = 'Choose files') {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await chooser).setFiles(paths);
-}
-
-async function attach(page, paths) {
-  await button(page, 'Add media').click();
-  await giveFiles(page, paths);
-  await expect(boxes(page)).toHaveCount(paths.length);
-  for (const box of await boxes(page).all()) await box.click();
-  await button(page, /^Add \d/).click();
-  await expect(boxes(page)).toHaveCount(0);
-}
 
 async function share(page) {
   const downloading = page.waitForEvent('download');

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { LatLon } from '@/shared/geo/sphere';
 import { writeTags } from '@tools/support/media/exiftool';
 import { box } from '@tools/support/media/makeVideo';
+
+import { button } from './journey';
 
 const XMP_UUID = Buffer.from('be7acfcb97a942e89c71999491e3afac', 'hex');
 
@@ -142,4 +144,24 @@ export function openedSize(
       }),
     [readFileSync(path, 'base64'), isVideo ? 'video' : 'img']
   );
+}
+
+export async function giveFiles(
+  page: Page,
+  paths: string[],
+  buttonName = 'Choose files'
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(paths);
+}
+
+export async function attach(page: Page, paths: string[]): Promise<void> {
+  const boxes = page.getByRole('checkbox');
+  await button(page, 'Add media').click();
+  await giveFiles(page, paths);
+  await expect(boxes).toHaveCount(paths.length);
+  for (const box of await boxes.all()) await box.click();
+  await button(page, /^Add \d/).click();
+  await expect(boxes).toHaveCount(0);
 }

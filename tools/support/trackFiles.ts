@@ -1,6 +1,9 @@
 import { strToU8, zipSync, type ZipOptions } from 'fflate';
 
-import type { TrackFile } from '@/features/import/lib/reading/trackFile';
+import {
+  fileInMemory,
+  type TrackFile,
+} from '@/features/import/lib/reading/trackFile';
 import type { LatLon } from '@/shared/geo/sphere';
 
 type Content = string | Uint8Array;
@@ -9,14 +12,8 @@ type Line = (LatLon & { ts?: number })[];
 const bytesOf = (content: Content): Uint8Array =>
   typeof content === 'string' ? strToU8(content) : content;
 
-export function fileOf(content: Content, name = 'a.gpx'): TrackFile {
-  const bytes = bytesOf(content);
-  return {
-    name,
-    sizeBytes: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
-}
+export const fileOf = (content: Content, name = 'a.gpx'): TrackFile =>
+  fileInMemory(name, bytesOf(content));
 
 export function zipOf(
   files: Record<string, Content>,

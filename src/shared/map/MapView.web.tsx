@@ -52,7 +52,19 @@ function BrowserMap({ rig, layout, label, locked, children }: RendererProps) {
   }, [rig]);
 
   // Before the frame refits the camera, which the renderer limits by its size.
-  useLayoutEffect(() => void map?.resize(), [map, layout.sizePx]);
+  useLayoutEffect(() => {
+    if (!map) return;
+    const box = map.getContainer();
+    if (box.clientWidth > 0) return void map.resize();
+    // The user has left for another screen, and a hidden one measures zero.
+    const shown = new ResizeObserver(() => {
+      if (box.clientWidth === 0) return;
+      shown.disconnect();
+      map.resize();
+    });
+    shown.observe(box);
+    return () => shown.disconnect();
+  }, [map, layout.sizePx]);
   useEffect(() => {
     if (!map) return;
     map.getCanvas().setAttribute('aria-label', label);

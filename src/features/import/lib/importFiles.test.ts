@@ -103,6 +103,17 @@ describe('points', () => {
     await expectRebuildable(db);
   });
 
+  test('the same line on another day is another import, and takes its Placemark’s date', async () => {
+    for (const day of ['2015-08-01', '2015-08-02', '2015-08-02'])
+      await add(
+        db,
+        `<Placemark><TimeStamp><when>${day}</when></TimeStamp><LineString><coordinates>1,2</coordinates></LineString></Placemark>`
+      );
+    expect(await select(db, 'SELECT ts FROM points')).toEqual(
+      [1, 2].map((day) => ({ ts: Date.UTC(2015, 7, day, 12) }))
+    );
+  });
+
   test('replacing untimed copies reads no more points than replacing timed ones', async () => {
     const countReads = async (timed) => {
       const { db: own } = await openJournal();
@@ -230,6 +241,7 @@ describe('cards', () => {
     const archive = zipOf({ 'flight.gpx': LONG, 'hike.gpx': HIKE });
     const files = [
       fileOf('{}', 'bad.json'),
+      { ...fileOf(LONG, 'gone.gpx'), read: () => Promise.reject(new Error()) },
       fileOf(archive),
       fileOf(archive, 'copy.zip'),
       fileOf(SPARSE),
@@ -237,6 +249,7 @@ describe('cards', () => {
     const preview = await readFiles(db, files, NOW);
     expect(preview.problems.map(({ name }) => name)).toEqual([
       'bad.json',
+      'gone.gpx',
       'copy.zip',
     ]);
     await publishImports(db, preview, {

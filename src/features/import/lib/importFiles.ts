@@ -110,7 +110,7 @@ async function replace(
      WHERE importId = ? AND trackNo IN (SELECT trackNo FROM import_outings WHERE importId = ?)`,
     [earlierId, importId]
   );
-  await dropImports(tx, [earlierId]);
+  await updateImport(tx, earlierId, { state: 'dropped', pointCount: 0 });
 }
 
 /**

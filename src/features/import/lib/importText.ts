@@ -4,12 +4,12 @@ import { formatDistance, type Formats } from '@/shared/format/measures';
 import type { Clock } from '@/shared/time/clock';
 
 import type { PastImport } from './pastImports';
-import type { PreviewFile, PreviewTrack, Standing } from './preview';
+import type { PreviewFile, PreviewTrack, Problem, Standing } from './preview';
 
 const STANDINGS: Record<Standing, string | null> = {
   new: null,
   keepsCard: 'Its trip stays',
-  repeated: 'Same activity as one above, so no second trip',
+  repeated: 'Same activity as another here',
   isTrip: 'Already a trip',
   isStored: 'Already on your map',
   planned: 'A planned route',
@@ -47,6 +47,12 @@ export function describeTrack(
     note: STANDINGS[standing] ?? (outing ? null : noCard),
   };
 }
+
+/** The cause, with the file's name in it. */
+export const describeProblem = ({ name, detail }: Problem): string =>
+  detail.startsWith('It ')
+    ? name + detail.slice('It'.length)
+    : `${name}: ${detail}`;
 
 export function describeReplacing(
   files: PreviewFile[],

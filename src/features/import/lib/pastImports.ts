@@ -21,7 +21,7 @@ export interface PastImport extends Pick<
 const SEGMENTS_PER_PAGE = 200;
 const AMONG_IDS = 'IN (SELECT value FROM json_each(?))';
 
-/** Newest first. One that was cancelled, or that another replaces, is not among them. */
+/** Newest first. One that was cancelled, or that another replaces, counts no points and is not among them. */
 export function readPastImports(reader: SqlReader): Promise<PastImport[]> {
   return reader.all(
     `SELECT id, fileName, importedAt, pointCount,
@@ -33,8 +33,7 @@ export function readPastImports(reader: SqlReader): Promise<PastImport[]> {
          EXISTS (SELECT 1 FROM import_outings WHERE importId = i.id AND +tripId IS NULL),
          EXISTS (SELECT 1 FROM segments s WHERE importId = i.id AND ${HAS_OWN_TIMES})) AS canAddTrips
      FROM imports i
-     WHERE state = 'published' OR (state = 'dropped' AND pointCount > 0
-       AND fingerprint NOT IN (SELECT fingerprint FROM imports WHERE state = 'published'))
+     WHERE state = 'published' OR (state = 'dropped' AND pointCount > 0)
      ORDER BY id DESC`
   );
 }

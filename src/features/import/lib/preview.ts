@@ -65,6 +65,13 @@ const LEFT_OUT: Standing[] = ['isTrip', 'isStored', 'planned'];
 export const tracksOf = ({ files }: Preview): PreviewTrack[] =>
   files.flatMap(({ tracks }) => tracks);
 
+/** Oldest first, since an archive's own order means nothing. Those with no times come last. */
+export const inDateOrder = (tracks: PreviewTrack[]): PreviewTrack[] =>
+  [...tracks].sort(
+    (a, b) =>
+      (a.start?.ts ?? Number.MAX_VALUE) - (b.start?.ts ?? Number.MAX_VALUE)
+  );
+
 export function startingChoices(preview: Preview): Choices {
   const ticked = tracksOf(preview).filter(
     ({ standing }) => !LEFT_OUT.includes(standing)

@@ -33,6 +33,15 @@ export const problemOf = (name: string, refusal: Refusal): Problem => ({
   detail: refusal.detail,
 });
 
+/** A file that the system cannot give must not stop the others. */
+const refusingFaults = (file: TrackFile): TrackFile => ({
+  ...file,
+  read: (offset, lengthBytes) =>
+    file.read(offset, lengthBytes).catch(() => {
+      throw new Refusal('unreadable');
+    }),
+});
+
 function otherFormatsProblem(name: string, formats: string[]): Problem {
   const names = [...new Set(formats)].sort().join(' and ');
   const [count, is, them] =
@@ -93,7 +102,7 @@ export async function stageFile(
   const refusals: [name: string, Refusal][] = [];
   const otherFormats: string[] = [];
   const onOtherFormat = (format: string) => void otherFormats.push(format);
-  let totalBytes = 0;
+  let [totalBytes, periodSum] = [0, 0];
   async function* counted(slices: Slices): Slices {
     for await (const slice of slices) {
       totalBytes += slice.length;
@@ -102,7 +111,7 @@ export async function stageFile(
   }
 
   try {
-    for await (const document of documentsOf(chosen, {
+    for await (const document of documentsOf(refusingFaults(chosen), {
       pace,
       onProgress,
       onOtherFormat,
@@ -123,6 +132,7 @@ export async function stageFile(
         pace,
         staged.fingerprint
       );
+      for (const { period } of read.tracks) periodSum += period?.fromTs ?? 0;
       await stageDocument(staging, file, document, read);
     }
   } catch (error) {
@@ -131,6 +141,8 @@ export async function stageFile(
     if (error.reason !== 'noTrackFiles' || otherFormats.length === 0)
       return { ...staged, problems: [problemOf(chosen.name, error)] };
   }
+  // The same line on another day is another import.
+  if (periodSum > 0) staged.fingerprint += ` ${periodSum}`;
   staged.problems = refusals
     // A KMZ's other layers are no fault of it.
     .filter(

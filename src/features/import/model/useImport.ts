@@ -142,11 +142,12 @@ export function useImport(): Importing {
 
   async function settle(
     ending: () => Promise<ImportState>,
-    undo?: () => void
+    undo?: () => void,
+    resumes = false
   ): Promise<void> {
     const job = begin('clearing', undo);
     try {
-      await db.write((tx) => holdImports(tx, 0));
+      if (resumes) await db.write((tx) => holdImports(tx, 0));
       await settleImports(db, job.onProgress);
       job.show(await ending());
     } catch (error) {
@@ -154,7 +155,7 @@ export function useImport(): Importing {
       job.show({
         kind: 'stalled',
         detail,
-        retry: () => settle(ending, undo),
+        retry: () => settle(ending, undo, true),
         undo,
       });
       if (job.signal.aborted) await tell('The import is not finished', detail);
@@ -210,6 +211,6 @@ export function useImport(): Importing {
     cancel,
     remove,
     addTrips,
-    resume: () => settle(async () => START),
+    resume: () => settle(async () => START, undefined, true),
   };
 }

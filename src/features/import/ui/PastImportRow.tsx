@@ -53,7 +53,7 @@ export function PastImportRow({
         <IconButton
           kind="plain"
           icon={Trash2}
-          label="Remove"
+          label={`Remove ${fileName}`}
           onPress={onRemove}
         />
       </View>

@@ -26,7 +26,6 @@ import { TracksCover } from './TrackSketch';
 
 interface Props {
   preview: Preview;
-  /** In the files' order. */
   ticked: PreviewTrack[];
   choices: Choices;
   formats: Formats;
@@ -59,9 +58,21 @@ export function PreviewSummary({
   );
   const replacing = describeReplacing(files, clock, formats);
 
+  const isAllKnown = files.every(({ tracks }) =>
+    tracks.every(
+      ({ standing }) => standing === 'isTrip' || standing === 'isStored'
+    )
+  );
+
   return (
     <View className="gap-4">
-      <TracksCover tracks={ticked} joinsGaps={choices.joinsGaps} />
+      <TracksCover
+        emptyLabel={
+          isAllKnown ? 'You have all of this already' : 'No tracks ticked'
+        }
+        tracks={ticked}
+        joinsGaps={choices.joinsGaps}
+      />
       <FigureStrip
         figures={[
           counted(ticked.length, 'Track'),

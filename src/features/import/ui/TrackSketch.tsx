@@ -49,9 +49,11 @@ export const TrackThumbnail = memo(function TrackThumbnail({
 export function TracksCover({
   tracks,
   joinsGaps,
+  emptyLabel,
 }: {
   tracks: readonly PreviewTrack[];
   joinsGaps: boolean;
+  emptyLabel?: string;
 }): ReactElement {
   const pieces = useMemo(
     () =>
@@ -68,7 +70,7 @@ export function TracksCover({
         <RouteCover pieces={pieces} marksEnds={tracks.length === 1} />
       ) : (
         <Text size="label" tone="inverse" bold>
-          No tracks ticked
+          {emptyLabel}
         </Text>
       )}
     </View>

@@ -36,7 +36,7 @@ export function DoneStep({
   const hasTrips =
     newTripCount > 0 || tracks.some(({ standing }) => standing === 'keepsCard');
   const added =
-    newTripCount > 0 ? `${count(newTripCount, 'trip')} added, and fog` : 'Fog';
+    newTripCount > 0 ? `${count(newTripCount, 'trip')} added.\n` : '';
   return (
     <ImportFrame
       footer={
@@ -74,7 +74,7 @@ export function DoneStep({
             {`Imported ${count(tracks.length, 'track')}`}
           </Text>
           <Text tone="faint" className="text-center">
-            {`${added} cleared along ${formatDistance(distanceM, formats)}.`}
+            {`${added}Fog cleared along ${formatDistance(distanceM, formats)}.`}
           </Text>
         </View>
       </PageBody>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
+import { describeProblem } from '@/features/import/lib/importText';
 import { useImport, type ImportStep } from '@/features/import/model/useImport';
 import { ProblemList } from '@/features/import/ui/ProblemList';
 import { Button } from '@/shared/ui/Button';
@@ -63,7 +64,7 @@ export function ImportPage(): ReactElement {
       );
     case 'refused': {
       const { problems } = state;
-      const [{ name, title, detail }] = problems;
+      const [first] = problems;
       return (
         <ImportFrame
           footer={<Button label="Choose other files" onPress={choose} />}
@@ -72,8 +73,8 @@ export function ImportPage(): ReactElement {
             {problems.length === 1 ? (
               <StateMessage
                 icon={FileX}
-                title={title}
-                detail={`${name}\n${detail}`}
+                title={first.title}
+                detail={describeProblem(first)}
               />
             ) : (
               <>

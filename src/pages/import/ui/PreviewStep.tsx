@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
 import {
+  inDateOrder,
   startingChoices,
   tracksOf,
   type Choices,
@@ -32,7 +33,7 @@ export function PreviewStep({
   const [choices, setChoices] = useState(() => startingChoices(preview));
   const change = (some: Partial<Choices>) =>
     setChoices({ ...choices, ...some });
-  const tracks = useMemo(() => tracksOf(preview), [preview]);
+  const tracks = useMemo(() => inDateOrder(tracksOf(preview)), [preview]);
   const ticked = useMemo(
     () => tracks.filter((track) => choices.ticked.has(track)),
     [tracks, choices.ticked]

@@ -8,7 +8,7 @@ export const MAX_ARCHIVE_ENTRIES = 100_000;
 export const MAX_TRACKS = 100_000;
 export const MAX_DEPTH = 1000;
 
-export const LIMITS_TEXT = `Each track file may be up to ${MAX_FILE_MB} MB, and a zip may hold ${MAX_ARCHIVE_GB} GB of them.`;
+export const LIMITS_TEXT = `Each track file may be up to ${MAX_FILE_MB}\u00a0MB, and a zip may hold ${MAX_ARCHIVE_GB}\u00a0GB of them.`;
 
 const UNSUPPORTED = 'Unsupported file';
 const NO_TRACKS = 'File has no tracks';
@@ -41,6 +41,10 @@ const REASONS = {
     'It only links to a map online. Export the map’s own data instead.',
   ],
   noPoints: [NO_TRACKS, 'It holds no usable points. Export it again.'],
+  unreadable: [
+    'Could not open the file',
+    'Save it to this phone, and choose it again.',
+  ],
   chosenTwice: ['Chosen twice', 'Another of these files has the same points.'],
   tooLarge: [
     `File is over the ${MAX_FILE_MB} MB limit`,

@@ -89,14 +89,14 @@ export async function holdImports(
   tx.changed(IMPORTS_TOPIC);
 }
 
-/** The import of these same points, if there is one. */
+/** The import of these same points, if there is one. Release 0.1.1's fingerprints have only the part before any space. */
 export function readEarlierImport(
   reader: SqlReader,
   fingerprint: string
 ): Promise<Import | null> {
   return firstRow(
     reader,
-    `SELECT * FROM imports WHERE fingerprint = ? AND state = 'published' ORDER BY id DESC`,
-    [fingerprint]
+    `SELECT * FROM imports WHERE fingerprint IN (?, ?) AND state = 'published' ORDER BY id DESC`,
+    [fingerprint, fingerprint.split(' ')[0]]
   );
 }
