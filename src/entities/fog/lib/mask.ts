@@ -28,6 +28,11 @@ export function addMask(target: Mask, added: Mask): void {
   for (let row = 0; row < TILE_SIDE; row++) target[row] |= added[row];
 }
 
+export function masksMeet(a: Mask, b: Mask): boolean {
+  for (let row = 0; row < TILE_SIDE; row++) if (a[row] & b[row]) return true;
+  return false;
+}
+
 export function slotsOf(mask: Mask): number[] {
   const slots: number[] = [];
   for (let row = 0; row < TILE_SIDE; row++) {

@@ -10,6 +10,8 @@ import { giveBackSegments } from './segmentOwners';
 
 const POINTS_PER_STEP = 1000;
 const SEGMENTS_PER_STEP = 100;
+/** Each cell's other visits are traced again too. */
+const EFFORT_PER_STEP = STEP_EFFORT / 2;
 
 /**
  * The trip is gone at once. `removeDroppedSegments` finishes the points and fog of a long one, and
@@ -75,7 +77,7 @@ function cutsOf(tails: Tail[]): Cut[] {
     const before = tails[index + 1];
     const hasLine = before?.accepted && before.segmentId === segmentId;
     effort += clearingEffort(hasLine ? before : null, point);
-    if (effort >= STEP_EFFORT) break;
+    if (effort >= EFFORT_PER_STEP) break;
   }
   return cuts;
 }

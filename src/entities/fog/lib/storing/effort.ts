@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE, type LatLon } from '@/shared/geo/sphere';
 import { COLS_PER_DEGREE, ROWS_PER_DEGREE } from '../grid';
 import { LEAST_NARROWING } from './corridor';
 
-/** As much clearing, or bringing back, as one short transaction holds. */
+/** As much clearing as one short transaction holds. */
 export const STEP_EFFORT = 1200;
 
 const LONE_POINT_EFFORT = 6;

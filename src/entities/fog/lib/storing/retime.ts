@@ -8,7 +8,7 @@ import {
   type Stamp,
 } from './clearing';
 import type { CellChange } from './fogCells';
-import { hasSlot } from '../mask';
+import { emptyMask, flipSlot, hasSlot, masksMeet } from '../mask';
 import { readStampsFrom, type TimeEnd } from './stamps';
 
 /** Clears a stamp's points again, in memory. */
@@ -16,6 +16,7 @@ export type Retrace = (stamp: Stamp) => Promise<Clearing>;
 
 interface Doubt {
   slot: number;
+  before: CellTimes;
   times: CellTimes;
 }
 
@@ -36,26 +37,40 @@ async function settle(
     firstTs: Math.min(...changes.map(({ before }) => before!.firstTs)),
     lastTs: Math.max(...changes.map(({ before }) => before!.lastTs)),
   };
-  let doubts: Doubt[] = changes.map(({ slot, after }) => ({
+  let doubts: Doubt[] = changes.map(({ slot, before, after }) => ({
     slot,
+    before: before!,
     times: after!,
   }));
+  const doubted = emptyMask();
+  for (const { slot } of doubts) flipSlot(doubted, slot);
+
   // Of equal first times the lowest trip id wins, so nothing betters one of no trip.
   const couldBetter = (
     stamp: Stamp,
-    { times }: Doubt,
+    { before, times }: Doubt,
     tripId: number
   ): boolean =>
     end === 'firstTs'
-      ? stamp.firstTs < times.firstTs ||
-        (stamp.firstTs === times.firstTs && tripId < times.firstTripId)
+      ? stamp.firstTs <= before.lastTs &&
+        (stamp.firstTs < times.firstTs ||
+          (stamp.firstTs === times.firstTs && tripId < times.firstTripId))
       : stamp.lastTs > times.lastTs;
+  /** Drops the doubts that neither this stamp nor any further in can change. */
+  function passOver(stamp: Stamp): void {
+    doubts = doubts.filter((doubt) => {
+      const isOpen = couldBetter(stamp, doubt, NO_TRIP);
+      if (!isOpen) flipSlot(doubted, doubt.slot);
+      return isOpen;
+    });
+  }
 
   const page = { offset: 0, limit: FIRST_PAGE_SIZE };
   while (doubts.length > 0) {
     const stamps = await readStampsFrom(reader, end, tileKey, period, page);
     for (const stamp of stamps) {
-      doubts = doubts.filter((doubt) => couldBetter(stamp, doubt, NO_TRIP));
+      if (!masksMeet(stamp.mask, doubted)) continue;
+      passOver(stamp);
       const matters = doubts.some(
         (doubt) =>
           hasSlot(stamp.mask, doubt.slot) &&
@@ -69,6 +84,7 @@ async function settle(
       }
     }
     if (stamps.length < page.limit) return;
+    passOver(stamps[stamps.length - 1]);
     page.offset += page.limit;
     page.limit = Math.min(LARGEST_PAGE_SIZE, page.limit * 4);
   }
