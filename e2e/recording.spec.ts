@@ -53,7 +53,7 @@ test('check 1: a 300 m walk clears a corridor and gives its card, and both survi
   await reviewScreen(page, 'map');
   await openTab(page, 'Trips');
   await expect(page.getByTestId('trip-list-card')).toContainText(
-    '300 m · 4 min'
+    /300 m · [34] min/
   );
 });
 

@@ -17,7 +17,7 @@ import { TripMedia } from '@/features/media/ui/TripMedia';
 import { useReplay } from '@/features/replay/model/useReplay';
 import { ReplayControls } from '@/features/replay/ui/ReplayControls';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import { formatArea, formatExactDuration } from '@/shared/format/measures';
+import { formatArea, formatDuration } from '@/shared/format/measures';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import type { PageProps } from '@/shared/navigation/routes';
 import { SECOND_MS } from '@/shared/time/clock';
@@ -171,7 +171,7 @@ function Card(card: TripCard): ReactElement {
       <TripDetails
         newGround={newGroundM2 ? formatArea(newGroundM2, formats) : null}
         paused={
-          trip.pausedMs >= SECOND_MS ? formatExactDuration(trip.pausedMs) : null
+          trip.pausedMs >= SECOND_MS ? formatDuration(trip.pausedMs) : null
         }
       />
     </MapPage>
