@@ -31,7 +31,7 @@ export const DRIFT_SCENES: Record<string, Scene> = {
   },
   'a stray in a tunnel': (s) => {
     s.go(200, 0).unseen(() => s.go(150, 0));
-    s.astray(s.between(-150, 150), s.between(300, 800), () => s.go(1.5, 0));
+    s.astray(s.between(-150, 150), s.between(220, 800), () => s.go(1.5, 0));
     s.unseen(() => s.go(150, 0)).go(200, 0);
   },
   'a stray at the mouth of a tunnel': (s) => {
@@ -73,6 +73,13 @@ export const DRIFT_SCENES: Record<string, Scene> = {
       )
     );
     s.stand(300);
+  },
+  'a night with a rare fix, some of them a street away': (s) => {
+    s.stand(200);
+    repeat(6, () => {
+      standAstray(silence(s, s.between(120, 600)), s.between(120, 400), 1);
+      silence(s, s.between(120, 600)).stand(1);
+    });
   },
   'a table indoors': within(0.12, (s) => {
     const accuracyM = s.between(10, 25);

@@ -59,7 +59,8 @@ function entryAfter(before: Run, fix: GoodFix): Entry {
   const [from, speedMps] = [lastOf(before), speedOf(before)];
   if (!isReachable(from, fix)) return 'impossible';
   if (isSudden(from, fix, speedMps)) return 'sudden';
-  return isJump(from, fix, speedMps) ? 'plausible' : 'expected';
+  const leavesStand = before.route.stand && crossesSilence(from, fix);
+  return leavesStand || isJump(from, fix, speedMps) ? 'plausible' : 'expected';
 }
 
 export function firstRun(fix: GoodFix, breaksAtLongStands: boolean): Run {
@@ -110,14 +111,17 @@ export function continues(
   );
 }
 
-/** The first fix out of a tunnel is often wrong, though the speed explains it. */
+/** A far fix after a silence. It is often wrong, even where the speed explains it. */
+export const crossesSilence = (from: GoodFix, to: GoodFix): boolean =>
+  to.ts - from.ts >= SILENCE_MS && haversineM(from, to) >= GAP_M;
+
+/** Whether such a fix starts a run. Where all fixes on the move are that far apart, none does. */
 export function endsSilence(run: Run, fix: GoodFix): boolean {
   const last = lastOf(run);
   const wasSeenOften = last.ts - run.latest[0].ts < SILENCE_MS;
   return (
-    fix.ts - last.ts >= SILENCE_MS &&
-    wasSeenOften &&
+    crossesSilence(last, fix) &&
     !isBrief(run) &&
-    haversineM(last, fix) >= GAP_M
+    (wasSeenOften || run.route.stand !== null)
   );
 }

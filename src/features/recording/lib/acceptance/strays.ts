@@ -4,8 +4,10 @@ import { detourOf, isJump, isSudden, type Step } from './jumps';
 import type { GoodFix } from './limits';
 import {
   BRIEF_MS,
+  crossesSilence,
   hasMoved,
   isAbrupt,
+  isBrief,
   lastOf,
   spanMs,
   speedOf,
@@ -29,7 +31,8 @@ export function findStray(runs: readonly Run[], fix: GoodFix): number {
   const [before, run] = runs.slice(-2);
   const last = lastOf(run);
   const speedMps = speedOf(run.fixes.length < WITNESS_COUNT ? before : run);
-  if (!isJump(last, fix, speedMps)) return -1;
+  const isLone = isBrief(run) && crossesSilence(last, fix);
+  if (!isLone && !isJump(last, fix, speedMps)) return -1;
 
   const jumps: Step[] = [[last, fix]];
   let abrupt = isSudden(last, fix, speedMps);
