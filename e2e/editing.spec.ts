@@ -10,6 +10,7 @@ import {
 } from './support/fixtures';
 import {
   chooseFile,
+  chooseFiles,
   finishImport,
   openFromSettings,
 } from './support/importing';
@@ -145,19 +146,22 @@ test('an old day is found, joined and split, and leaving discards only when told
   const at = (eastM, northM) => offsetBy(MUNICH, eastM, northM);
   const old = [-200, -160, -120, 120, 160, 200].map((eastM, index) => ({
     ...at(eastM, 0),
-    ts: Date.UTC(1985, 2, 4, 12) + index * 20_000,
+    ts: Date.UTC(1982, 2, 4, 12) + index * 20_000,
   }));
   await install(page);
   await openFromSettings(page, 'Import Footprints');
-  await chooseFile(page, 'old.gpx', gpxOf(old, [at(0, 900)]));
+  await chooseFiles(page, {
+    'old.gpx': gpxOf(old),
+    'untimed.gpx': gpxOf([at(0, 900)]),
+  });
   await finishImport(page);
   await button(page, 'Edit Footprints').click();
   await button(page, /Jun.* 2026$/).click();
-  await expect(button(page, '1985')).toBeVisible();
+  await expect(button(page, '1982')).toBeVisible();
   await reviewScreen(page, 'edit-days');
-  await button(page, '1985').click();
-  await button(page, 'March 1985').click();
-  await button(page, /^Thu.* 1985$/).click();
+  await button(page, '1982').click();
+  await button(page, 'March 1982').click();
+  await button(page, /^Thu.* 1982$/).click();
   await expect(shown(page, /^2 segments\./)).toBeVisible();
 
   await lasso(page, at(-140, 40), at(140, -40));

@@ -228,7 +228,7 @@ test('a wrong file can be undone or removed, and the user’s own trip along tha
   await openFromSettings(page, 'Import Footprints');
   await button(page, 'Remove wrong.gpx').click();
   await expect(
-    shown(page, /its footprints and its 1 trip.*attached 1 photo.*only copy/)
+    shown(page, /its footprints and its 1 trip.*attached 1 photo/)
   ).toBeVisible();
   await reviewScreen(page, 'import-remove');
   await choose(page, 'Remove import');

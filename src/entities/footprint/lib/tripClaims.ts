@@ -78,8 +78,8 @@ export function claimedTimes(
       ({ fromTs, toTs }) => fromTs < toTs
     );
   // A join may run across a pause, so only what was trimmed off before Continue lies in one.
-  const isInPause = pauses.some(
-    ({ fromTs, toTs }) => fromTs < startTs && endTs < toTs
-  );
-  return isInPause && tripId === null ? [] : [span];
+  const isInPause =
+    tripId === null &&
+    pauses.some(({ fromTs, toTs }) => fromTs < startTs && endTs < toTs);
+  return isInPause ? [] : [span];
 }

@@ -36,9 +36,10 @@ export async function readJoinedPausesMs(
   tripId: number
 ): Promise<number> {
   const [{ pausedMs }] = await reader.all<{ pausedMs: number }>(
-    `SELECT total(toTs - fromTs) AS pausedMs FROM trip_pauses p WHERE tripId = ? AND EXISTS (
-       SELECT 1 FROM segments WHERE tripId = p.tripId AND edited AND startTs <= p.fromTs AND endTs >= p.toTs)`,
-    [tripId]
+    `WITH joined AS MATERIALIZED (SELECT startTs, endTs FROM segments WHERE tripId = ? AND edited)
+     SELECT total(toTs - fromTs) AS pausedMs FROM trip_pauses p WHERE tripId = ? AND EXISTS (
+       SELECT 1 FROM joined WHERE startTs <= p.fromTs AND endTs >= p.toTs)`,
+    [tripId, tripId]
   );
   return pausedMs;
 }

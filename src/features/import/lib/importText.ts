@@ -1,6 +1,10 @@
 import { formatCount } from '@/shared/format/counts';
 import { formatMoment } from '@/shared/format/dates';
-import { formatDistance, type Formats } from '@/shared/format/measures';
+import {
+  formatDistance,
+  formatNumber,
+  type Formats,
+} from '@/shared/format/measures';
 import type { Clock } from '@/shared/time/clock';
 
 import type { PastImport } from './pastImports';
@@ -64,7 +68,7 @@ export function describeReplacing(
   const what = files.length === 1 ? 'these tracks' : again[0].name;
   return again.length === 1
     ? `You imported ${what} on ${dayOf(again[0].replaces!.importedAt, clock, formats)}. Importing again replaces that copy and your edits to it.`
-    : `You imported ${formatCount(again.length, 'file', formats.locale)} of these before. Importing again replaces those copies and your edits to them.`;
+    : `You imported ${formatNumber(again.length, formats.locale)} of these files before. Importing again replaces those copies and your edits to them.`;
 }
 
 export function describePastImport(

@@ -3,13 +3,14 @@ import { join } from 'node:path';
 
 import { MIGRATIONS, openStorage } from '@/app/storage/openStorage';
 import { durationMs } from '@/entities/trip/lib/trip';
-import { readFinishedTrips, renameTrip } from '@/entities/trip/lib/tripStore';
+import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { exportAll } from '@/features/export/lib/exportAll';
 import { createDatabase } from '@/shared/db/database';
 import { migrate } from '@/shared/db/migrate';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
 import { createFolderFiles } from '@tools/support/folderFiles';
 import { importFiles } from '@tools/support/importing';
+import { NOW, tripsOf } from '@tools/support/importScenes';
 import { openNodeConnection } from '@tools/support/nodeConnection';
 import { withTemporaryFolder } from '@tools/support/temporaryFolder';
 import { openJournal } from '@tools/support/testJournal';
@@ -20,8 +21,6 @@ import { readPastImports } from './pastImports';
 import { tracksOf } from './preview';
 import { settleImports } from './settleImports';
 
-const NOW = START_TS + 1e9;
-const tripsOf = (db) => db.read((reader) => readFinishedTrips(reader));
 const countPoints = (db) =>
   db.read((reader) => reader.all('SELECT count(*) FROM points WHERE accepted'));
 

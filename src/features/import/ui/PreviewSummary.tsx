@@ -119,11 +119,7 @@ export function PreviewSummary({
         </RowGroup>
       )}
       {problems.length > 0 && (
-        <ProblemList
-          title="Could not be read"
-          problems={problems}
-          locale={locale}
-        />
+        <ProblemList title="Passed over" problems={problems} locale={locale} />
       )}
     </View>
   );
