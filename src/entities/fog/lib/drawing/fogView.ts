@@ -48,8 +48,8 @@ const MARGIN_SHARES = [0.25, 0];
 const MOST_TILES = 400;
 const MOST_VERTICES = 29_000;
 const MOST_KNOWN_TILES = 600;
-/** Under a frame, since the map is often moving. */
-const STEP_MS = 12;
+/** About a frame, since the map is often moving. */
+const STEP_MS = 20;
 
 function withMargin(
   { west, south, east, north }: CellBox,
