@@ -8,6 +8,7 @@ allowBuilds:
 nodeLinker: hoisted
 patchedDependencies:
   '@rnmapbox/maps': patches/@rnmapbox__maps.patch
+  expo-image-picker: patches/expo-image-picker.patch
   expo-location: patches/expo-location.patch
   expo-modules-core: patches/expo-modules-core.patch
   expo-sqlite: patches/expo-sqlite.patch
