@@ -48,6 +48,12 @@ module.exports = defineConfig([
         },
         {
           selector:
+            'ObjectExpression:has(> Property[key.name="title"][value.value=/^(Stop|Leave|Discard|Cancel|Quit|Finish)\\b.*\\?$/]):not(:has(> Property[key.name="dismissLabel"]))',
+          message:
+            'Give it a dismissLabel, such as "Keep going": here "Cancel" reads like yes.',
+        },
+        {
+          selector:
             'JSXElement[openingElement.name.name!=/^(Text|[a-z]+)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
           message:
             'A phone cannot draw text outside Text, though a browser can.',

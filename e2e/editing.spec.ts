@@ -94,7 +94,7 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   await expect(shown(page, /^2 segments\./)).toBeVisible();
   expect(await isFoggedAt(page, at(0, 160))).toBe(false);
   await button(page, 'Back').click();
-  await choose(page, 'Cancel');
+  await choose(page, 'Keep editing');
   await save(page);
 
   await expect.poll(() => isFoggedAt(page, at(0, 160))).toBe(true);

@@ -15,7 +15,13 @@ test('no message hides another, and a repeated one shows once', () => {
 });
 
 test('a question is dismissed by what comes after it', async () => {
-  const stop = confirm({ title: 'Stop?', detail: '', label: 'Stop' });
+  const stop = confirm({
+    title: 'Stop?',
+    detail: '',
+    label: 'Stop',
+    dismissLabel: 'Keep going',
+  });
+  expect(useOpenQuestion.getState().dismissLabel).toBe('Keep going');
   void tell('Backup restored', 'All is back.');
   expect(await stop).toBe(false);
   expect(dismissAll()).toEqual(['Backup restored']);

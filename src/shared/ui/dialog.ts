@@ -55,14 +55,18 @@ export function ask<const Value>(
   });
 }
 
-export async function confirm(question: {
+export async function confirm({
+  label,
+  ...question
+}: {
   title: string;
   detail: string;
   label: string;
+  /** For a question about giving something up, where "Cancel" could mean yes. */
+  dismissLabel?: string;
 }): Promise<boolean> {
-  const { title, detail, label } = question;
   return (
-    (await ask({ title, detail, choices: [{ label, value: true }] })) === true
+    (await ask({ ...question, choices: [{ label, value: true }] })) === true
   );
 }
 

@@ -31,6 +31,7 @@ export function PassphraseStep({ onClose }: { onClose(): void }): ReactElement {
       title: 'Leave without saving?',
       detail: 'This passphrase will not be set.',
       label: 'Leave',
+      dismissLabel: 'Stay',
     };
     if (passphrase + repeated === '' || (await confirm(question))) onClose();
   });

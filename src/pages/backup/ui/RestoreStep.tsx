@@ -51,7 +51,8 @@ export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
     const question = {
       title: 'Stop restoring?',
       detail: 'Nothing has been replaced yet.',
-      label: 'Stop',
+      label: 'Stop restoring',
+      dismissLabel: 'Keep going',
     };
     if (await confirm(question)) service.cancel('restore');
   });

@@ -63,6 +63,7 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
         title: 'Discard your edits?',
         detail: 'They are not saved yet.',
         label: 'Discard edits',
+        dismissLabel: 'Keep editing',
       }));
     if (sure) go();
   }
