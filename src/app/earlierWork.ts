@@ -1,6 +1,6 @@
-import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
-import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { addMissingTimelines } from '@/entities/footprint/lib/summaries/missingTimelines';
+import { removeDroppedSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { sweepMediaFiles } from '@/entities/media/lib/mediaFiles';
 import { settleImports } from '@/features/import/lib/settleImports';
 import { discardStagedImports } from '@/features/import/lib/storing/importStore';

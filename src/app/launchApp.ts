@@ -9,7 +9,7 @@ import {
   keepBoundariesForOffline,
   readBoundaryFile,
 } from '@/entities/region/model/boundaryFiles';
-import { keepSummariesFinished } from '@/entities/footprint/lib/tripSummaries';
+import { keepSummariesFinished } from '@/entities/footprint/lib/summaries/tripSummaries';
 import type { Backups } from '@/features/backup/model/BackupContext';
 import { keepRegionsCaughtUp } from '@/features/regions/lib/regionBacklog';
 import { whenVisible } from '@/shared/react/whenVisible';

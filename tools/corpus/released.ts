@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
-import { spanOf } from '@/entities/footprint/lib/tripSpan';
+import { readRouteEnd } from '@/entities/footprint/lib/reading/pointReader';
+import { spanOf } from '@/entities/footprint/lib/moving/tripSpan';
 import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import { offsetBy } from '@/shared/geo/sphere';

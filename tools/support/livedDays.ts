@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 
 import { fixAt, unrulyFixes } from './fixes';
 import { importFiles } from './importing';

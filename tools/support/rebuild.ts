@@ -2,14 +2,17 @@ import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
-import { readPath, readRoutePage } from '@/entities/footprint/lib/pointReader';
+import {
+  readPath,
+  readRoutePage,
+} from '@/entities/footprint/lib/reading/pointReader';
 import {
   POINT_COLUMNS,
   SEGMENT_COLUMNS,
-} from '@/entities/footprint/lib/pointWriter';
-import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
-import { readJoinedPausesMs } from '@/entities/footprint/lib/tripSummaries';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+} from '@/entities/footprint/lib/writing/pointWriter';
+import { removeDroppedSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import { readJoinedPausesMs } from '@/entities/footprint/lib/summaries/tripSummaries';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import {
   countStep,

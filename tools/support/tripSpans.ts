@@ -1,8 +1,11 @@
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Span } from '@/entities/footprint/lib/span';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { makeTrip, setTripSpan } from '@/entities/footprint/lib/tripSpan';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import {
+  makeTrip,
+  setTripSpan,
+} from '@/entities/footprint/lib/moving/tripSpan';
 import { readTripPlaces, readVisits } from '@/entities/region/lib/visitStore';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';
 import { readPauses, readTrip } from '@/entities/trip/lib/tripStore';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { extname, join } from 'node:path';
 
-import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { addMissingTimelines } from '@/entities/footprint/lib/summaries/missingTimelines';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import type { Problem } from '@/features/import/lib/preview';
 import { settleImports } from '@/features/import/lib/settleImports';
 import { discardStagedImports } from '@/features/import/lib/storing/importStore';

@@ -1,6 +1,6 @@
-import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
-import { sealStretches } from '@/entities/footprint/lib/stretchStore';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { readRouteEnd } from '@/entities/footprint/lib/reading/pointReader';
+import { sealStretches } from '@/entities/footprint/lib/stretches/stretchStore';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { createRecorder } from '@/features/recording/lib/recorder';
 import type { Database } from '@/shared/db/database';

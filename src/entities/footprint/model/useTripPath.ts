@@ -6,7 +6,7 @@ import { whenVisible } from '@/shared/react/whenVisible';
 import { tell } from '@/shared/ui/dialog';
 import { explainError } from '@/shared/ui/useAction';
 
-import { followRoute } from '../lib/followRoute';
+import { followRoute } from '../lib/reading/followRoute';
 
 /** Every point of a trip, kept up to date. Null until loaded; a null id loads nothing. */
 export function useTripPath(tripId: number | null): DrawnPath | null {

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
+import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { walkEast } from '@tools/support/fixes';
 import { createFolderFiles } from '@tools/support/folderFiles';
 import { openJournal } from '@tools/support/testJournal';

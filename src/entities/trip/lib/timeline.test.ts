@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addMissingTimelines } from '@/entities/footprint/lib/missingTimelines';
+import { addMissingTimelines } from '@/entities/footprint/lib/summaries/missingTimelines';
 import { MINUTE_MS } from '@/shared/time/clock';
 import { seededRandom } from '@tools/bench/history/routes';
 import { fixAt, START_TS, unrulyFixes } from '@tools/support/fixes';

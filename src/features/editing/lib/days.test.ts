@@ -1,4 +1,4 @@
-import { appendPoints } from '@/entities/footprint/lib/pointWriter';
+import { appendPoints } from '@/entities/footprint/lib/writing/pointWriter';
 import { DAY_MS, HOUR_MS } from '@/shared/time/clock';
 import { HOME, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';

@@ -4,7 +4,7 @@ import {
   readPointsBySegment,
   type Only,
   type Period,
-} from '@/entities/footprint/lib/dayReader';
+} from '@/entities/footprint/lib/reading/dayReader';
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import { wallClock } from '@/shared/format/dates';

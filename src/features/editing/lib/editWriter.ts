@@ -1,14 +1,14 @@
-import type { DaySegment } from '@/entities/footprint/lib/dayReader';
+import type { DaySegment } from '@/entities/footprint/lib/reading/dayReader';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
 import {
   closeStretchesForEdit,
   relabelStretches,
-} from '@/entities/footprint/lib/stretchEdits';
-import { removeDroppedSegments } from '@/entities/footprint/lib/tripDeletion';
+} from '@/entities/footprint/lib/stretches/stretchEdits';
+import { removeDroppedSegments } from '@/entities/footprint/lib/moving/tripDeletion';
 import {
   finishSummaries,
   summariseTrip,
-} from '@/entities/footprint/lib/tripSummaries';
+} from '@/entities/footprint/lib/summaries/tripSummaries';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Database, Transaction } from '@/shared/db/database';
 

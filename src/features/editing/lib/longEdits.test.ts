@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { setTripSpan } from '@/entities/footprint/lib/tripSpan';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { setTripSpan } from '@/entities/footprint/lib/moving/tripSpan';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { fixAt, START_TS } from '@tools/support/fixes';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';

@@ -5,12 +5,12 @@ import {
   markEdited,
   type Addition,
   type Cut,
-} from '@/entities/footprint/lib/pointWriter';
+} from '@/entities/footprint/lib/writing/pointWriter';
 import {
   breakSegment,
   joinSegments,
-} from '@/entities/footprint/lib/segmentSplits';
-import { dropSegments } from '@/entities/footprint/lib/tripDeletion';
+} from '@/entities/footprint/lib/writing/segmentSplits';
+import { dropSegments } from '@/entities/footprint/lib/moving/tripDeletion';
 import type { Transaction } from '@/shared/db/database';
 
 import type { Piece } from './editWriter';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Only, Period } from '@/entities/footprint/lib/dayReader';
+import type { Only, Period } from '@/entities/footprint/lib/reading/dayReader';
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
 import { useStored } from '@/shared/db/useStored';
 import { formatMoment, wallClock } from '@/shared/format/dates';

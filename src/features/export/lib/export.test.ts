@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
+import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { readTrip, renameTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM } from '@/shared/geo/sphere';
 import {

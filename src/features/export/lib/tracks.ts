@@ -1,4 +1,4 @@
-import { readRoutePage } from '@/entities/footprint/lib/pointReader';
+import { readRoutePage } from '@/entities/footprint/lib/reading/pointReader';
 import { linkBetween, type RoutePoint } from '@/entities/trip/lib/routePoint';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { titleOf } from '@/entities/trip/lib/tripTitle';

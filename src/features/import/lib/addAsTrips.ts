@@ -1,6 +1,6 @@
 import type { Span } from '@/entities/footprint/lib/span';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { offerSegments } from '@/entities/footprint/lib/tripSpan';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import { offerSegments } from '@/entities/footprint/lib/moving/tripSpan';
 import type { Database, Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import { createPace } from '@/shared/time/pace';

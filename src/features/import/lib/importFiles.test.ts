@@ -1,5 +1,5 @@
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
-import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
+import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { durationMs } from '@/entities/trip/lib/trip';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';

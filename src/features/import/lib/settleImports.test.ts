@@ -1,5 +1,5 @@
 import { readCells } from '@/entities/fog/lib/storing/fogCells';
-import { readLatestPlace } from '@/entities/footprint/lib/pointReader';
+import { readLatestPlace } from '@/entities/footprint/lib/reading/pointReader';
 import { fixAt, walkEast } from '@tools/support/fixes';
 import {
   add,

@@ -1,4 +1,4 @@
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import type { Database } from '@/shared/db/database';
 import { isStorageError } from '@/shared/db/storageError';
 import { createPace } from '@/shared/time/pace';

@@ -1,4 +1,4 @@
-import { readRouteEnd } from '@/entities/footprint/lib/pointReader';
+import { readRouteEnd } from '@/entities/footprint/lib/reading/pointReader';
 import {
   holdingMediaFiles,
   newMediaPath,

@@ -1,7 +1,7 @@
 import {
   readRoutePage,
   ROUTE_PAGE_POINTS,
-} from '@/entities/footprint/lib/pointReader';
+} from '@/entities/footprint/lib/reading/pointReader';
 import { toPieces } from '@/entities/trip/lib/routePieces';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import type { Trip } from '@/entities/trip/lib/trip';

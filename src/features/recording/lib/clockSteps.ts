@@ -2,7 +2,7 @@ import {
   readOpenStretch,
   saveStretch,
   sealStretches,
-} from '@/entities/footprint/lib/stretchStore';
+} from '@/entities/footprint/lib/stretches/stretchStore';
 import { readOpenTrip, updateTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';

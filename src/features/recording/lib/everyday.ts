@@ -1,7 +1,7 @@
 import {
   openStretch,
   readOpenStretch,
-} from '@/entities/footprint/lib/stretchStore';
+} from '@/entities/footprint/lib/stretches/stretchStore';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';

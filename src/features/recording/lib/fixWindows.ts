@@ -1,9 +1,9 @@
-import { readStoredTimes } from '@/entities/footprint/lib/pointReader';
+import { readStoredTimes } from '@/entities/footprint/lib/reading/pointReader';
 import {
   saveStretch,
   type Stretch,
-} from '@/entities/footprint/lib/stretchStore';
-import { readStretchEnd } from '@/entities/footprint/lib/stretchTail';
+} from '@/entities/footprint/lib/stretches/stretchStore';
+import { readStretchEnd } from '@/entities/footprint/lib/stretches/stretchTail';
 import { addToTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';

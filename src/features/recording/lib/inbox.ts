@@ -1,4 +1,4 @@
-import { summariseAhead } from '@/entities/footprint/lib/tripSummaries';
+import { summariseAhead } from '@/entities/footprint/lib/summaries/tripSummaries';
 import type { Database, Transaction } from '@/shared/db/database';
 import type { Fix } from '@/shared/location/locationSource';
 import type { Clock } from '@/shared/time/clock';

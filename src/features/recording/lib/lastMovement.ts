@@ -1,7 +1,7 @@
 import {
   readLastRejected,
   readRouteEnd,
-} from '@/entities/footprint/lib/pointReader';
+} from '@/entities/footprint/lib/reading/pointReader';
 import type { Trip } from '@/entities/trip/lib/trip';
 import type { SqlReader } from '@/shared/db/sql';
 import { haversineM } from '@/shared/geo/sphere';

@@ -1,4 +1,4 @@
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { durationMs } from '@/entities/trip/lib/trip';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import { offsetBy } from '@/shared/geo/sphere';

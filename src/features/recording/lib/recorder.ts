@@ -3,10 +3,10 @@ import {
   readUnsealedStretches,
   saveStretch,
   sealStretches,
-} from '@/entities/footprint/lib/stretchStore';
-import { summariseTrip } from '@/entities/footprint/lib/tripSummaries';
-import { reopenTrip } from '@/entities/footprint/lib/tripReopening';
-import { setTripSpan } from '@/entities/footprint/lib/tripSpan';
+} from '@/entities/footprint/lib/stretches/stretchStore';
+import { summariseTrip } from '@/entities/footprint/lib/summaries/tripSummaries';
+import { reopenTrip } from '@/entities/footprint/lib/moving/tripReopening';
+import { setTripSpan } from '@/entities/footprint/lib/moving/tripSpan';
 import {
   beginTrip,
   endTrip,

@@ -1,4 +1,4 @@
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { elapsedMs } from '@/entities/trip/lib/trip';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import type { Database } from '@/shared/db/database';

@@ -4,12 +4,12 @@ import {
   cutSegments,
   type NewPoint,
   type NewSegment,
-} from '@/entities/footprint/lib/pointWriter';
-import type { Stretch } from '@/entities/footprint/lib/stretchStore';
+} from '@/entities/footprint/lib/writing/pointWriter';
+import type { Stretch } from '@/entities/footprint/lib/stretches/stretchStore';
 import {
   readStretchEnd,
   removeRejected,
-} from '@/entities/footprint/lib/stretchTail';
+} from '@/entities/footprint/lib/stretches/stretchTail';
 import {
   countStep,
   noTotals,

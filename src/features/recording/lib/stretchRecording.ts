@@ -2,8 +2,8 @@ import {
   readOpenStretch,
   readUnsealedStretches,
   type Stretch,
-} from '@/entities/footprint/lib/stretchStore';
-import { summariseTrip } from '@/entities/footprint/lib/tripSummaries';
+} from '@/entities/footprint/lib/stretches/stretchStore';
+import { summariseTrip } from '@/entities/footprint/lib/summaries/tripSummaries';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';

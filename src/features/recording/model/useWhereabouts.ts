@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
-import { readLatestPlace } from '@/entities/footprint/lib/pointReader';
+import { readLatestPlace } from '@/entities/footprint/lib/reading/pointReader';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { useStored } from '@/shared/db/useStored';
 import type { LatLon } from '@/shared/geo/sphere';

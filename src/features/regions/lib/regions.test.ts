@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { cutSegments } from '@/entities/footprint/lib/pointWriter';
-import { deleteTrip } from '@/entities/footprint/lib/tripDeletion';
+import { cutSegments } from '@/entities/footprint/lib/writing/pointWriter';
+import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { createAtlas } from '@/entities/region/lib/atlas';
 import { countBacklog } from '@/entities/region/lib/backlogStore';
 import { isCounted } from '@/entities/region/lib/region';

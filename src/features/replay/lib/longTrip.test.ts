@@ -1,4 +1,4 @@
-import { followRoute } from '@/entities/footprint/lib/followRoute';
+import { followRoute } from '@/entities/footprint/lib/reading/followRoute';
 import { describeFigures } from '@/entities/trip/lib/figureText';
 import { decodeRoute } from '@/entities/trip/lib/routePieces';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';

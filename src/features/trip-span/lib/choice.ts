@@ -4,7 +4,7 @@ import {
   withoutPauses,
   type Span,
 } from '@/entities/footprint/lib/span';
-import type { NewTrip } from '@/entities/footprint/lib/tripSpan';
+import type { NewTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { toPieces, type RoutePiece } from '@/entities/trip/lib/routePieces';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import { unwrapLon } from '@/shared/geo/sphere';

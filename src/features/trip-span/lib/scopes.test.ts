@@ -1,5 +1,5 @@
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { makeTrip } from '@/entities/footprint/lib/tripSpan';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import { makeTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { DAY_MS } from '@/shared/time/clock';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';

@@ -1,8 +1,11 @@
-import { readNearestTs, type Period } from '@/entities/footprint/lib/dayReader';
+import {
+  readNearestTs,
+  type Period,
+} from '@/entities/footprint/lib/reading/dayReader';
 import { holds, type Span } from '@/entities/footprint/lib/span';
-import { readAllPauses } from '@/entities/footprint/lib/tripClaims';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
-import { spanOf } from '@/entities/footprint/lib/tripSpan';
+import { readAllPauses } from '@/entities/footprint/lib/moving/tripClaims';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import { spanOf } from '@/entities/footprint/lib/moving/tripSpan';
 import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import type { Database } from '@/shared/db/database';

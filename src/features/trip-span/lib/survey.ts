@@ -1,10 +1,10 @@
-import { ROUTE_PAGE_POINTS } from '@/entities/footprint/lib/pointReader';
+import { ROUTE_PAGE_POINTS } from '@/entities/footprint/lib/reading/pointReader';
 import { holds, pausesWithin, type Span } from '@/entities/footprint/lib/span';
 import {
   claimedTimes,
   readClaims,
   type Claim,
-} from '@/entities/footprint/lib/tripClaims';
+} from '@/entities/footprint/lib/moving/tripClaims';
 import { RoutePath } from '@/entities/trip/lib/routePath';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import {

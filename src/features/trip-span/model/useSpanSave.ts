@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Span } from '@/entities/footprint/lib/span';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import type { Transaction } from '@/shared/db/database';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { tell } from '@/shared/ui/dialog';

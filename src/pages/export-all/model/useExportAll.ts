@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import {
   exportAll,
   ZIP_TYPE,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { canContinue } from '@/entities/footprint/lib/tripReopening';
+import { canContinue } from '@/entities/footprint/lib/moving/tripReopening';
 import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { useRecording } from '@/features/recording/model/RecordingContext';

@@ -1,9 +1,9 @@
-import { hasKeptFootprints } from '@/entities/footprint/lib/segmentOwners';
+import { hasKeptFootprints } from '@/entities/footprint/lib/moving/segmentOwners';
 import {
   deleteTrip,
   removeDroppedSegments,
-} from '@/entities/footprint/lib/tripDeletion';
-import { settleTrips } from '@/entities/footprint/lib/tripMoves';
+} from '@/entities/footprint/lib/moving/tripDeletion';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { useTripMediaRemoval } from '@/features/media/model/useRemoval';
 import { useDatabase } from '@/shared/db/DatabaseContext';

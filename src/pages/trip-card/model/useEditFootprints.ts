@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { readRoutePage } from '@/entities/footprint/lib/pointReader';
+import { readRoutePage } from '@/entities/footprint/lib/reading/pointReader';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { useAction, type Work } from '@/shared/ui/useAction';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { addTimeline } from '@/entities/footprint/lib/missingTimelines';
+import { addTimeline } from '@/entities/footprint/lib/summaries/missingTimelines';
 import { useTripMedia } from '@/entities/media/model/useTripMedia';
 import type { Timeline } from '@/entities/trip/lib/timeline';
 import { readTimeline } from '@/entities/trip/lib/timelineStore';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Span } from '@/entities/footprint/lib/span';
-import { setTripSpan, spanOf } from '@/entities/footprint/lib/tripSpan';
+import { setTripSpan, spanOf } from '@/entities/footprint/lib/moving/tripSpan';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { endOf, startOf } from '@/entities/trip/lib/trip';
 import { measureSpan } from '@/features/trip-span/lib/choice';

@@ -3,7 +3,7 @@ import { Footprints } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 
 import type { Span } from '@/entities/footprint/lib/span';
-import { makeTrip } from '@/entities/footprint/lib/tripSpan';
+import { makeTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { findDay } from '@/features/editing/lib/days';
 import { DayBar } from '@/features/editing/ui/DayBar';

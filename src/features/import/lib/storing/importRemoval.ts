@@ -2,7 +2,7 @@ import {
   deleteTrip,
   dropSegments,
   removeDroppedStep,
-} from '@/entities/footprint/lib/tripDeletion';
+} from '@/entities/footprint/lib/moving/tripDeletion';
 import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
 import type { Transaction } from '@/shared/db/database';
 import { firstRow, type SqlReader, type SqlValue } from '@/shared/db/sql';

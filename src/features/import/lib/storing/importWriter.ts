@@ -3,8 +3,8 @@ import {
   markEdited,
   type NewPoint,
   type NewSegment,
-} from '@/entities/footprint/lib/pointWriter';
-import { unsettleTrip } from '@/entities/footprint/lib/tripSpan';
+} from '@/entities/footprint/lib/writing/pointWriter';
+import { unsettleTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Transaction } from '@/shared/db/database';
 import { firstRow } from '@/shared/db/sql';

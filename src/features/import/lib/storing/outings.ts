@@ -1,5 +1,5 @@
 import type { Span } from '@/entities/footprint/lib/span';
-import { makeTrip } from '@/entities/footprint/lib/tripSpan';
+import { makeTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import type { Transaction } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 import { firstRow, type SqlReader, type SqlWriter } from '@/shared/db/sql';

@@ -12,8 +12,8 @@ import { restampBlock } from '@/entities/fog/lib/storing/restamp';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
-import type { Segment } from './footprint';
-import { readPath } from './pointReader';
+import type { Segment } from '../footprint';
+import { readPath } from '../reading/pointReader';
 
 export const pathsOf =
   (reader: SqlReader): ReadPoints =>

@@ -12,8 +12,8 @@ import {
   spanAt,
 } from '@tools/support/tripSpans';
 
-import { cutSegments } from './pointWriter';
-import { POINT_IDS_PER_SHIFT } from './segmentSplits';
+import { cutSegments } from '../writing/pointWriter';
+import { POINT_IDS_PER_SHIFT } from '../writing/segmentSplits';
 import { deleteTrip, removeDroppedSegments } from './tripDeletion';
 import { settleStep, settleTrips } from './tripMoves';
 import { canContinue } from './tripReopening';

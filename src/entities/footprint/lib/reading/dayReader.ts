@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/shared/db/sql';
 
-import type { Point, Segment } from './footprint';
+import type { Point, Segment } from '../footprint';
 
 /** From one time up to, and without, another. */
 export interface Period {

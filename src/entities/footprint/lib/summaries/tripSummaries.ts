@@ -15,8 +15,8 @@ import {
 import type { SqlReader } from '@/shared/db/sql';
 import { createPace } from '@/shared/time/pace';
 
-import { routeTopic } from './footprint';
-import { readRoutePage, ROUTE_PAGE_POINTS } from './pointReader';
+import { routeTopic } from '../footprint';
+import { readRoutePage, ROUTE_PAGE_POINTS } from '../reading/pointReader';
 import {
   countUndrafted,
   readDueTripId,

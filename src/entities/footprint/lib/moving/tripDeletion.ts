@@ -4,8 +4,8 @@ import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
 import type { Database, Transaction } from '@/shared/db/database';
 import { createPace } from '@/shared/time/pace';
 
-import { FOOTPRINTS_TOPIC, type Point } from './footprint';
-import { cutSegments, type Cut } from './pointWriter';
+import { FOOTPRINTS_TOPIC, type Point } from '../footprint';
+import { cutSegments, type Cut } from '../writing/pointWriter';
 import { giveBackSegments } from './segmentOwners';
 
 const POINTS_PER_STEP = 1000;

@@ -8,19 +8,22 @@ import type { Database, Transaction } from '@/shared/db/database';
 import { firstRow } from '@/shared/db/sql';
 import { createPace } from '@/shared/time/pace';
 
-import { FOOTPRINTS_TOPIC } from './footprint';
+import { FOOTPRINTS_TOPIC } from '../footprint';
 import { assignSegments } from './segmentOwners';
-import { findCrossing, mergeStep, splitStep } from './segmentSplits';
-import { pathsOf } from './segmentUpkeep';
-import { holds } from './span';
-import { closeStretchesForEdit, relabelStretches } from './stretchEdits';
+import { findCrossing, mergeStep, splitStep } from '../writing/segmentSplits';
+import { pathsOf } from '../writing/segmentUpkeep';
+import { holds } from '../span';
+import {
+  closeStretchesForEdit,
+  relabelStretches,
+} from '../stretches/stretchEdits';
 import {
   claimedTimes,
   readAllPauses,
   readClaims,
   type Claim,
 } from './tripClaims';
-import { finishSummaries, summariseTrip } from './tripSummaries';
+import { finishSummaries, summariseTrip } from '../summaries/tripSummaries';
 import { spanOf } from './tripSpan';
 
 const SEGMENTS_PER_STEP = 100;

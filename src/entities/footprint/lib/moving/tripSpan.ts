@@ -3,7 +3,7 @@ import { readTrip, updateTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import { insertRows } from '@/shared/db/insertRows';
 
-import { pausesWithin, totalMs, withoutPauses, type Span } from './span';
+import { pausesWithin, totalMs, withoutPauses, type Span } from '../span';
 import { readAllPauses } from './tripClaims';
 
 export interface NewTrip extends Pick<

@@ -1,9 +1,9 @@
 import type { Trip } from '@/entities/trip/lib/trip';
 import type { SqlReader } from '@/shared/db/sql';
 
-import { ALWAYS_ON } from './dayReader';
-import type { Segment } from './footprint';
-import { withoutPauses, type Span } from './span';
+import { ALWAYS_ON } from '../reading/dayReader';
+import type { Segment } from '../footprint';
+import { withoutPauses, type Span } from '../span';
 
 /** A segment that a trip holds, or could hold. */
 export interface Claim extends Segment {

@@ -13,7 +13,7 @@ import { readPauses, readTrip } from '@/entities/trip/lib/tripStore';
 import type { Database } from '@/shared/db/database';
 import { createPace } from '@/shared/time/pace';
 
-import { readRoutePage } from './pointReader';
+import { readRoutePage } from '../reading/pointReader';
 
 /** Gives a finished trip the timeline that it lacks, in short steps, and leaves its figures alone. */
 export async function addTimeline(

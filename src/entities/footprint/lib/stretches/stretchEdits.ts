@@ -1,6 +1,6 @@
 import type { SqlWriter } from '@/shared/db/sql';
 
-import type { Segment } from './footprint';
+import type { Segment } from '../footprint';
 import {
   openStretch,
   readUnsealedStretches,

@@ -3,7 +3,7 @@ import type { RoutePoint } from '@/entities/trip/lib/routePoint';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import type { LatLon } from '@/shared/geo/sphere';
 
-import type { Point } from './footprint';
+import type { Point } from '../footprint';
 
 export const ROUTE_PAGE_POINTS = 2000;
 

@@ -8,7 +8,7 @@ import { addToBacklog } from '@/entities/region/lib/backlogStore';
 import type { Transaction } from '@/shared/db/database';
 import { insertRows, nextId } from '@/shared/db/insertRows';
 
-import { FOOTPRINTS_TOPIC, type Point, type Segment } from './footprint';
+import { FOOTPRINTS_TOPIC, type Point, type Segment } from '../footprint';
 import { dropLostLeads, pathsOf, retimeSegments } from './segmentUpkeep';
 
 export type NewPoint = Omit<Point, 'id' | 'segmentId'>;

@@ -3,7 +3,7 @@ import { assignPasses } from '@/entities/region/lib/passStore';
 import type { Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
-import { FOOTPRINTS_TOPIC } from './footprint';
+import { FOOTPRINTS_TOPIC } from '../footprint';
 
 const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
 

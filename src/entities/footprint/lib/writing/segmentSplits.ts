@@ -5,8 +5,8 @@ import type { Transaction } from '@/shared/db/database';
 import { insertRows, nextId } from '@/shared/db/insertRows';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 
-import { FOOTPRINTS_TOPIC, type Segment } from './footprint';
-import { readPath } from './pointReader';
+import { FOOTPRINTS_TOPIC, type Segment } from '../footprint';
+import { readPath } from '../reading/pointReader';
 import { markEdited, SEGMENT_COLUMNS } from './pointWriter';
 import { dropLead, restampAround, retimeSegments } from './segmentUpkeep';
 

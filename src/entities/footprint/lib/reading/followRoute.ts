@@ -2,7 +2,7 @@ import { RoutePath } from '@/entities/trip/lib/routePath';
 import type { Database } from '@/shared/db/database';
 import { createPace } from '@/shared/time/pace';
 
-import { routeTopic } from './footprint';
+import { routeTopic } from '../footprint';
 import { readRoutePage, ROUTE_PAGE_POINTS } from './pointReader';
 
 /** Loads a trip's points a page at a time, then reads only what each commit changed. */
