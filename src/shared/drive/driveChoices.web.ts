@@ -3,6 +3,8 @@ import { deviceCrypto } from '@/shared/crypto/deviceCrypto';
 import { DriveError, type DriveChoice } from './driveProvider';
 import { DROPBOX } from './dropbox';
 import { GOOGLE_DRIVE } from './googleDrive';
+import { systemNetwork } from './http';
+import { withRetries } from './retries';
 import { createStandInDrive, type Shelf } from './standInDrive';
 
 /** Cache Storage, because the database and media are in the origin's file system and this must outlive them. */
@@ -34,7 +36,13 @@ const standIn: DriveChoice = {
   id: 'stand-in',
   name: 'Stand-in drive',
   signIn: async () => 'no account',
-  open: () => createStandInDrive(browserShelf, deviceCrypto),
+  // The browser knows when it is offline, so a job that begins so fails at once.
+  open: () =>
+    withRetries(
+      systemNetwork,
+      createStandInDrive(browserShelf, deviceCrypto),
+      0
+    ),
 };
 
 export const DRIVE_CHOICES: DriveChoice[] = [

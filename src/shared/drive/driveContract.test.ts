@@ -20,7 +20,11 @@ import { createStandInDrive } from './standInDrive';
 
 const HOSTED = [
   ['Google Drive', GOOGLE_DRIVE, () => mockGoogleDrive('sha256')],
-  ['Google Drive, giving only MD5', GOOGLE_DRIVE, () => mockGoogleDrive('md5')],
+  [
+    'Google Drive, with only MD5 and a prompt search',
+    GOOGLE_DRIVE,
+    () => mockGoogleDrive('md5', 0),
+  ],
   ['Dropbox', DROPBOX, mockDropbox],
 ];
 const BYTES = randomBytes(5000);
@@ -31,16 +35,17 @@ afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 async function openHosted(service, makeApi) {
   const server = await startMockServer(makeApi());
   cleanUps.push(server.close);
-  const drive = service.open({
-    network: server.network,
-    clientId: CLIENT_ID,
-    refreshToken: REFRESH_TOKEN,
-    crypto: testCrypto,
-  });
+  const openAgain = () =>
+    service.open({
+      network: server.network,
+      clientId: CLIENT_ID,
+      refreshToken: REFRESH_TOKEN,
+      crypto: testCrypto,
+    });
   const spoilUploads = (fault) =>
     (server.faultAt = (_, { url }) =>
       url.pathname.includes('upload') ? fault : undefined);
-  return { drive, server, spoilUploads };
+  return { drive: openAgain(), openAgain, server, spoilUploads };
 }
 
 function openFolder() {
@@ -67,10 +72,10 @@ describe.each([
     () => openHosted(service, makeApi),
   ]),
 ])('the drive contract on %s', (_, open) => {
-  test('stores, replaces and deletes, from no bytes to a whole sealed part', async () => {
+  test('stores, replaces and deletes, from one byte to a whole sealed part', async () => {
     const { drive } = await open();
     for (const bytes of [
-      Buffer.alloc(0),
+      randomBytes(1),
       randomBytes(4 * 2 ** 20 + 16),
       BYTES,
     ]) {
@@ -168,6 +173,24 @@ describe.each(HOSTED)('%s over a bad connection', (_, service, makeApi) => {
     expect(server.pausesMs[5]).toBeGreaterThanOrEqual(16_000);
   });
 
+  test('a job under way outlasts half a minute offline, but one that begins offline fails in seconds', async () => {
+    const { drive, server } = await openHosted(service, makeApi);
+    const waitedMs = () => server.pausesMs.reduce((sum, ms) => sum + ms, 0);
+    const { signal } = new AbortController();
+    await drive.list(signal);
+    server.faultAt = () => (waitedMs() < 30_000 ? 'dropped' : undefined);
+    await drive.upload('a', BYTES, signal);
+    expect(await holds(drive, 'a', BYTES)).toBe(true);
+
+    server.pausesMs.length = 0;
+    await expect(
+      drive.list(new AbortController().signal)
+    ).rejects.toMatchObject({
+      trouble: 'unreachable',
+    });
+    expect(waitedMs()).toBeLessThanOrEqual(7000);
+  });
+
   test('gives up on a stalled request, and stops one when cancelled', async () => {
     const { drive, server } = await openHosted(service, makeApi);
     const job = new AbortController();
@@ -206,6 +229,22 @@ describe.each(HOSTED)('%s over a bad connection', (_, service, makeApi) => {
       trouble: 'signedOut',
     });
   });
+});
+
+test('Google Drive reaches its own uploads by id, and notices when another phone removes one', async () => {
+  const { drive, server, openAgain } = await openHosted(GOOGLE_DRIVE, () =>
+    mockGoogleDrive('sha256', Infinity)
+  );
+  await drive.upload('a', BYTES);
+  expect(await openAgain().list()).toEqual([]);
+  expect(await holds(drive, 'a', BYTES)).toBe(true);
+
+  const { url, headers } = server.requests.at(-1);
+  await server.network.fetch(url.origin + url.pathname, {
+    method: 'DELETE',
+    headers: { authorization: headers.authorization },
+  });
+  expect(await drive.list()).toEqual([]);
 });
 
 test('Dropbox waits as long as Retry-After says', async () => {

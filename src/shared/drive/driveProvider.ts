@@ -5,7 +5,7 @@ export interface DriveFile {
 
 /** The app's own flat folder on a drive. Calls fail with a `DriveError`. */
 export interface DriveProvider {
-  /** Replaces the file, and resolves only once the drive's own hash of it matches. */
+  /** Replaces the file, which is never empty, and resolves only once the drive's own hash of it matches. */
   upload(key: string, bytes: Uint8Array, signal?: AbortSignal): Promise<void>;
   download(key: string, signal?: AbortSignal): Promise<Uint8Array>;
   list(signal?: AbortSignal): Promise<DriveFile[]>;
@@ -49,6 +49,12 @@ export class DriveError extends Error {
 
 export function isTrouble(error: unknown, trouble: DriveTrouble): boolean {
   return error instanceof DriveError && error.trouble === trouble;
+}
+
+/** For the `catch` of a call about a file that need not exist. */
+export function nullIfMissing(error: unknown): null {
+  if (!isTrouble(error, 'missing')) throw error;
+  return null;
 }
 
 export class CancelledError extends Error {

@@ -6,21 +6,16 @@ import type { Cryptography } from '@/shared/crypto/crypto';
 import {
   checkedKey,
   DriveError,
-  isTrouble,
+  nullIfMissing,
   type DriveFile,
   type DriveProvider,
 } from './driveProvider';
-import {
-  expectJson,
-  jsonIn,
-  wholeBody,
-  withBackoff,
-  type Call,
-  type Reply,
-} from './http';
+import { expectJson, jsonIn, wholeBody, type Call, type Reply } from './http';
 import { createSignedSender, type Account, type DriveService } from './oauth';
+import { withRetries } from './retries';
 
 const TOKEN_URL = 'https://api.dropboxapi.com/oauth2/token';
+const CONTENT_URL = 'https://content.dropboxapi.com/2/files';
 const HASH_BLOCK_BYTES = 4 * 2 ** 20;
 
 const pageSchema = z.object({
@@ -72,19 +67,24 @@ const rpc = (route: string, argument: object): Call => ({
   body: JSON.stringify(argument),
 });
 
-// A download names a type too, or iOS would send one that Dropbox refuses.
-const transfer = (
-  route: string,
-  argument: object,
-  body?: Uint8Array
-): Call => ({
-  url: `https://content.dropboxapi.com/2/files/${route}`,
+const uploading = (commit: object, body: Uint8Array): Call => ({
+  url: `${CONTENT_URL}/upload`,
   method: 'POST',
   headers: {
     'Content-Type': 'application/octet-stream',
-    'Dropbox-API-Arg': JSON.stringify(argument),
+    'Dropbox-API-Arg': JSON.stringify(commit),
   },
-  body: body ?? new Uint8Array(),
+  body,
+});
+
+// An empty POST has failed on iOS. All files share this address, so a tag that matches none keeps its cache out.
+const downloading = (key: string, randomTag: string): Call => ({
+  url: `${CONTENT_URL}/download`,
+  method: 'GET',
+  headers: {
+    'Dropbox-API-Arg': JSON.stringify({ path: pathOf(key) }),
+    'If-None-Match': `"${randomTag}"`,
+  },
 });
 
 function open(account: Account): DriveProvider {
@@ -97,53 +97,47 @@ function open(account: Account): DriveProvider {
     return reply;
   }
 
-  return {
-    upload: (key, bytes, signal) =>
-      withBackoff(network, signal, async () => {
-        const content_hash = await contentHash(crypto, bytes);
-        const commit = {
-          path: pathOf(key),
-          mode: 'overwrite',
-          mute: true,
-          content_hash,
-        };
-        const reply = await call(transfer('upload', commit, bytes), signal);
-        if (expectJson(reply, storedSchema).content_hash !== content_hash)
-          throw new DriveError('unconfirmed');
-      }),
-    download: (key, signal) =>
-      withBackoff(network, signal, async () => {
-        const reply = await call(
-          transfer('download', { path: pathOf(key) }),
-          signal
-        );
-        const { size } = z
-          .object({ size: z.number() })
-          .parse(JSON.parse(reply.headers.get('Dropbox-API-Result') ?? '{}'));
-        return wholeBody(reply, size);
-      }),
-    list: (signal) =>
-      withBackoff(network, signal, async () => {
-        const files: DriveFile[] = [];
-        let request = rpc('list_folder', { path: '', limit: 2000 });
-        for (;;) {
-          const page = expectJson(await call(request, signal), pageSchema);
-          for (const entry of page.entries)
-            if (entry['.tag'] === 'file')
-              files.push({ key: entry.name, sizeBytes: entry.size });
-          if (!page.has_more) return files;
-          request = rpc('list_folder/continue', { cursor: page.cursor });
-        }
-      }),
-    delete: (key, signal) =>
-      withBackoff(network, signal, async () => {
-        await call(rpc('delete_v2', { path: pathOf(key) }), signal).catch(
-          (error) => {
-            if (!isTrouble(error, 'missing')) throw error;
-          }
-        );
-      }),
-  };
+  return withRetries(network, {
+    async upload(key, bytes, signal) {
+      const content_hash = await contentHash(crypto, bytes);
+      const commit = {
+        path: pathOf(key),
+        mode: 'overwrite',
+        mute: true,
+        content_hash,
+      };
+      const reply = await call(uploading(commit, bytes), signal);
+      if (expectJson(reply, storedSchema).content_hash !== content_hash)
+        throw new DriveError('unconfirmed');
+    },
+    async download(key, signal) {
+      const reply = await call(
+        downloading(key, toHex(crypto.randomBytes(8))),
+        signal
+      );
+      const { size } = z
+        .object({ size: z.number() })
+        .parse(JSON.parse(reply.headers.get('Dropbox-API-Result') ?? '{}'));
+      return wholeBody(reply, size);
+    },
+    async list(signal) {
+      const files: DriveFile[] = [];
+      let request = rpc('list_folder', { path: '', limit: 2000 });
+      for (;;) {
+        const page = expectJson(await call(request, signal), pageSchema);
+        for (const entry of page.entries)
+          if (entry['.tag'] === 'file')
+            files.push({ key: entry.name, sizeBytes: entry.size });
+        if (!page.has_more) return files;
+        request = rpc('list_folder/continue', { cursor: page.cursor });
+      }
+    },
+    async delete(key, signal) {
+      await call(rpc('delete_v2', { path: pathOf(key) }), signal).catch(
+        nullIfMissing
+      );
+    },
+  });
 }
 
 export const DROPBOX: DriveService = {

@@ -3,19 +3,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
 
-import {
-  DriveError,
-  stopIfCancelled,
-  type DriveTrouble,
-} from './driveProvider';
-
-/** Being offline is reported within seconds; a drive that asks for patience gets a minute. */
-const RETRIES: Partial<Record<DriveTrouble, number>> = {
-  unreachable: 3,
-  unconfirmed: 2,
-  busy: 6,
-};
-const FIRST_PAUSE_MS = SECOND_MS;
+import { DriveError, stopIfCancelled } from './driveProvider';
 
 export interface Network {
   fetch(url: string, init: RequestInit): Promise<Response>;
@@ -111,23 +99,4 @@ export function expectJson<T>(reply: Reply, schema: z.ZodType<T>): T {
 export function wholeBody({ body }: Reply, sizeBytes: number): Uint8Array {
   if (body.length !== sizeBytes) throw new DriveError('unreachable');
   return body;
-}
-
-/** Repeats a whole operation, which must be safe to repeat, with doubling pauses. */
-export async function withBackoff<T>(
-  network: Network,
-  signal: AbortSignal | undefined,
-  operation: () => Promise<T>
-): Promise<T> {
-  for (let retry = 0; ; retry++) {
-    try {
-      return await operation();
-    } catch (error) {
-      if (!(error instanceof DriveError)) throw error;
-      if (retry >= (RETRIES[error.trouble] ?? 0)) throw error;
-      stopIfCancelled(signal);
-      const pauseMs = FIRST_PAUSE_MS * 2 ** retry * (0.5 + Math.random() / 2);
-      await network.pause(Math.max(pauseMs, error.retryAfterMs), signal);
-    }
-  }
 }

@@ -7,11 +7,11 @@ import {
   expectJson,
   jsonIn,
   send,
-  withBackoff,
   type Call,
   type Network,
   type Reply,
 } from './http';
+import { withBackoff } from './retries';
 
 /** A hosted drive: how to sign in to it, and its calls. */
 export interface DriveService {

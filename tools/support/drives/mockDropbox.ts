@@ -66,8 +66,11 @@ export function mockDropbox(): MockApi {
     answer({ method, url, headers, body }) {
       const isRpc = url.host === 'api.dropboxapi.com';
       const type = isRpc ? 'application/json' : 'application/octet-stream';
-      if (method !== 'POST' || headers['content-type'] !== type)
-        return BAD_INPUT;
+      const isWellFormed =
+        method === 'GET'
+          ? url.pathname.endsWith('/download') && !headers['content-type']
+          : method === 'POST' && headers['content-type'] === type;
+      if (!isWellFormed) return BAD_INPUT;
       const argument = JSON.parse(
         String(isRpc ? body : headers['dropbox-api-arg'])
       );
@@ -93,6 +96,7 @@ export function mockDropbox(): MockApi {
                 status: 200,
                 body: file,
                 headers: {
+                  ETag: `"${contentHash(file)}"`,
                   'Dropbox-API-Result': JSON.stringify({ size: file.length }),
                 },
               }

@@ -6,6 +6,8 @@ import { buffer } from 'node:stream/consumers';
 
 import type { Network } from '@/shared/drive/http';
 
+import { likeIos } from './iosFetch';
+
 export const CLIENT_ID = 'test-client';
 export const REFRESH_TOKEN = 'test-refresh-token';
 
@@ -121,11 +123,12 @@ export async function startMockServer(api: MockApi): Promise<MockServer> {
 
   const mock: MockServer = {
     network: {
-      fetch: (url, init) =>
+      fetch: likeIos((url, init) =>
         fetch(`http://127.0.0.1:${port}/${encodeURIComponent(url)}`, {
           ...init,
           redirect: 'error',
-        }),
+        })
+      ),
       pause: async (ms) => void mock.pausesMs.push(ms),
       timeoutMs: 30_000,
     },
