@@ -24,6 +24,15 @@ export const DRIFT_SCENES: Record<string, Scene> = {
     standAstray(s, s.between(150, 3000), s.between(1, 3));
     silence(s, s.between(0, 25)).go(400, 0);
   },
+  'an old place repeated until the GPS locks': within(0.2, (s) => {
+    standAstray(s, s.between(150, 3000), s.between(10, 55));
+    s.go(400, 0);
+  }),
+  'a wait at the start, and then a stray that walks along': (s) => {
+    s.stand(s.between(12, 50));
+    s.astray(0, s.between(150, 3000), () => s.go(s.between(2, 120), 0));
+    s.go(400, 0);
+  },
   'strays between two silences': (s) => {
     silence(s.go(300, 0), s.between(60, 240));
     standAstray(s, s.between(900, 4000), s.between(1, 8));
@@ -39,8 +48,8 @@ export const DRIFT_SCENES: Record<string, Scene> = {
     s.astray(0, s.between(200, 2000), () => s.go(15, 0, 15)).go(1000, 0, 15);
   },
   'a stray before Finish': (s) => {
-    silence(s.go(450, 0), s.between(120, 600));
-    standAstray(s, s.between(1500, 4000), s.between(1, 2));
+    silence(s.go(450, 0), s.between(120, 1800));
+    standAstray(s, s.between(150, 4000), s.between(1, 2));
   },
   'jumps in a shop': (s) => {
     s.go(300, 0);
@@ -51,7 +60,7 @@ export const DRIFT_SCENES: Record<string, Scene> = {
   },
   'sideways skips': (s) => {
     repeat(5, () =>
-      s.go(140, 0).astray(0, s.between(40, 90), () => s.go(s.between(1, 12), 0))
+      s.go(140, 0).astray(0, s.between(32, 90), () => s.go(s.between(1, 12), 0))
     );
     s.go(100, 0);
   },
@@ -156,6 +165,11 @@ export const REAL_SCENES: Record<string, Scene> = {
     ];
     s.wander = { ...OPEN_SKY, accuracyM: 5 };
     repeat(24, (turn) => s.go(riseM, turn % 2 ? legM : -legM, speedMps));
+  }),
+  'slow switchbacks, with jitter': within(0.15, (s) => {
+    const [legM, speedMps] = [s.between(18, 45), s.between(0.4, 0.8)];
+    s.wander = { spreadM: s.between(0.5, 1.2), lastsS: 0, accuracyM: 5 };
+    repeat(24, (turn) => s.go(8, turn % 2 ? legM : -legM, speedMps));
   }),
   'the rows of a market': (s) => {
     const rowM = s.between(30, 60);

@@ -17,7 +17,13 @@ import {
   WITNESS_COUNT,
   type Run,
 } from './run';
-import { countFalseStart, findStray, outlasts, PROOF_MS } from './strays';
+import {
+  countFalseStart,
+  findStray,
+  mayBeFalseStart,
+  outlasts,
+  PROOF_MS,
+} from './strays';
 
 const MAX_OPEN_RUNS = 6;
 const EXPLAINED_WITHIN_MS = 15 * SECOND_MS;
@@ -120,13 +126,13 @@ function settleOldRuns(open: OpenRuns): void {
   const { runs } = open;
   const run = runs[runs.length - 1];
   if (runs.length === 1) {
-    if (!isBrief(run)) run.fixes = [];
+    if (!mayBeFalseStart(run)) run.fixes = [];
     return;
   }
   const isTrueStart = followsFalseStart(runs);
   if (run.entry === 'impossible' && !isTrueStart) return;
-  const openMs =
-    hasMoved(run) && (isTrueStart || !isAbrupt(run)) ? PROOF_MS : HINDSIGHT_MS;
+  const isLikely = !isAbrupt(run) || (isTrueStart && isBrief(runs[0]));
+  const openMs = isLikely && hasMoved(run) ? PROOF_MS : HINDSIGHT_MS;
   const keptCount = spanMs(run) > openMs ? 1 : MAX_OPEN_RUNS;
   while (runs.length > keptCount) settleFirst(open);
 }

@@ -4,15 +4,20 @@ import { secondsBetween, type GoodFix } from './limits';
 
 export type Step = [from: GoodFix, to: GoodFix];
 
-/** What noise and a few seconds of acceleration can add to a step. */
-const MIN_SLACK_M = 30;
+/** What noise and a few seconds of acceleration can add to a step between sharp fixes. */
+const SLACK_M = { perAccuracy: 1.5, min: 20, max: 30 };
 const SPEED_MARGIN = 1.3;
 /** Anyone may have walked while unseen. */
-const BRISK_WALK_MPS = 2;
+export const BRISK_WALK_MPS = 2;
 const HARD_ACCELERATION_MPS2 = 2;
 
 function unexplainedM(from: GoodFix, to: GoodFix, speedMps: number): number {
-  const slackM = Math.max(MIN_SLACK_M, from.accuracyM + to.accuracyM);
+  const accuraciesM = from.accuracyM + to.accuracyM;
+  const slackM = Math.max(
+    SLACK_M.min,
+    Math.min(SLACK_M.max, SLACK_M.perAccuracy * accuraciesM),
+    accuraciesM
+  );
   const coveredM =
     Math.max(BRISK_WALK_MPS, SPEED_MARGIN * speedMps) *
     secondsBetween(from, to);

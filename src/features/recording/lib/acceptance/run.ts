@@ -2,7 +2,7 @@ import { GAP_M, isGap } from '@/entities/footprint/lib/footprint';
 import { haversineM } from '@/shared/geo/sphere';
 import { SECOND_MS } from '@/shared/time/clock';
 
-import { isJump, isSudden } from './jumps';
+import { BRISK_WALK_MPS, isJump, isSudden } from './jumps';
 import {
   isReachable,
   secondsBetween,
@@ -59,8 +59,11 @@ function entryAfter(before: Run, fix: GoodFix): Entry {
   const [from, speedMps] = [lastOf(before), speedOf(before)];
   if (!isReachable(from, fix)) return 'impossible';
   if (isSudden(from, fix, speedMps)) return 'sudden';
-  const leavesStand = before.route.stand && crossesSilence(from, fix);
-  return leavesStand || isJump(from, fix, speedMps) ? 'plausible' : 'expected';
+  // A vehicle that falls silent is in a tunnel. Anyone else may have gone indoors.
+  const mayBeIndoors =
+    (before.route.stand || speedMps < BRISK_WALK_MPS) &&
+    crossesSilence(from, fix);
+  return mayBeIndoors || isJump(from, fix, speedMps) ? 'plausible' : 'expected';
 }
 
 export function firstRun(fix: GoodFix, breaksAtLongStands: boolean): Run {

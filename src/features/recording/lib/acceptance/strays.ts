@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
 
 import { detourOf, isJump, isSudden, type Step } from './jumps';
-import type { GoodFix } from './limits';
+import { HINDSIGHT_MS, type GoodFix } from './limits';
 import {
   BRIEF_MS,
   crossesSilence,
@@ -18,6 +18,8 @@ import {
 /** A run that a vehicle could have reached is real after so long. */
 export const PROOF_MS = 30 * SECOND_MS;
 const STILL_STRAY_MS = 3 * MINUTE_MS;
+/** A phone can repeat an old place for so long before its GPS locks. */
+const STALE_START_MS = MINUTE_MS;
 const FEW_FIXES = 5;
 /** A bend in a subway line makes a detour too, so one between silences must be nearly a round trip. */
 const DETOUR = { sharp: 1.8, roundTrip: 3 };
@@ -53,17 +55,26 @@ export function findStray(runs: readonly Run[], fix: GoodFix): number {
   return -1;
 }
 
-/** How many of a stretch's first runs are a false start: a moment in one place, then an unexplained jump. */
+/** Whether a stretch's only run could still prove to be a false start. */
+export const mayBeFalseStart = (run: Run): boolean =>
+  isBrief(run) ||
+  (run.fixes.length > 0 && !hasMoved(run) && spanMs(run) <= STALE_START_MS);
+
+/** How many of a stretch's first runs are a false start: a while in one place, then an unexplained jump. */
 export function countFalseStart(runs: readonly Run[]): number {
   if (runs[0].fixes.length === 0) return 0;
   const startTs = runs[0].fixes[0].ts;
   let fixCount = 0;
   for (let at = 1; at < runs.length; at++) {
     const [before, run] = [runs[at - 1], runs[at]];
-    if (hasMoved(before) || lastOf(before).ts - startTs > BRIEF_MS) break;
+    const heldMs = lastOf(before).ts - startTs;
+    if (hasMoved(before) || heldMs > STALE_START_MS) break;
     fixCount += before.fixes.length;
-    if (outlasts(run, fixCount) && (isAbrupt(run) || fixCount <= FEW_FIXES))
-      return at;
+    const isTruer =
+      heldMs <= BRIEF_MS
+        ? isAbrupt(run) || fixCount <= FEW_FIXES
+        : isAbrupt(run) && (hasMoved(run) || spanMs(run) > HINDSIGHT_MS);
+    if (isTruer && outlasts(run, fixCount)) return at;
   }
   return 0;
 }

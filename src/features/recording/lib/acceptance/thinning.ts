@@ -9,7 +9,14 @@ import {
 } from '@/shared/geo/sphere';
 import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
 
-import { isSteady, nextGait, startGait, wanderM, type Gait } from './gait';
+import {
+  endsStride,
+  isSteady,
+  nextGait,
+  startGait,
+  wanderM,
+  type Gait,
+} from './gait';
 import { HINDSIGHT_MS, type GoodFix } from './limits';
 
 const MIN_STEP_M = 10;
@@ -82,7 +89,7 @@ const lastPoint = ({ points }: Route): KeptFix => points[points.length - 1];
 
 export function extendRoute(route: Route, fix: GoodFix): void {
   const { lastSeen } = route;
-  const gait = nextGait(route.gait, fix);
+  const gait = nextGait(route.gait, lastSeen, fix);
   const blurM = Math.max(gait.blurM, fix.accuracyM);
   const awayM = () => haversineM(lastPoint(route), fix);
   const followsGap = isGap(haversineM(lastSeen, fix), fix.ts - lastSeen.ts);
@@ -112,7 +119,7 @@ export function extendRoute(route: Route, fix: GoodFix): void {
     }
   }
   if (hasLeft(route, fix, blurM)) stepTo(route, fix);
-  else if (isSteady(gait) && gait.stride[1] === fix)
+  else if (isSteady(gait) && endsStride(gait))
     route.trail = [...route.trail.slice(1 - MAX_TRAIL_FIXES), fix];
 }
 
