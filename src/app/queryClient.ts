@@ -15,6 +15,10 @@ export function createQueryClient(db: Database): QueryClient {
   db.subscribe((changes) => {
     const predicate = ({ queryKey }: { queryKey: readonly unknown[] }) =>
       changes.has(EVERYTHING_TOPIC) || changes.has(queryKey[0] as string);
+    // A screen that opens later would show these while it reads again.
+    client.removeQueries({
+      predicate: (query) => predicate(query) && query.getObserversCount() === 0,
+    });
     // In the background they are only marked, and read when the app comes forward.
     void client.invalidateQueries({
       predicate,
