@@ -1,6 +1,7 @@
 import type { DaySegment } from '@/entities/footprint/lib/reading/dayReader';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
 import {
+  carryLinesOver,
   closeStretchesForEdit,
   relabelStretches,
 } from '@/entities/footprint/lib/stretches/stretchEdits';
@@ -12,6 +13,7 @@ import {
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Database, Transaction } from '@/shared/db/database';
 
+import { StaleEditError, withLateChanges } from './lateChanges';
 import { replacePieces } from './pieceWriter';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
@@ -19,14 +21,6 @@ export interface Piece {
   /** The stored segment that it was made from, whose trip or import it keeps. */
   origin: DaySegment;
   points: readonly Point[];
-}
-
-export class StaleEditError extends Error {
-  constructor() {
-    super(
-      'These footprints changed while you were editing them, so nothing was saved. Open the day again.'
-    );
-  }
 }
 
 /** Replaces the pieces that an edit changed. `finishEdits` does the rest, if it is long. */
@@ -41,13 +35,14 @@ export async function saveDraft(
   const origins = removed.map(({ origin }) => origin);
   if (origins.some(({ locked }) => locked)) throw new StaleEditError();
 
-  const { stored, edited } = await withLatePoints(
+  const { stored, edited } = await withLateChanges(
     tx,
     removed,
     without(after, before)
   );
-  await closeStretchesForEdit(tx, origins);
+  const handovers = await closeStretchesForEdit(tx, origins);
   await replacePieces(tx, stored, edited);
+  await carryLinesOver(tx, handovers);
   tx.changed(REGIONS_WANTED_TOPIC);
   for (const tripId of new Set(origins.map(({ tripId }) => tripId))) {
     if (tripId === null) continue;
@@ -74,34 +69,4 @@ export async function finishEdits(db: Database): Promise<void> {
 function without(pieces: readonly Piece[], others: readonly Piece[]): Piece[] {
   const known = new Set(others);
   return pieces.filter((piece) => !known.has(piece));
-}
-
-/** Points recorded since the day was read are kept, after the point that they follow. */
-async function withLatePoints(
-  tx: Transaction,
-  removed: Piece[],
-  added: Piece[]
-): Promise<{ stored: Piece[]; edited: Piece[] }> {
-  const stored: Piece[] = [];
-  const edited = [...added];
-  for (const { origin, points } of removed) {
-    const last = points[points.length - 1];
-    const accepted = 'FROM points WHERE segmentId = ? AND accepted = 1';
-    const [{ count, lastId }] = await tx.all<{ count: number; lastId: number }>(
-      `SELECT count(*) AS count, max(id) AS lastId ${accepted} AND id <= ? AND segmentId NOT IN dropped_segments`,
-      [origin.id, last.id]
-    );
-    if (count !== points.length || lastId !== last.id)
-      throw new StaleEditError();
-    const late = await tx.all<Point>(
-      `SELECT * ${accepted} AND id > ? ORDER BY id`,
-      [origin.id, last.id]
-    );
-    stored.push({ origin, points: points.concat(late) });
-    if (late.length === 0) continue;
-    const at = edited.findIndex((piece) => piece.points.at(-1) === last);
-    if (at < 0) edited.push({ origin, points: late });
-    else edited[at] = { ...edited[at], points: edited[at].points.concat(late) };
-  }
-  return { stored, edited };
 }

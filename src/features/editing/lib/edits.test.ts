@@ -133,8 +133,8 @@ test('an open trip cannot be selected', async () => {
 });
 
 test.each([
-  ['the start', around(-10, 30), [5, 2]],
-  ['the last point', around(70, 90), [4, 2, 2]],
+  ['the start', around(-10, 30), [7]],
+  ['the last point', around(70, 90), [4, 4]],
 ])(
   'always-on loses nothing that it records around deleting %s',
   async (_, loop, sizes) => {

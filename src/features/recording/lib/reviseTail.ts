@@ -1,4 +1,4 @@
-import { routeTopic } from '@/entities/footprint/lib/footprint';
+import { GAP_M, routeTopic } from '@/entities/footprint/lib/footprint';
 import {
   appendPoints,
   cutSegments,
@@ -18,18 +18,28 @@ import {
 import { addToTrip } from '@/entities/trip/lib/tripStore';
 import type { Transaction } from '@/shared/db/database';
 import { firstRow } from '@/shared/db/sql';
+import { haversineM } from '@/shared/geo/sphere';
 
 import type { Revision, Tail } from './acceptance/acceptance';
+import type { KeptFix } from './acceptance/thinning';
 
 const isEmpty = ({ accepted, rejected }: Tail): boolean =>
   accepted.length + rejected.length === 0;
+
+/** After an edit, always-on still remembers points from before its stretch. Those are final. */
+const ownPart = (tail: Tail, { tripId, fromTs }: Stretch): Tail =>
+  tripId === null
+    ? { ...tail, accepted: tail.accepted.filter(({ ts }) => ts >= fromTs) }
+    : tail;
 
 /** Makes a stretch's stored points, their fog and its trip's totals what the rules now believe. */
 export async function reviseTail(
   tx: Transaction,
   stretch: Stretch,
-  { withdrawn, added }: Revision
+  revision: Revision
 ): Promise<void> {
+  const withdrawn = ownPart(revision.withdrawn, stretch);
+  const added = ownPart(revision.added, stretch);
   if (isEmpty(withdrawn) && isEmpty(added)) return;
   const { id: stretchId, tripId } = stretch;
   const newestFirst = await readStretchEnd(
@@ -69,7 +79,7 @@ export async function reviseTail(
 /** Gives the accepted points as stored. */
 async function appendTail(
   tx: Transaction,
-  { id: stretchId, tripId }: Stretch,
+  { id: stretchId, tripId, fromTs }: Stretch,
   last: RoutePoint | null,
   { accepted, rejected }: Tail
 ): Promise<RoutePoint[]> {
@@ -93,11 +103,16 @@ async function appendTail(
     )?.id ??
     fresh;
   const additions = [{ segment, points: [] as NewPoint[] }];
+  // A final point may be one that the rules no longer believe.
+  const leavesFinalPoint = (fix: KeptFix) =>
+    last !== null && last.ts < fromTs && haversineM(last, fix) >= GAP_M;
   const inOrder = [
     ...accepted.map((fix, at) => ({
       ...fix,
       accepted: 1 as const,
-      startsSegment: fix.startsSegment && (at > 0 || last !== null),
+      startsSegment:
+        (fix.startsSegment && (at > 0 || last !== null)) ||
+        (at === 0 && leavesFinalPoint(fix)),
     })),
     ...rejected.map((fix) => ({
       ...fix,

@@ -1,0 +1,97 @@
+import type { Point } from '@/entities/footprint/lib/footprint';
+import type { SqlReader } from '@/shared/db/sql';
+
+import type { Piece } from './editWriter';
+
+export class StaleEditError extends Error {
+  constructor() {
+    super(
+      'These footprints changed while you were editing them, so nothing was saved. Open the day again.'
+    );
+  }
+}
+
+const ACCEPTED = 'FROM points WHERE segmentId = ? AND accepted = 1';
+
+/** How many of a piece's first points are still stored. Only always-on may have taken the rest back. */
+async function countStillStored(
+  reader: SqlReader,
+  { origin, points }: Piece
+): Promise<number> {
+  const last = points[points.length - 1];
+  const [{ count, lastId, hasLast }] = await reader.all<{
+    count: number;
+    lastId: number | null;
+    hasLast: 0 | 1;
+  }>(
+    `SELECT count(*) AS count, max(id) AS lastId, EXISTS (SELECT 1 FROM points WHERE id = ?) AS hasLast
+     ${ACCEPTED} AND id <= ? AND segmentId NOT IN dropped_segments`,
+    [last.id, origin.id, last.id]
+  );
+  const isAlwaysOn = origin.source === 'everyday' && origin.tripId === null;
+  const isExpected =
+    lastId === (points[count - 1]?.id ?? null) &&
+    (count === points.length || (isAlwaysOn && !hasLast));
+  if (!isExpected) throw new StaleEditError();
+  return count;
+}
+
+/** The pieces without these points, and the times of those that the user had deleted already. */
+function withoutPoints(
+  pieces: Piece[],
+  points: readonly Point[]
+): { rest: Piece[]; deletedTimes: Set<number> } {
+  const unmet = new Set(points);
+  const rest =
+    points.length === 0
+      ? pieces
+      : pieces.map((piece) => ({
+          ...piece,
+          points: piece.points.filter((point) => !unmet.delete(point)),
+        }));
+  return {
+    rest: rest.filter((piece) => piece.points.length > 0),
+    deletedTimes: new Set([...unmet].map(({ ts }) => ts)),
+  };
+}
+
+/**
+ * An edit, brought up to what the recorder has done since the day was read. New points are kept,
+ * after the point that they follow, and those taken back as drift stay gone.
+ */
+export async function withLateChanges(
+  reader: SqlReader,
+  removed: readonly Piece[],
+  added: readonly Piece[]
+): Promise<{ stored: Piece[]; edited: Piece[] }> {
+  const stored: Piece[] = [];
+  let edited = [...added];
+  for (const piece of removed) {
+    const { origin } = piece;
+    const count = await countStillStored(reader, piece);
+    const last = piece.points[count - 1];
+    const late = await reader.all<Point>(
+      `SELECT * ${ACCEPTED} AND id > ? ORDER BY id`,
+      [origin.id, last?.id ?? 0]
+    );
+    if (count === piece.points.length && late.length === 0) {
+      stored.push(piece);
+      continue;
+    }
+    const points = piece.points.slice(0, count).concat(late);
+    if (points.length > 0) stored.push({ origin, points });
+
+    const { rest, deletedTimes } = withoutPoints(
+      edited,
+      piece.points.slice(count)
+    );
+    edited = rest;
+    // The rules can take a point back and store it again.
+    const kept = late.filter(({ ts }) => !deletedTimes.has(ts));
+    const at = edited.findIndex((other) => other.points.at(-1) === last);
+    if (at >= 0)
+      edited[at] = { ...edited[at], points: edited[at].points.concat(kept) };
+    else if (kept.length > 0) edited.push({ origin, points: kept });
+  }
+  return { stored, edited };
+}
