@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 
-import type { Bounds } from './sphere';
+import { unwrapLon, type Bounds } from './sphere';
 
 export function boundsAround(positions: readonly Position[]): Bounds {
   const bounds = {
@@ -16,4 +16,13 @@ export function boundsAround(positions: readonly Position[]): Bounds {
     if (lat > bounds.north) bounds.north = lat;
   }
   return bounds;
+}
+
+/** Whether they overlap, in any copy of the world. */
+export function boundsMeet(a: Bounds, b: Bounds): boolean {
+  if (a.north < b.south || a.south > b.north) return false;
+  const centresApart = Math.abs(
+    unwrapLon((a.west + a.east - b.west - b.east) / 2, 0)
+  );
+  return centresApart <= (a.east - a.west + b.east - b.west) / 2;
 }

@@ -1,3 +1,4 @@
+import { boundsMeet } from '@/shared/geo/bounds';
 import { unwrapLon, type Bounds } from '@/shared/geo/sphere';
 
 import { toPieces, type RoutePiece } from './routePieces';
@@ -99,7 +100,7 @@ export class RoutePath {
 
   settledPieces(last: Chunk, within?: Bounds): RoutePiece[] {
     const seen = within
-      ? this.chunks.filter(({ bounds }) => overlap(bounds, within))
+      ? this.chunks.filter(({ bounds }) => boundsMeet(bounds, within))
       : this.chunks;
     // By the whole path, so that a replay's line keeps its shape as it grows.
     const excess = (seen.length * STEPS_PER_CHUNK) / MOST_DRAWN_POINTS;
@@ -175,12 +176,4 @@ export class RoutePath {
 /** How many whole chunks lie within the first `pointCount` points. */
 function settledChunkCount(pointCount: number): number {
   return Math.floor(Math.max(0, pointCount - 1) / STEPS_PER_CHUNK);
-}
-
-function overlap(a: Bounds, b: Bounds): boolean {
-  if (a.north < b.south || a.south > b.north) return false;
-  const centresApart = Math.abs(
-    unwrapLon((a.west + a.east - b.west - b.east) / 2, 0)
-  );
-  return centresApart <= (a.east - a.west + b.east - b.west) / 2;
 }
