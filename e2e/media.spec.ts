@@ -6,6 +6,8 @@ import {
 } from 'node:fs';
 import { utimes, writeFile } from 'node:fs/promises';
 
+import { PNG } from 'pngjs';
+
 import { offsetBy } from '@/shared/geo/sphere';
 import { isVideoName, readCorpusFiles } from '@tools/support/media/corpusFiles';
 import { locationTags } from '@tools/support/media/exiftool';
@@ -175,6 +177,9 @@ test('the picker keeps to the trip’s dates, and the card to capture order', as
   await page.getByRole('checkbox', { disabled: false }).click();
   await reviewScreen(page, 'media-picker');
   await button(page, 'Add 1 photo').click();
+  await expect(shown(page, /1 photo was not added again/)).toBeVisible();
+  await reviewScreen(page, 'media-duplicate');
+  await choose(page, 'OK');
   await expect.poll(labels).toEqual(inOrder);
 
   await tiles(page).nth(1).click();
@@ -192,6 +197,73 @@ test('the picker keeps to the trip’s dates, and the card to capture order', as
     1024
   );
   await reviewScreen(page, 'media-list');
+});
+
+test('a transparent picture lies on white, and a photo zooms, moves, and is whole again after a turn', async ({
+  page,
+}) => {
+  await install(page);
+  await recordTrip(page, ROUTE, 30);
+  const clear = test.info().outputPath('clear.png');
+  await writeFile(clear, PNG.sync.write(new PNG({ width: 400, height: 300 })));
+  await utimes(clear, new Date(), new Date(taken('09:01').at));
+  await attach(page, [
+    clear,
+    await makeShot(page, 'hills.jpg', taken('09:02')),
+  ]);
+  const darkestAtCentre = async (locator) => {
+    const { width, height, data } = PNG.sync.read(await locator.screenshot());
+    const at = 4 * (width * Math.floor(height / 2) + Math.floor(width / 2));
+    return Math.min(...data.subarray(at, at + 3));
+  };
+  await expect(tiles(page).first().locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    400
+  );
+  expect(await darkestAtCentre(tiles(page).first())).toBeGreaterThan(230);
+  await tiles(page).first().click();
+  const pager = page.getByTestId('pager');
+  await expect.poll(() => darkestAtCentre(pager)).toBe(255);
+
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  /** Each finger goes from one x to another. */
+  async function slide(...fingers) {
+    for (let step = 0; step <= 10; step++)
+      await touch.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: fingers.map(([from, to], id) => ({
+          id,
+          x: from + ((to - from) * step) / 10,
+          y: 350,
+        })),
+      });
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    await page.waitForTimeout(1000);
+  }
+  await slide([360, 30]);
+  await expect(shown(page, '2 of 2')).toBeVisible();
+
+  const photo = page.getByRole('img', { name: /9:02$/ });
+  const edges = async () => {
+    const { x, width } = await photo.boundingBox();
+    return { left: Math.round(x), width: Math.round(width) };
+  };
+  await slide([170, 70], [220, 320]);
+  const zoomed = await edges();
+  expect(zoomed.width).toBeGreaterThan(2 * 390);
+  await slide([30, 360]);
+  expect((await edges()).left).toBeGreaterThan(zoomed.left + 100);
+  await expect(shown(page, '2 of 2')).toBeVisible();
+
+  await button(page, 'Previous').click();
+  await button(page, 'Next').click();
+  await expect.poll(edges).toEqual({ left: 0, width: 390 });
+  await page.mouse.dblclick(195, 350);
+  await expect.poll(async () => (await edges()).width).toBeGreaterThan(2 * 390);
 });
 
 test('the camera saves to a trip that goes on recording, and deleting it warns of the only copy', async ({

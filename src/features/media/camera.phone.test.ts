@@ -67,6 +67,29 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await items()).toHaveLength(1);
   });
 
+  test('with no room for a copy, the trip gets the video itself', async () => {
+    phone.shot = { name: 'long.mp4', type: 'video', bytes: 'film'.repeat(99) };
+    phone.disk.freeBytes = 100;
+    const { keptIn } = await keepCapture(kit, trip, await camera.capture());
+    expect(keptIn).toBe('trip');
+    const [{ localUri }] = await items();
+    expect(String(stored(localUri))).toBe('film'.repeat(99));
+    expect(phone.filesIn('Caches')).toEqual([]);
+  });
+
+  test('a shot whose row is not committed goes back to where a launch finds it', async () => {
+    const write = (job) =>
+      kit.db.write(async (tx) => {
+        await job(tx);
+        throw new Error('database or disk is full');
+      });
+    const failing = { ...kit, db: { ...kit.db, write } };
+    const outcome = await keepCapture(failing, trip, await camera.capture());
+    expect(outcome.keptIn).toBe('library');
+    expect([await items(), phone.filesIn('Documents')]).toEqual([[], []]);
+    expect(phone.filesIn('Caches')).toEqual(['Caches/ImagePicker/shot.jpg']);
+  });
+
   test('a refusal and a cancel are told apart', async () => {
     phone.shot = null;
     expect(await camera.capture()).toBe('cancelled');

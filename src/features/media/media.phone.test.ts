@@ -25,8 +25,9 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   const items = () => kit.db.read((reader) => readTripMedia(reader, trip.id));
   const stored = (path) => phone.readFile(`Documents/${path}`);
-  const addAll = async () =>
+  const addListed = async () =>
     addFromLibrary(kit, trip.id, await listTripDays(kit, trip), ignore);
+  const addAll = async () => (await addListed()).failures;
   const shareItem = ({ kind, localUri }) =>
     shareWithoutLocation(kit, kind, localUri, ignore);
 
@@ -64,8 +65,11 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     const video = makeGeotaggedVideo();
     phone.addAsset('My clip #1.MOV', video, START_TS + 9, { duration: 3000 });
     phone.addAsset('IMG 1.HEIC', photo(), START_TS, placed(0, 0));
-    phone.addAsset('twin.HEIC', photo(), START_TS + 1);
-    expect(await addAll()).toEqual([]);
+    const id = phone.addAsset('twin.HEIC', photo(), START_TS + 1);
+    expect(await addListed()).toMatchObject({
+      failures: [],
+      duplicates: [{ id }],
+    });
     expect(await addAll()).toEqual([]);
 
     const [first, second, ...rest] = await items();
@@ -92,6 +96,19 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.filesIn('Documents')).toHaveLength(4);
     expect(phone.filesIn('Caches')).toEqual([]);
   });
+
+  test.each(['png', 'GIF', 'webp'])(
+    'a %s keeps its transparency in its thumbnail and its shared copy',
+    async (extension) => {
+      phone.addAsset(`sticker.${extension}`, photo(), START_TS);
+      await addAll();
+      const [item] = await items();
+      jest.useFakeTimers({ advanceTimers: true });
+      await shareItem(item);
+      expect(readPicture(stored(item.thumbUri)).format).toBe('png');
+      expect(readPicture(phone.shared[0].bytes).format).toBe('png');
+    }
+  );
 
   test('an item that fails leaves nothing, and the others are added', async () => {
     phone.addAsset('cloud.jpg', photo(), START_TS, { isOutOfReach: true });

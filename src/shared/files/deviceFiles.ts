@@ -2,9 +2,14 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { CACHE_FOLDER, type FileStore } from './fileStore';
 
+/** Where expo-image-picker leaves the camera's shots, within the system's cache. */
+export const SHOTS_FOLDER = 'ImagePicker';
+
 /** `cache/` is a folder of our own within the system's, where libraries keep files too. */
 function rootOf(path: string): Directory {
-  return path.split('/')[0] === CACHE_FOLDER ? Paths.cache : Paths.document;
+  return [CACHE_FOLDER, SHOTS_FOLDER].includes(path.split('/')[0])
+    ? Paths.cache
+    : Paths.document;
 }
 
 /** For native code that takes a URI. */

@@ -8,7 +8,9 @@ import {
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import { originalAt } from './originalAt';
+import { SHOTS_FOLDER } from '@/shared/files/deviceFiles';
+import { extensionOf } from '@/shared/files/fileStore';
+
 import type { Camera, Capture, MediaKind } from './photoTypes';
 
 const MEDIA_TYPES: Record<MediaKind, MediaType> = {
@@ -18,8 +20,8 @@ const MEDIA_TYPES: Record<MediaKind, MediaType> = {
 /** All that the picker gives its camera's videos. */
 const VIDEO_EXTENSIONS = ['mov', 'mp4'];
 const ANDROID_11 = 30;
-/** Within the system's cache. A shot stays there until it is discarded. */
-const SHOTS_FOLDER = 'ImagePicker';
+/** What a copy must leave free, for the thumbnail and the trip's next points. */
+const SPARE_BYTES = 50e6;
 
 /** The shots that this process has handed out, by file name. */
 const handedOut = new Set<string>();
@@ -32,21 +34,25 @@ async function maySaveToLibrary(): Promise<boolean> {
 
 function toCapture(file: File, duration?: number | null): Capture {
   const { uri, name } = file;
-  const original = originalAt(uri);
   const durationMs = duration ? Math.round(duration) : null;
   handedOut.add(name);
   return {
-    ...original,
-    kind: VIDEO_EXTENSIONS.includes(original.extension) ? 'video' : 'photo',
+    path: `${SHOTS_FOLDER}/${name}`,
+    kind: VIDEO_EXTENSIONS.includes(extensionOf(name)) ? 'video' : 'photo',
     // iOS writes no date into a shot. The file was last written as the shot ended.
     captureTs: (file.lastModified ?? Date.now()) - (durationMs ?? 0),
     durationMs,
     async saveToLibrary() {
       if (!(await maySaveToLibrary()))
         throw new Error('Allow Fog Map to add photos in Settings.');
+      // Android's library keeps a copy that ran out of room, which leaves the phone with none.
+      if (
+        Platform.OS === 'android' &&
+        Paths.availableDiskSpace < file.size + SPARE_BYTES
+      )
+        throw new Error('There is not enough space for a second copy.');
       return (await Asset.create(uri)).id;
     },
-    discard: async () => file.delete(),
   };
 }
 

@@ -1,3 +1,5 @@
+import { CACHE_FOLDER } from '@/shared/files/fileStore';
+
 import type { Camera } from './photoTypes';
 import { chooseFiles, originalOf } from './web/chooseFiles';
 import { readFileFacts } from './web/fileFacts';
@@ -8,12 +10,11 @@ export const deviceCamera: Camera = {
   async capture() {
     const [file] = await chooseFiles('camera');
     if (!file) return 'cancelled';
-    return {
-      ...(await readFileFacts(file)),
-      ...originalOf(file),
-      saveToLibrary: async () => null,
-      discard: async () => undefined,
-    };
+    const facts = await readFileFacts(file);
+    const { extension, copyTo } = originalOf(file);
+    const path = `${CACHE_FOLDER}/shot.${extension}`;
+    await copyTo(path);
+    return { ...facts, path, saveToLibrary: async () => null };
   },
   recover: async () => [],
 };

@@ -1,4 +1,5 @@
 import type { LibraryAsset, PhotoLibrary } from './photoTypes';
+import { redrawnExtension } from './redrawnExtension';
 import { chooseFiles, originalOf } from './web/chooseFiles';
 import { drawPicture } from './web/drawPicture';
 import { readFileFacts, type FileFacts } from './web/fileFacts';
@@ -11,7 +12,9 @@ async function takeIn(file: File): Promise<void> {
   const id = JSON.stringify([file.name, file.size, facts.captureTs]);
   const previewUri =
     chosen.get(id)?.previewUri ??
-    URL.createObjectURL(await drawPicture(file, facts.kind));
+    URL.createObjectURL(
+      await drawPicture(file, facts.kind, redrawnExtension(file.name))
+    );
   chosen.set(id, { ...facts, id, file, previewUri });
 }
 

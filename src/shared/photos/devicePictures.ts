@@ -19,6 +19,7 @@ import {
 } from './photoTypes';
 
 const PAST_ANY_END_MS = 2 ** 31 - 1;
+const NO_ROOM = 'There is not enough space for the picture.';
 const LAST_BYTES = {
   [SaveFormat.JPEG]: [0xff, 0xd9],
   [SaveFormat.PNG]: [0x60, 0x82],
@@ -57,10 +58,18 @@ async function redraw(
     }
     const format =
       extensionOf(toPath) === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-    const saved = new File((await image.saveAsync({ format, compress })).uri);
+    const written = await image
+      .saveAsync({ format, compress })
+      .catch((cause) => {
+        // These are iOS's words for a full disk.
+        throw /Writing image data/.test(cause.message)
+          ? new Error(NO_ROOM, { cause })
+          : cause;
+      });
+    const saved = new File(written.uri);
     if (isCutShort(saved, format)) {
       saved.delete();
-      throw new Error('There is not enough space for the picture.');
+      throw new Error(NO_ROOM);
     }
     await saved.move(deviceFileToWrite(toPath));
   } finally {

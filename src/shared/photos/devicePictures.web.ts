@@ -6,13 +6,20 @@ import { drawPicture } from './web/drawPicture';
 
 export const devicePictures: Pictures = {
   writeThumbnail: async (path, kind, toPath) =>
-    storeBlob(toPath, await drawPicture(await storedBlob(path), kind)),
+    storeBlob(
+      toPath,
+      await drawPicture(await storedBlob(path), kind, extensionOf(toPath))
+    ),
   async writeBareCopy(path, toPath) {
-    const copy = await drawPicture(await storedBlob(path), 'photo', {
-      longestPx: Infinity,
-      quality: COPY_QUALITY,
-      type: extensionOf(toPath) === 'png' ? 'image/png' : 'image/jpeg',
-    });
+    const copy = await drawPicture(
+      await storedBlob(path),
+      'photo',
+      extensionOf(toPath),
+      {
+        longestPx: Infinity,
+        quality: COPY_QUALITY,
+      }
+    );
     await storeBlob(toPath, copy);
   },
 };

@@ -39,10 +39,11 @@ export interface PhotoLibrary {
   open(id: string): Promise<Original>;
 }
 
-export interface Capture extends Shot, Original {
+export interface Capture extends Shot {
+  /** In the file store, so that it can be moved: a full phone has no room for a copy. */
+  path: string;
   /** Gives the library's id for it, or null where there is no library to save to. */
   saveToLibrary(): Promise<string | null>;
-  discard(): Promise<void>;
 }
 
 export interface Camera {
@@ -57,10 +58,10 @@ export const THUMBNAIL_PX = 1024;
 export const THUMBNAIL_QUALITY = 0.8;
 export const COPY_QUALITY = 0.95;
 
-/** Both write upright pixels alone, so nothing else in the file can follow them. */
+/** Both write upright pixels alone, so nothing else in the file can follow them, as PNG or JPEG by the extension of `toPath`. */
 export interface Pictures {
   writeThumbnail(path: string, kind: MediaKind, toPath: string): Promise<void>;
-  /** At full size, as PNG or JPEG by the extension of `toPath`. */
+  /** At full size. */
   writeBareCopy(path: string, toPath: string): Promise<void>;
 }
 

@@ -65,7 +65,7 @@ exports.createFakeFileSystem = function (root, disk) {
       fs.writeFileSync(this.path, '', { flag: 'wx' });
     }
     async copy(to) {
-      if (disk.isFull) {
+      if (disk.isFull || this.size > disk.freeBytes) {
         fs.writeFileSync(to.path, 'the first few bytes');
         throw new Error('write failed: ENOSPC (No space left on device)');
       }
@@ -100,6 +100,9 @@ exports.createFakeFileSystem = function (root, disk) {
   return {
     FileSystemFile,
     FileSystemDirectory,
+    get availableDiskSpace() {
+      return disk.isFull ? 0 : disk.freeBytes;
+    },
     documentDirectory: folderUri('Documents'),
     cacheDirectory: folderUri('Caches'),
   };

@@ -26,6 +26,7 @@ exports.installPhotoPhone = function (os) {
       for (const path of phone.filesIn('.')) fs.rmSync(join(root, path));
       Object.assign(phone.disk, {
         isFull: false,
+        freeBytes: Infinity,
         fillsUpAtPicture: false,
         openCount: 0,
       });

@@ -82,6 +82,11 @@ exports.createFakeLibrary = function (phone) {
       if (phone.os === 'ios' && !permission().granted)
         throw new Error('Failed to grant permissions');
       if (phone.disk.isFull) throw new Error('No space left on device');
+      if (read(uri).length > phone.disk.freeBytes) {
+        // Android leaves the part that fitted.
+        phone.disk.isFull = phone.os === 'android';
+        throw new Error('No space left on device');
+      }
       return new Asset(
         phone.addAsset(`saved${extname(uri)}`, read(uri), phone.nowTs)
       );
@@ -154,7 +159,8 @@ exports.createFakeManipulator = function (phone) {
             width,
             height,
             async saveAsync({ format }) {
-              const { fillsUpAtPicture } = phone.disk;
+              const fillsUpAtPicture =
+                phone.disk.fillsUpAtPicture || phone.disk.isFull;
               if (fillsUpAtPicture && phone.os === 'ios')
                 throw new Error('Writing image data to the file has failed');
               const bytes = Buffer.concat([
@@ -184,8 +190,9 @@ exports.createFakePicker = function (phone) {
       const { shot } = phone;
       phone.shot = null;
       if (!shot || isPickerOpen) return CANCELLED;
-      const { name, bytes, losesActivity, ...facts } = shot;
+      const { name, bytes, losesActivity, failure, ...facts } = shot;
       const uri = phone.leaveShot(name, bytes);
+      if (failure) throw new Error(failure);
       // Android's callback goes with the activity, and the result is never pending.
       isPickerOpen = Boolean(losesActivity);
       if (losesActivity) await new Promise(() => {});

@@ -4,6 +4,8 @@ import type { FileStore } from '@/shared/files/fileStore';
 export const MEDIA_FOLDER = 'media';
 
 const holds = new Set<Promise<unknown>>();
+/** For each file on show, when it no longer is. */
+const shownUntil = new Map<string, Promise<void>>();
 
 /** A name that is never used again, so a stale path cannot reach another item's file. */
 export function uniqueName(): string {
@@ -27,6 +29,26 @@ export function holdingMediaFiles<T>(work: () => Promise<T>): Promise<T> {
   return held;
 }
 
+/** Puts off the file's removal until the function that it gives is called. */
+export function keepWhileShown(path: string): () => void {
+  let release: () => void;
+  shownUntil.set(path, new Promise((resolve) => (release = resolve)));
+  return () => {
+    shownUntil.delete(path);
+    release();
+  };
+}
+
+/** For a file that no row names any more. One on show goes afterwards, or failing that with a sweep. */
+export async function removeMediaFile(
+  files: FileStore,
+  path: string
+): Promise<void> {
+  const shown = shownUntil.get(path);
+  if (!shown) return files.remove(path);
+  shown.then(() => files.remove(path)).catch(() => undefined);
+}
+
 /** Removes the files that no row names. An offloaded row names only its thumbnail. */
 export async function sweepMediaFiles(
   db: Database,
@@ -42,5 +64,6 @@ export async function sweepMediaFiles(
     )
   );
   const named = new Set(rows.map(({ path }) => path));
-  for (const path of paths) if (!named.has(path)) await files.remove(path);
+  for (const path of paths)
+    if (!named.has(path)) await removeMediaFile(files, path);
 }

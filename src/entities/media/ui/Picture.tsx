@@ -1,14 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useFileUri } from '@/shared/files/useFileUri';
+import type { SizePx } from '@/shared/photos/fitWithin';
 
 interface Props {
-  fit?: 'cover' | 'contain';
+  /** `fill` keeps the pixels that a zoom needs. Give it a parent of the picture's own shape. */
+  fit?: 'cover' | 'contain' | 'fill';
   /** Without one it is decoration. */
   label?: string;
-  onLoad?(): void;
+  onLoad?(size: SizePx): void;
   onError?(): void;
 }
 
@@ -30,7 +32,11 @@ export function Picture({
       // A copy cached on disk would outlive the item's deletion.
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}
-      onLoad={onLoad}
+      // To fill, Android scales down only what is too large to draw, and would crash on it otherwise.
+      allowDownscaling={fit !== 'fill' || Platform.OS === 'android'}
+      // A browser would drag the file instead of moving a zoomed photo.
+      draggable={false}
+      onLoad={onLoad && (({ source }) => onLoad(source))}
       onError={onError}
     />
   );

@@ -5,6 +5,7 @@ import {
 } from '@/entities/media/lib/mediaFiles';
 import { insertMediaItem } from '@/entities/media/lib/mediaStore';
 import type { Trip } from '@/entities/trip/lib/trip';
+import { extensionOf } from '@/shared/files/fileStore';
 import { hashFile } from '@/shared/files/hashFile';
 import type { LatLon } from '@/shared/geo/sphere';
 import type {
@@ -13,29 +14,37 @@ import type {
   Original,
   Shot,
 } from '@/shared/photos/photoTypes';
+import { redrawnExtension } from '@/shared/photos/redrawnExtension';
 
 import type { MediaKit } from './mediaKit';
 
 const USUAL_EXTENSIONS = { photo: 'jpg', video: 'mp4' };
 
-/** The row comes last, so an item is either whole or absent. */
+/**
+ * Copies a library's original, or moves the file at a path. The row comes last, so an item is
+ * either whole or absent. False when the trip has the same bytes already.
+ */
 function addOriginal(
   { db, files, pictures, createSha256 }: MediaKit,
   tripId: number,
-  original: Original,
+  source: Original | { path: string },
   facts: Shot & { place: LatLon | null; libraryId: string | null }
-): Promise<void> {
+): Promise<boolean> {
   const { kind, captureTs, durationMs, place, libraryId } = facts;
-  const localUri = newMediaPath(original.extension || USUAL_EXTENSIONS[kind]);
-  const thumbUri = newMediaPath('jpg');
+  const extension =
+    'path' in source ? extensionOf(source.path) : source.extension;
+  const localUri = newMediaPath(extension || USUAL_EXTENSIONS[kind]);
+  const thumbUri = newMediaPath(redrawnExtension(localUri));
+  const path = 'path' in source ? source.path : localUri;
   return holdingMediaFiles(async () => {
     let isAdded = false;
+    let isMoved = false;
     try {
-      await original.copyTo(localUri);
-      await pictures.writeThumbnail(localUri, kind, thumbUri);
-      const hashed = await hashFile(files, localUri, createSha256());
-      isAdded = await db.write((tx) =>
-        insertMediaItem(tx, {
+      if ('copyTo' in source) await source.copyTo(path);
+      await pictures.writeThumbnail(path, kind, thumbUri);
+      const hashed = await hashFile(files, path, createSha256());
+      isAdded = await db.write(async (tx) => {
+        const isNew = await insertMediaItem(tx, {
           tripId,
           kind,
           localUri,
@@ -47,19 +56,29 @@ function addOriginal(
           lon: place?.lon ?? null,
           sizeBytes: hashed.sizeBytes,
           sha256: hashed.hex,
-        })
-      );
+        });
+        // Just before the commit, since a shot that has left its folder is not found after a kill.
+        if (isNew && path !== localUri) {
+          await files.move(path, localUri);
+          isMoved = true;
+        }
+        return isNew;
+      });
+      return isAdded;
     } finally {
-      // What cannot be removed now goes with the next sweep.
-      if (!isAdded)
+      if (!isAdded) {
+        if (isMoved) await files.move(localUri, path);
+        // What cannot be removed now goes with the next sweep.
         await Promise.allSettled([localUri, thumbUri].map(files.remove));
+      }
     }
   });
 }
 
-export interface AddFailure {
-  asset: LibraryAsset;
-  error: unknown;
+export interface AddOutcome {
+  failures: { asset: LibraryAsset; error: unknown }[];
+  /** Those whose bytes the trip had already. */
+  duplicates: LibraryAsset[];
 }
 
 /** One item's failure does not stop the rest. */
@@ -68,30 +87,32 @@ export async function addFromLibrary(
   tripId: number,
   assets: LibraryAsset[],
   onProgress: (doneCount: number) => void
-): Promise<AddFailure[]> {
+): Promise<AddOutcome> {
   const { library } = kit;
-  const failures: AddFailure[] = [];
+  const outcome: AddOutcome = { failures: [], duplicates: [] };
   for (const [index, asset] of assets.entries()) {
     onProgress(index);
     try {
-      await addOriginal(kit, tripId, await library.open(asset.id), {
+      const original = await library.open(asset.id);
+      const isNew = await addOriginal(kit, tripId, original, {
         ...asset,
         libraryId: asset.id,
         // The original keeps its own location, so an unreadable one loses nothing.
         place: await library.placeOf(asset.id).catch(() => null),
       });
+      if (!isNew) outcome.duplicates.push(asset);
     } catch (error) {
-      failures.push({ asset, error });
+      outcome.failures.push({ asset, error });
     }
   }
-  return failures;
+  return outcome;
 }
 
 export type CaptureOutcome =
   | { keptIn: 'both' }
   | { keptIn: 'trip' | 'library' | 'neither'; error: unknown };
 
-/** Each of its two homes is tried whatever the other does. */
+/** Each of its two homes is tried whatever the other does. The library gets a copy, and the trip the file itself. */
 export async function keepCapture(
   kit: MediaKit,
   trip: Pick<Trip, 'id' | 'state'> | null,

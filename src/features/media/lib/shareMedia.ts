@@ -2,6 +2,7 @@ import { uniqueName } from '@/entities/media/lib/mediaFiles';
 import { CACHE_FOLDER, extensionOf } from '@/shared/files/fileStore';
 import { writeCleanVideo } from '@/shared/mp4/cleanVideo';
 import type { MediaKind } from '@/shared/photos/photoTypes';
+import { redrawnExtension } from '@/shared/photos/redrawnExtension';
 
 import type { MediaKit } from './mediaKit';
 
@@ -36,13 +37,12 @@ export async function shareWithoutLocation(
   const { files, pictures, shareSheet } = kit;
   if ((await files.sizeBytes(originalPath)) === null)
     throw new Error('The original is missing from this phone.');
-  const extension = extensionOf(originalPath);
   const folder = `${CACHE_FOLDER}/${uniqueName()}`;
   // The original's name could tell of a place too.
   const path =
     kind === 'video'
-      ? `${folder}/video.${extension}`
-      : `${folder}/photo.${extension === 'png' ? 'png' : 'jpg'}`;
+      ? `${folder}/video.${extensionOf(originalPath)}`
+      : `${folder}/photo.${redrawnExtension(originalPath)}`;
   // What cannot be removed now goes at the next launch.
   const clearUp = () => files.remove(folder).catch(() => undefined);
   try {

@@ -37,16 +37,18 @@ async function keepOrExplain(
     if (!givesUp) return keepOrExplain(kit, trip, capture);
   } else if (outcome.keptIn !== 'both')
     void tell(HALF_SAVED[outcome.keptIn], explainError(outcome.error));
-  await capture.discard();
+  await kit.files.remove(capture.path);
 }
 
-/** The system can close the app while the camera is open, or before a shot is saved. */
-export async function recoverCapture(kit: MediaKit): Promise<void> {
-  for (const capture of await deviceCamera.recover()) {
+/** The system can close the app while the camera is open, or before a shot is saved. False if none was left. */
+export async function recoverCapture(kit: MediaKit): Promise<boolean> {
+  const captures = await deviceCamera.recover();
+  for (const capture of captures) {
     const trip = await kit.db.read(readOpenTrip);
     const isItsTrip = trip !== null && trip.startTs <= capture.captureTs;
     await keepOrExplain(kit, isItsTrip ? trip : null, capture);
   }
+  return captures.length > 0;
 }
 
 export function useCamera(trip: Trip): { run(): void; busy: boolean } {
@@ -73,7 +75,11 @@ export function useCamera(trip: Trip): { run(): void; busy: boolean } {
         })
       : undefined;
     if (kind === null) return;
-    const capture = await deviceCamera.capture(kind);
+    const capture = await deviceCamera.capture(kind).catch(async (error) => {
+      // The picker can fail after the shot was taken, and leaves it behind.
+      if (await recoverCapture(kit)) return 'cancelled' as const;
+      throw error;
+    });
     if (capture === 'cancelled') return;
     if (capture !== 'refused') return keepOrExplain(kit, trip, capture);
     const wantsSettings = await confirm({

@@ -34,10 +34,18 @@ export function useChoice(
   );
 
   const add = useAction('Could not add them', async () => {
-    const failures = await addFromLibrary(kit, tripId, ticked, (doneCount) =>
-      setProgress({ doneCount, totalCount: ticked.length })
+    const { failures, duplicates } = await addFromLibrary(
+      kit,
+      tripId,
+      ticked,
+      (doneCount) => setProgress({ doneCount, totalCount: ticked.length })
     );
     setProgress(null);
+    if (duplicates.length > 0)
+      void tell(
+        'Already in this trip',
+        `The trip has the same ${duplicates.length === 1 ? 'file' : 'files'} already, so ${countShots(duplicates)} ${duplicates.length === 1 ? 'was' : 'were'} not added again.`
+      );
     if (failures.length === 0) return onAllAdded();
     const failed = failures.map(({ asset }) => asset);
     setTickedIds(new Set(failed.map(({ id }) => id)));

@@ -1,13 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
-import { uniqueName } from '@/entities/media/lib/mediaFiles';
+import { keepWhileShown, uniqueName } from '@/entities/media/lib/mediaFiles';
 import type { MediaItem } from '@/entities/media/lib/mediaItem';
 import { OriginalsContext } from '@/entities/media/model/OriginalsContext';
 import { isTrouble } from '@/shared/drive/driveProvider';
 import { CACHE_FOLDER, extensionOf } from '@/shared/files/fileStore';
+import { SECOND_MS } from '@/shared/time/clock';
 import { explainError } from '@/shared/ui/useAction';
 
 import { useMediaKit } from './useMediaKit';
+
+/** A weak signal can recover with no word from the system. */
+const RETRY_MS = 30 * SECOND_MS;
 
 export type OriginalState =
   | { status: 'ready'; path: string }
@@ -19,16 +24,40 @@ export type OriginalState =
       retry(): void;
     };
 
-/** An offloaded original is fetched into the cache, and stays there only while it is shown. */
-export function useOriginal({
-  id,
-  localUri,
-  offloaded,
-}: MediaItem): OriginalState {
+/** Retries when the phone joins a network, and now and then. */
+function useRetryWhenOnline(retry: (() => void) | null): void {
+  useEffect(() => {
+    if (!retry) return;
+    const timer = setTimeout(retry, RETRY_MS);
+    // The first report is of the network as it is.
+    let lastKind: string | undefined;
+    const stopListening = NetInfo.addEventListener(({ isConnected, type }) => {
+      const kind = isConnected ? type : 'none';
+      if (isConnected && lastKind && kind !== lastKind) retry();
+      lastKind = kind;
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [retry]);
+}
+
+/**
+ * An offloaded original is fetched into the cache, and stays there only while it is shown.
+ * A file on show keeps its path wherever the storage saver moves the item, so a video plays on.
+ */
+export function useOriginal(item: MediaItem): OriginalState {
   const { files } = useMediaKit();
   const provided = useContext(OriginalsContext);
   const [attempt, setAttempt] = useState(0);
   const [fetched, setFetched] = useState<OriginalState & { id: number }>();
+  const [opened, setOpened] = useState(item);
+  const cameBackFirst =
+    opened.offloaded && !item.offloaded && fetched?.status !== 'ready';
+  const shown = opened.id !== item.id || cameBackFirst ? item : opened;
+  if (shown !== opened) setOpened(shown);
+  const { id, localUri, offloaded } = shown;
 
   const fetchOriginal = useEffectEvent(
     async (path: string, signal: AbortSignal) => {
@@ -38,7 +67,7 @@ export function useOriginal({
   );
 
   useEffect(() => {
-    if (!offloaded) return;
+    if (!offloaded) return keepWhileShown(localUri);
     const path = `${CACHE_FOLDER}/${uniqueName()}.${extensionOf(localUri)}`;
     const stop = new AbortController();
     const show = (state: OriginalState) =>
@@ -59,6 +88,12 @@ export function useOriginal({
       fetching.then(() => files.remove(path)).catch(() => undefined);
     };
   }, [id, localUri, offloaded, attempt, files]);
+
+  useRetryWhenOnline(
+    fetched?.status === 'unavailable' && fetched.reason === null
+      ? fetched.retry
+      : null
+  );
 
   if (!offloaded) return { status: 'ready', path: localUri };
   return fetched?.id === id ? fetched : { status: 'fetching' };

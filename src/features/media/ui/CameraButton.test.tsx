@@ -16,6 +16,19 @@ async function takePhoto() {
   useOpenQuestion.getState().answer('photo');
 }
 
+test('a shot is kept when the picker fails after it was taken', async () => {
+  phone.reset();
+  phone.nowTs = START_TS + 1000;
+  phone.shot = { name: 'long.mp4', bytes: 'film', failure: 'No space left' };
+  const journal = await openJournal();
+  const trip = { id: await journal.at(START_TS).start(), state: 'recording' };
+  await renderPage(journal.db, <CameraButton trip={trip} />);
+  await takePhoto();
+  await screen.findByLabelText('1 video saved');
+  await waitFor(() => expect(screen.getByLabelText('Camera')).not.toBeBusy());
+  expect(useOpenQuestion.getState()).toBeNull();
+});
+
 test('when Android drops the screens behind the camera, the shot is kept, and the stuck camera explained', async () => {
   phone.reset();
   phone.nowTs = START_TS + 1000;

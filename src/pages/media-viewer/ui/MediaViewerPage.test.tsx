@@ -1,5 +1,11 @@
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import {
+  removeMediaFile,
+  sweepMediaFiles,
+} from '@/entities/media/lib/mediaFiles';
+import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
 import { insertMediaItem } from '@/entities/media/lib/mediaStore';
 import { OriginalsContext } from '@/entities/media/model/OriginalsContext';
 import { DriveError } from '@/shared/drive/driveProvider';
@@ -13,18 +19,31 @@ jest.mock('react-native-video', () => 'Player');
 
 const phone = installPhotoPhone('ios');
 const { MediaViewerPage } = jest.requireActual('./MediaViewerPage');
+const { deviceFiles } = jest.requireActual('@/shared/files/deviceFiles');
 afterAll(() => phone.dispose());
 
-let downloads;
+let db, downloads;
 const shareButton = () => screen.getByRole('button', { name: 'Share' });
 const fail = (trouble) =>
   act(async () => downloads.at(-1).reject(new DriveError(trouble)));
 
-beforeEach(async () => {
+const playedUri = () => screen.UNSAFE_getByType('Player').props.source.uri;
+/** As the storage saver would, and until the screen has heard of it. */
+const changeItem = (change) =>
+  act(async () => {
+    await db.write(async (tx) => {
+      await tx.run(`UPDATE media_items SET ${change}`);
+      tx.changed(MEDIA_TOPIC);
+    });
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  });
+
+async function openVideo({ offloaded }) {
   phone.reset();
   downloads = [];
-  const { db, recordTrip } = await openJournal();
-  const tripId = await recordTrip(walkEast(0, 20));
+  const journal = await openJournal();
+  db = journal.db;
+  const tripId = await journal.recordTrip(walkEast(0, 20));
   await db.write(async (tx) => {
     await insertMediaItem(tx, {
       tripId,
@@ -39,7 +58,9 @@ beforeEach(async () => {
       sizeBytes: 8,
       sha256: 'hash',
     });
-    await tx.run("UPDATE media_items SET offloaded = 1, remoteKey = 'key'");
+    await tx.run("UPDATE media_items SET offloaded = ?, remoteKey = 'key'", [
+      offloaded,
+    ]);
   });
   const fetchOriginal = (_, path, signal) =>
     new Promise((resolve, reject) =>
@@ -54,10 +75,11 @@ beforeEach(async () => {
   fireEvent(await screen.findByTestId('pager'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } },
   });
-  await screen.findByText('Fetching the original…');
-});
+  if (offloaded) await screen.findByText('Fetching the original…');
+}
 
 test('offline, an offloaded item shows its thumbnail, and later its original, which leaves no copy', async () => {
+  await openVideo({ offloaded: 1 });
   expect(shareButton()).toBeDisabled();
   await fail('unreachable');
   expect(screen.getByText('Original unavailable offline')).toBeVisible();
@@ -82,12 +104,55 @@ test('offline, an offloaded item shows its thumbnail, and later its original, wh
 });
 
 test('a drive that answers with a refusal is not called offline', async () => {
+  await openVideo({ offloaded: 1 });
   await fail('signedOut');
   expect(screen.getByText(/needs you to sign in again/)).toBeVisible();
   expect(screen.queryByText(/offline/)).toBeNull();
 });
 
 test('leaving stops the download', async () => {
+  await openVideo({ offloaded: 1 });
   await screen.unmountAsync();
   expect(downloads.map(({ signal }) => signal.aborted)).toEqual([true]);
+});
+
+test('the original is fetched again when the connection returns', async () => {
+  await openVideo({ offloaded: 1 });
+  await fail('unreachable');
+  const report = (network) =>
+    act(async () => NetInfo.addEventListener.mock.lastCall[0](network));
+  await report({ isConnected: false, type: 'none' });
+  expect(downloads).toHaveLength(1);
+  await report({ isConnected: true, type: 'wifi' });
+  await act(async () => downloads[1].resolve());
+  expect(screen.queryByText(/unavailable/)).toBeNull();
+  expect(shareButton()).toBeEnabled();
+});
+
+test('a video plays on while the saver offloads it, and its file goes afterwards', async () => {
+  await openVideo({ offloaded: 0 });
+  const uri = phone.writeFile('Documents/media/gone.mov', 'original');
+  await changeItem('offloaded = 1');
+  await removeMediaFile(deviceFiles, 'media/gone.mov');
+  await sweepMediaFiles(db, deviceFiles);
+  expect([playedUri(), downloads]).toEqual([uri, []]);
+  expect(phone.filesIn('Documents')).toHaveLength(1);
+
+  await screen.unmountAsync();
+  await waitFor(() => expect(phone.filesIn('Documents')).toEqual([]));
+});
+
+test('a fetched video plays on while the saver brings it back', async () => {
+  await openVideo({ offloaded: 1 });
+  await act(async () => downloads[0].resolve());
+  const uri = playedUri();
+  await changeItem("offloaded = 0, localUri = 'media/back.mov'");
+  expect(playedUri()).toBe(uri);
+});
+
+test('an unavailable video plays once the saver has brought it back', async () => {
+  await openVideo({ offloaded: 1 });
+  await fail('unreachable');
+  await changeItem("offloaded = 0, localUri = 'media/back.mov'");
+  expect(playedUri()).toMatch(/back\.mov$/);
 });

@@ -114,8 +114,9 @@ function Viewer({
         items={items}
         index={index}
         onTurn={(to) => setPlace({ id: items[to].id, index: to })}
-        renderPage={(shown) => (
+        renderPage={(shown, zoom) => (
           <Stage
+            zoom={zoom}
             item={shown}
             label={shotLabel(shown, trip, formats)}
             original={shown === item ? original : null}

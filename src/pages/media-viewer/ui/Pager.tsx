@@ -6,11 +6,13 @@ import type { MediaItem } from '@/entities/media/lib/mediaItem';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 
+import type { Zoom } from './ZoomablePhoto';
+
 interface Props {
   items: MediaItem[];
   index: number;
   onTurn(index: number): void;
-  renderPage(item: MediaItem): ReactElement;
+  renderPage(item: MediaItem, zoom: Zoom): ReactElement;
 }
 
 /** One item at a time, turned by a swipe or by the arrows. */
@@ -24,6 +26,12 @@ export function Pager({
   const [{ width, height }, setSize] = useState<
     Pick<LayoutRectangle, 'width' | 'height'>
   >({ width: 0, height: 0 });
+  // Either change moves every page, so the list starts again at the shown one.
+  const listKey = `${width} ${items.length}`;
+  const pageKey = `${listKey} ${index}`;
+  const [zoomedKey, setZoomedKey] = useState<string | null>(null);
+  if (zoomedKey !== null && zoomedKey !== pageKey) setZoomedKey(null);
+  const isZoomed = zoomedKey === pageKey;
 
   function turnTo(to: number): void {
     list.current?.scrollToIndex({ index: to, animated: false });
@@ -39,12 +47,12 @@ export function Pager({
       >
         {width > 0 && (
           <FlatList
-            // Either change moves every page, so the list starts again at the shown one.
-            key={`${width} ${items.length}`}
+            key={listKey}
             ref={list}
             data={items}
             horizontal
             pagingEnabled
+            scrollEnabled={!isZoomed}
             tabIndex={0}
             showsHorizontalScrollIndicator={false}
             style={{ width }}
@@ -63,8 +71,14 @@ export function Pager({
               const to = Math.round(nativeEvent.contentOffset.x / width);
               if (to !== index && items[to]) onTurn(to);
             }}
-            renderItem={({ item }) => (
-              <View style={{ width, height }}>{renderPage(item)}</View>
+            renderItem={({ item, index: at }) => (
+              <View style={{ width, height }}>
+                {renderPage(item, {
+                  room: { width, height },
+                  isZoomed: isZoomed && at === index,
+                  onZoom: (on) => setZoomedKey(on ? `${listKey} ${at}` : null),
+                })}
+              </View>
             )}
           />
         )}

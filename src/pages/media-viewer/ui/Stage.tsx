@@ -9,27 +9,37 @@ import type { OriginalState } from '@/features/media/model/useOriginal';
 import { useFileUri } from '@/shared/files/useFileUri';
 import { Notice } from '@/shared/ui/Notice';
 
+import { ZoomablePhoto, type Zoom } from './ZoomablePhoto';
+
 interface Props {
+  zoom: Zoom;
   item: MediaItem;
   label: string;
   /** Null for the pages on either side, which show their thumbnails. */
   original: OriginalState | null;
 }
 
-export function Stage({ item, label, original }: Props): ReactElement {
+export function Stage({ item, label, original, zoom }: Props): ReactElement {
   const [failedPath, setFailedPath] = useState<string>();
   const path = original?.status === 'ready' ? original.path : null;
   const onError = () => path && setFailedPath(path);
+  const openPath = path === failedPath ? null : path;
   return (
     <View className="flex-1">
-      <StoredPicture path={item.thumbUri} fit="contain" label={label} />
-      {path &&
-        path !== failedPath &&
-        (item.kind === 'video' ? (
-          <Player path={path} onError={onError} />
-        ) : (
-          <StoredPicture path={path} fit="contain" onError={onError} />
-        ))}
+      {item.kind === 'photo' ? (
+        <ZoomablePhoto
+          {...zoom}
+          label={label}
+          thumbPath={item.thumbUri}
+          originalPath={openPath}
+          onError={onError}
+        />
+      ) : (
+        <>
+          <StoredPicture path={item.thumbUri} fit="contain" label={label} />
+          {openPath && <Player path={openPath} onError={onError} />}
+        </>
+      )}
       <View className="absolute inset-x-4 top-4">
         {path === failedPath && (
           <Notice

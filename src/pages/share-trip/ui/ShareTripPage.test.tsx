@@ -72,7 +72,7 @@ test('Share waits for the photo, and takes the thumbnail when the original does 
   await fireEventAsync(photo(), 'error');
   expect(photo().props.source.uri).toMatch(/thumb\.jpg$/);
   expect(share).toBeDisabled();
-  await fireEventAsync(photo(), 'load');
+  await fireEventAsync(photo(), 'load', { source: {} });
   expect(share).toBeEnabled();
 });
 

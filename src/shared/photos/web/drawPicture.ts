@@ -27,11 +27,8 @@ async function loadFirstFrame(uri: string): Promise<Frame> {
 export async function drawPicture(
   file: Blob,
   kind: MediaKind,
-  {
-    longestPx = THUMBNAIL_PX,
-    quality = THUMBNAIL_QUALITY,
-    type = 'image/jpeg',
-  } = {}
+  extension: string,
+  { longestPx = THUMBNAIL_PX, quality = THUMBNAIL_QUALITY } = {}
 ): Promise<Blob> {
   const uri = URL.createObjectURL(file);
   try {
@@ -44,6 +41,7 @@ export async function drawPicture(
     const pen = canvas.getContext('2d')!;
     pen.imageSmoothingQuality = 'high';
     pen.drawImage(frame.source, 0, 0, width, height);
+    const type = extension === 'png' ? 'image/png' : 'image/jpeg';
     return await canvas.convertToBlob({ type, quality });
   } finally {
     URL.revokeObjectURL(uri);
