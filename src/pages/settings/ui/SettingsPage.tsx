@@ -44,7 +44,7 @@ export function SettingsPage({
     const sure = await confirm({
       title: 'Delete all data?',
       detail:
-        'Recording stops. Every trip, footprint and attached photo is removed from this app for good. Your photo library and the backups on your drive are not touched.',
+        'Recording stops. Every trip, footprint and attached photo is removed from this app for good. Your drive is disconnected, and keeps its backups. Your photo library is not touched.',
       label: 'Delete everything',
     });
     if (!sure) return;
