@@ -1,15 +1,22 @@
-import { createHash } from 'node:crypto';
-import { utimesSync } from 'node:fs';
-
 import { offsetBy } from '@/shared/geo/sphere';
+import { DAY_MS } from '@/shared/time/clock';
 
 import {
+  attachPhoto,
+  backToTabs,
   backUp,
   chooseBackup,
   connect,
+  holdDrive,
+  openBackup,
+  openCard,
   PASSPHRASE,
+  reinstall,
+  removeFromDrive,
   restoreWith,
   setPassphrase,
+  setUpWithPhoto,
+  storedHashes,
 } from './support/backingUp';
 import {
   expect,
@@ -23,13 +30,11 @@ import {
   choose,
   install,
   MUNICH,
-  onboard,
   openTab,
   recordTrip,
   reviewScreen,
   shown,
   startTrip,
-  TUESDAY_MORNING,
 } from './support/journey';
 
 const ROUTE = [
@@ -42,32 +47,8 @@ const FOG_SAMPLES = [-3, -2].flatMap((index) => [
   offsetBy(ROUTE.at(index), 0, 90),
 ]);
 
-async function openBackup(page) {
-  await openTab(page, 'Settings');
-  await button(page, 'Backup & Storage').click();
-}
-
-async function backToTabs(page) {
-  while (!(await page.getByRole('tab', { name: 'Map' }).isVisible()))
-    await button(page, 'Back').click();
-}
-
-/** Removes all that the app stores, as deleting it from a phone would. The drive stays. */
-async function reinstall(page) {
-  await page.route('/blank', (route) =>
-    route.fulfill({ contentType: 'text/html' })
-  );
-  await page.goto('/blank');
-  await expect(() =>
-    page.evaluate(async () => {
-      localStorage.clear();
-      const root = await navigator.storage.getDirectory();
-      for await (const name of root.keys())
-        await root.removeEntry(name, { recursive: true });
-    })
-  ).toPass();
-  await onboard(page);
-}
+const saverSwitch = (page) =>
+  page.getByRole('switch', { name: 'Storage saver' });
 
 test('set-up checks the passphrase, and a drive that is out of reach or a trip that is open says so', async ({
   page,
@@ -122,65 +103,19 @@ test('a backup shows its progress, and can be cancelled', async ({ page }) => {
   await openBackup(page);
   await connect(page);
   await setPassphrase(page);
-  // Holds the drive's writes until the test lets them go.
-  await page.evaluate(() => {
-    const { put } = Cache.prototype;
-    const held = new Promise((resolve) => (window.releaseDrive = resolve));
-    Cache.prototype.put = function (...args) {
-      return held.then(() => put.apply(this, args));
-    };
-  });
+  const release = await holdDrive(page, 'put');
   await button(page, 'Back up now').click();
   await expect(
     page.getByRole('progressbar', { name: 'Backing up' })
   ).toBeVisible();
   await reviewScreen(page, 'backup-progress');
   await button(page, 'Cancel').click();
-  await page.evaluate(() => window.releaseDrive());
+  await release();
   await expect(button(page, 'Back up now')).toBeEnabled();
   await expect(shown(page, 'Never')).toBeVisible();
   await button(page, 'Restore').click();
   await expect(shown(page, 'No backups on this drive')).toBeVisible();
 });
-
-async function openCard(page) {
-  await backToTabs(page);
-  await openTab(page, 'Trips');
-  await page.getByTestId('trip-list-card').click();
-}
-
-/** Attaches a photo taken on the trip's day, and gives its hash. */
-async function attachPhoto(page) {
-  const path = test.info().outputPath('photo.jpg');
-  const photo = await page.screenshot({ path });
-  utimesSync(path, TUESDAY_MORNING, TUESDAY_MORNING);
-  await button(page, 'Add media').click();
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose files').first().click();
-  await (await choosing).setFiles(path);
-  await page.getByRole('checkbox').check();
-  await button(page, 'Add 1 photo').click();
-  await expect(page.getByTestId('media-tile')).toBeVisible();
-  return createHash('sha256').update(photo).digest('hex');
-}
-
-/** Of the files in one folder of the app's store. */
-function storedHashes(page, folderName) {
-  return page.evaluate(async (name) => {
-    const root = await navigator.storage.getDirectory();
-    const files = await root.getDirectoryHandle('files', { create: true });
-    const folder = await files.getDirectoryHandle(name, { create: true });
-    const hashes = [];
-    for await (const handle of folder.values()) {
-      const bytes = await (await handle.getFile()).arrayBuffer();
-      const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-      hashes.push(
-        Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')
-      );
-    }
-    return hashes.sort();
-  }, folderName);
-}
 
 async function lookAround(page) {
   await openCard(page);
@@ -250,24 +185,40 @@ test('check 11: a backup brings trips, fog and media back to a new install, but 
   expect(await lookAround(page)).toEqual(before);
 });
 
-test('the storage saver moves an original, which opens after a restore and comes back', async ({
+test('the saver shows when it has stopped, and what it moves is back after a reinstall, with no backup made by hand', async ({
   page,
   context,
 }) => {
   test.slow();
-  const saver = page.getByRole('switch', { name: 'Storage saver' });
-  await install(page);
-  await recordTrip(page, ROUTE.slice(0, 4));
-  const photoHash = await attachPhoto(page);
+  const saver = saverSwitch(page);
+  const photoHash = await setUpWithPhoto(page, ROUTE.slice(0, 4));
+  async function expectState(label, detail) {
+    await expect(shown(page, new RegExp(`^${label}$`))).toBeVisible();
+    await shown(page, detail).scrollIntoViewIfNeeded();
+    await reviewScreen(page, `saver-${label}`);
+  }
+  const release = await holdDrive(page, 'put');
+  await saver.click();
+  await expectState('Working', 'Keep the app open.');
+  await button(page, 'Cancel').click();
+  await release();
+  await expectState('Paused', '1 original still to move.');
+  await context.setOffline(true);
+  await button(page, 'Resume').click();
+  await expectState('Stopped', 'The drive cannot be reached');
+  expect(await storedHashes(page, 'media')).toContain(photoHash);
+  await context.setOffline(false);
+  await expectState('Nothing left to move', 'Media on this phone');
+  expect(await storedHashes(page, 'media')).toHaveLength(1);
+
+  await openCard(page);
+  const laterHash = await attachPhoto(page);
   await backToTabs(page);
   await openBackup(page);
-  await connect(page);
-  await setPassphrase(page);
-  await saver.click();
-  await expect(async () =>
-    expect(await storedHashes(page, 'media')).toHaveLength(1)
-  ).toPass();
-  await backUp(page);
+  await expectState('Waiting', 'at most once a day');
+  await button(page, 'Run now').click();
+  await expect(shown(page, 'Nothing left to move')).toBeVisible();
+  expect(await storedHashes(page, 'media')).not.toContain(laterHash);
 
   await reinstall(page);
   await openBackup(page);
@@ -277,7 +228,7 @@ test('the storage saver moves an original, which opens after a restore and comes
   await choose(page, 'OK');
   await openCard(page);
   await context.setOffline(true);
-  await page.getByTestId('media-tile').click();
+  await page.getByTestId('media-tile').first().click();
   await expect(shown(page, 'Original unavailable offline')).toBeVisible();
   await context.setOffline(false);
   await button(page, 'Try again').click();
@@ -291,6 +242,115 @@ test('the storage saver moves an original, which opens after a restore and comes
   await reviewScreen(page, 'backup-saver');
   await button(page, /^Bring originals back/).click();
   await expect(async () =>
-    expect(await storedHashes(page, 'media')).toContain(photoHash)
+    expect(await storedHashes(page, 'media')).toEqual(
+      expect.arrayContaining([photoHash, laterHash])
+    )
   ).toPass();
+});
+
+test('a backup and a restore say which trip has lost its original', async ({
+  page,
+}) => {
+  test.slow();
+  await setUpWithPhoto(page, ROUTE.slice(0, 4));
+  await saverSwitch(page).click();
+  await expect(shown(page, 'Nothing left to move')).toBeVisible();
+  await removeFromDrive(page, 'original-');
+  const lack = shown(page, /^Your drive lacks 1 original .* affects “\w+/);
+
+  await button(page, 'Back up now').click();
+  await expect(lack).toBeVisible();
+  await reviewScreen(page, 'backup-missing');
+  await choose(page, 'OK');
+  await expect(shown(page, /· Media missing$/)).toBeVisible();
+
+  await reinstall(page);
+  await openBackup(page);
+  await connect(page);
+  await chooseBackup(page);
+  await restoreWith(page, PASSPHRASE);
+  await expect(shown(page, 'Restored, with media missing')).toBeVisible();
+  await expect(lack).toBeVisible();
+  await reviewScreen(page, 'restore-missing');
+});
+
+test('restoring an older backup asks about its replaced passphrase, and "Last backup" stays the newest', async ({
+  page,
+}) => {
+  test.slow();
+  await install(page);
+  await openBackup(page);
+  await connect(page);
+  await setPassphrase(page);
+  await backUp(page);
+  await page.clock.fastForward(DAY_MS);
+  await setPassphrase(page, 'the later passphrase');
+  await backUp(page);
+
+  await reinstall(page);
+  await openBackup(page);
+  await connect(page);
+  await chooseBackup(page);
+  const release = await holdDrive(page, 'match');
+  await restoreWith(page, PASSPHRASE);
+  await button(page, 'Back').click();
+  await reviewScreen(page, 'restore-stop');
+  await choose(page, 'Keep restoring');
+  await release();
+  await choose(page, 'OK');
+  await expect(shown(page, 'Which passphrase from now on?')).toBeVisible();
+  await reviewScreen(page, 'restore-passphrase');
+  await choose(page, 'Decide later');
+  await expect(button(page, 'Back up now')).toBeDisabled();
+  await expect(shown(page, /10.* · Another install$/)).toBeVisible();
+  await reviewScreen(page, 'restore-undecided');
+
+  await chooseBackup(page);
+  await restoreWith(page, PASSPHRASE);
+  await choose(page, 'OK');
+  await choose(page, 'Set another passphrase');
+  await expect(page.getByLabel('New passphrase')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await chooseBackup(page);
+  await restoreWith(page, PASSPHRASE);
+  await choose(page, 'OK');
+  await choose(page, 'Use the one I entered');
+  await backUp(page);
+});
+
+test('after two weeks Trips says what is not backed up, until it is put off or backed up', async ({
+  page,
+}) => {
+  test.slow();
+  const notice = shown(page, '1 trip not backed up');
+  async function openTripsAfter(days) {
+    await page.clock.fastForward(days * DAY_MS);
+    await backToTabs(page);
+    await openTab(page, 'Trips');
+    await expect(page.getByTestId('trip-list-card')).toBeVisible();
+  }
+  await install(page);
+  await recordTrip(page, ROUTE.slice(0, 4));
+  await openTripsAfter(13);
+  await expect(notice).toBeHidden();
+  await openTripsAfter(2);
+  await expect(notice).toBeVisible();
+  await reviewScreen(page, 'backup-reminder');
+  await button(page, 'Remind me in two weeks').click();
+  await expect(notice).toBeHidden();
+
+  await openTripsAfter(15);
+  await button(page, 'Back up').click();
+  await connect(page);
+  await setPassphrase(page);
+  await expect(shown(page, /The three newest are kept/)).toBeVisible();
+  await backUp(page);
+  await openTripsAfter(15);
+  await expect(notice).toBeHidden();
+
+  await openTab(page, 'Settings');
+  await button(page, 'Delete all data').click();
+  await expect(shown(page, /Your drive is disconnected/)).toBeVisible();
+  await reviewScreen(page, 'erase-question');
 });

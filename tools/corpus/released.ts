@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readRouteEnd } from '@/entities/footprint/lib/reading/pointReader';
 import { spanOf } from '@/entities/footprint/lib/moving/tripSpan';
 import { durationMs, type Trip } from '@/entities/trip/lib/trip';
 import { readOpenTrip, readTrip } from '@/entities/trip/lib/tripStore';
+import { deriveKey } from '@/features/backup/lib/head';
+import { saveKey } from '@/features/backup/lib/keyring';
 import { offsetBy } from '@/shared/geo/sphere';
 import { SECOND_MS } from '@/shared/time/clock';
 import { sha256, type BackupPhone } from '@tools/support/backupPhone';
 import {
   createBackupWorld,
   restoreNewest,
+  settingsOf,
   type BackupWorld,
 } from '@tools/support/backupWorld';
 import { openNodeConnection } from '@tools/support/nodeConnection';
@@ -237,6 +240,33 @@ async function checkRestoring(
   );
 }
 
+/** As a user who turned the saver on and never backed up. */
+async function checkRescuing(
+  release: Release,
+  world: BackupWorld
+): Promise<void> {
+  const { folder } = world.drives[0];
+  for (const key of readdirSync(folder))
+    if (key.startsWith('backup-')) rmSync(join(folder, key));
+  const phone = await world.newPhone(0, release.databasePath);
+  mkdirSync(join(phone.folder, 'media'));
+  for (const name of readdirSync(join(release.folder, 'media')))
+    copyWritable(
+      join(release.folder, 'media', name),
+      join(phone.folder, 'media', name)
+    );
+  const { backupKeyId } = await settingsOf(phone);
+  assert(backupKeyId, 'no passphrase is set');
+  const { secrets, crypto } = phone.parts;
+  await saveKey(
+    secrets,
+    await deriveKey(crypto, release.passphrase, backupKeyId)
+  );
+
+  await phone.service.saver.run();
+  await checkRestoring(release, world);
+}
+
 function checksOf(name: string, release: Release): Check[] {
   const runs: Record<string, Check['run']> = {
     'opens whole': () => checkOpening(release),
@@ -246,6 +276,8 @@ function checksOf(name: string, release: Release): Check[] {
       withWorld(release, (world) => checkCarryingOn(release, world)),
     'restores its backup': () =>
       withWorld(release, (world) => checkRestoring(release, world)),
+    'backs up for an original that no backup names': () =>
+      withWorld(release, (world) => checkRescuing(release, world)),
   };
   return Object.entries(runs).map(([what, run]) => ({
     name: `released/${name} ${what}`,

@@ -4,8 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { readSettings, type Settings } from '@/entities/settings/lib/settings';
-import type { BackupReport } from '@/features/backup/lib/makeBackup';
-import { DriveError, type DriveProvider } from '@/shared/drive/driveProvider';
+import type { MissingMedia } from '@/features/backup/lib/missingMedia';
+import type { RestoreReport } from '@/features/backup/lib/restoreBackup';
+import {
+  DriveError,
+  type DriveChoice,
+  type DriveProvider,
+} from '@/shared/drive/driveProvider';
 import { createStandInDrive } from '@/shared/drive/standInDrive';
 import { copyDatabase } from '@tools/trace/databaseCopy';
 
@@ -20,6 +25,12 @@ import { folderShelf, testCrypto } from './drives/folderDrive';
 import { START_TS, walkEast } from './fixes';
 
 export const PASSPHRASE = 'crème brûlée 東京';
+
+export const NOTHING_MISSING: MissingMedia = {
+  fileCount: 0,
+  offloadedCount: 0,
+  tripIds: [],
+};
 
 /** A folder drive that asks `before` ahead of each call. */
 export interface WatchedDrive extends DriveProvider {
@@ -63,14 +74,14 @@ function watchedDrive(folder: string): WatchedDrive {
   return drive;
 }
 
-export function createBackupWorld(): BackupWorld {
+/** With `hosted`, the phones are offered those in place of the folders. */
+export function createBackupWorld(hosted?: DriveChoice[]): BackupWorld {
   const root = mkdtempSync(join(tmpdir(), 'backup-'));
   const drives = ['first', 'second'].map((name) =>
     watchedDrive(join(root, name))
   );
-  const choices = drives.map((drive, index) =>
-    choiceOf(`drive${index}`, drive)
-  );
+  const choices =
+    hosted ?? drives.map((drive, index) => choiceOf(`drive${index}`, drive));
   const phones: BackupPhone[] = [];
 
   async function newPhone(
@@ -110,7 +121,7 @@ export const settingsOf = ({ journal }: BackupPhone): Promise<Settings> =>
 export function backUpAt(
   phone: BackupPhone,
   seconds: number
-): Promise<BackupReport | null> {
+): Promise<MissingMedia | null> {
   phone.journal.at(START_TS + seconds * 1000);
   return phone.service.backUp();
 }
@@ -118,7 +129,7 @@ export function backUpAt(
 export async function restoreNewest(
   { service }: BackupPhone,
   passphrase = PASSPHRASE
-): Promise<boolean> {
+): Promise<RestoreReport | null> {
   return service.restore((await service.listBackups())[0], passphrase);
 }
 

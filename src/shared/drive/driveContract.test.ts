@@ -4,13 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { folderShelf, testCrypto } from '@tools/support/drives/folderDrive';
+import {
+  HOSTED_DRIVES,
+  startHostedDrive,
+} from '@tools/support/drives/hostedDrives';
 import { mockDropbox } from '@tools/support/drives/mockDropbox';
 import { mockGoogleDrive } from '@tools/support/drives/mockGoogleDrive';
-import {
-  CLIENT_ID,
-  REFRESH_TOKEN,
-  startMockServer,
-} from '@tools/support/drives/mockServer';
+import { CLIENT_ID, REFRESH_TOKEN } from '@tools/support/drives/mockServer';
 
 import { CancelledError } from './driveProvider';
 import { DROPBOX } from './dropbox';
@@ -19,13 +19,12 @@ import { redeemCode } from './oauth';
 import { createStandInDrive } from './standInDrive';
 
 const HOSTED = [
-  ['Google Drive', GOOGLE_DRIVE, () => mockGoogleDrive('sha256')],
+  ...HOSTED_DRIVES,
   [
     'Google Drive, with only MD5 and a prompt search',
     GOOGLE_DRIVE,
     () => mockGoogleDrive('md5', 0),
   ],
-  ['Dropbox', DROPBOX, mockDropbox],
 ];
 const BYTES = randomBytes(5000);
 
@@ -33,15 +32,9 @@ const cleanUps = [];
 afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 
 async function openHosted(service, makeApi) {
-  const server = await startMockServer(makeApi());
+  const { server, choice } = await startHostedDrive(service, makeApi());
   cleanUps.push(server.close);
-  const openAgain = () =>
-    service.open({
-      network: server.network,
-      clientId: CLIENT_ID,
-      refreshToken: REFRESH_TOKEN,
-      crypto: testCrypto,
-    });
+  const openAgain = () => choice.open(REFRESH_TOKEN);
   const spoilUploads = (fault) =>
     (server.faultAt = (_, { url }) =>
       url.pathname.includes('upload') ? fault : undefined);

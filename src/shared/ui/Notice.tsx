@@ -1,7 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { X, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { colors, floatingShadow, iconPx } from './tokens';
 
@@ -16,6 +17,8 @@ interface Props {
   /** For what needs the user's attention, such as a failed save. */
   urgent?: boolean;
   action?: Action;
+  /** A cross at the end, for a notice that can wait. */
+  dismissal?: Action;
 }
 
 export function Notice({
@@ -23,6 +26,7 @@ export function Notice({
   text,
   urgent,
   action,
+  dismissal,
 }: Props): ReactElement {
   return (
     <View
@@ -47,6 +51,11 @@ export function Notice({
             {action.label}
           </Text>
         </Pressable>
+      )}
+      {dismissal && (
+        <View className="-ml-2 -mr-3">
+          <IconButton kind="plain" icon={X} {...dismissal} />
+        </View>
       )}
     </View>
   );

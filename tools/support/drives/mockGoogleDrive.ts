@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { MockApi, MockReply, MockRequest } from './mockServer';
 
+export const MISSED_SEARCH_COUNT = 6;
 const PAGE_FILES = 3;
 const MULTIPART_LIMIT_BYTES = 5_000_000;
 
@@ -30,7 +31,7 @@ const failure = (code: number, reason: string): MockReply => ({
  */
 export function mockGoogleDrive(
   checksum: 'sha256' | 'md5',
-  missedSearchCount = 6
+  missedSearchCount = MISSED_SEARCH_COUNT
 ): MockApi {
   const files = new Map<string, StoredFile>();
   const generatedIds = new Set<string>();

@@ -5,13 +5,31 @@ import type { SqlReader } from '@/shared/db/sql';
 
 export const SETTINGS_TOPIC = 'settings';
 
+const journalBackupSchema = z.object({
+  name: z.string(),
+  madeBy: z.enum(['user', 'saver']),
+  lastTripId: z.number(),
+  /** Media files that it lacks, or names in vain. */
+  missingCount: z.number(),
+  /** False once an original has been uploaded since. */
+  namesAllUploads: z.boolean(),
+});
+
+export type JournalBackup = z.infer<typeof journalBackupSchema>;
+
 const settingsSchema = z.object({
   /** Null until chosen, which means by the phone's locale. */
   units: z.enum(['metric', 'imperial']).nullable().catch(null),
   suggestionsOn: z.boolean().catch(false),
   storageSaverOn: z.boolean().catch(false),
   backupProvider: z.string().nullable().catch(null),
+  /** Of the newest backup on the drive, whichever install made it. */
   lastBackupAt: z.number().nullable().catch(null),
+  lastBackupIsOwn: z.boolean().catch(true),
+  /** The backup on this drive that this journal was last saved to, or restored from. */
+  journalBackup: journalBackupSchema.nullable().catch(null),
+  /** When the reminder to back up was last put off. */
+  backupPutOffAt: z.number().nullable().catch(null),
   /** Names the passphrase's key among the secrets. It is the key's salt, which is public. */
   backupKeyId: z.string().nullable().catch(null),
   /** Marks this install's backups. It is not a secret, because iOS keeps those through a reinstall. */

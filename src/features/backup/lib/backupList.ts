@@ -1,5 +1,6 @@
-import { readSettings } from '@/entities/settings/lib/settings';
-import type { DriveFile } from '@/shared/drive/driveProvider';
+import { readSettings, type Settings } from '@/entities/settings/lib/settings';
+import type { SqlReader } from '@/shared/db/sql';
+import type { DriveFile, DriveProvider } from '@/shared/drive/driveProvider';
 
 import { totalBytes } from './fileChunks';
 import type { DriveWork } from './parts';
@@ -25,7 +26,7 @@ export function backupName(
 }
 
 /** Newest first. */
-export function findBackups(listing: DriveFile[]): Backup[] {
+function findBackups(listing: DriveFile[]): Backup[] {
   const found = new Map<string, { match: string[]; files: DriveFile[] }>();
   for (const file of listing) {
     const match = BACKUP_FILE.exec(file.key);
@@ -44,6 +45,34 @@ export function findBackups(listing: DriveFile[]): Backup[] {
       complete: files.some(({ key }) => key === headKey(name)),
     })
   ).sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** Newest first. */
+export async function listCompleteBackups(
+  drive: DriveProvider,
+  signal?: AbortSignal
+): Promise<Backup[]> {
+  return findBackups(await drive.list(signal)).filter(
+    ({ complete }) => complete
+  );
+}
+
+export function lastBackupAmong(
+  [newest]: (Backup | undefined)[],
+  installId: string | null
+): Pick<Settings, 'lastBackupAt' | 'lastBackupIsOwn'> {
+  return {
+    lastBackupAt: newest?.createdAt ?? null,
+    lastBackupIsOwn: !newest || newest.installId === installId,
+  };
+}
+
+/** Ids only grow, so a trip with a higher one is not in a backup of this journal. */
+export async function readLastTripId(reader: SqlReader): Promise<number> {
+  const [{ id }] = await reader.all<{ id: number }>(
+    'SELECT coalesce(max(id), 0) AS id FROM trips'
+  );
+  return id;
 }
 
 /** Removes this install's unfinished backups and all but this many of its earlier ones. The last one confirmed always stays. */

@@ -10,33 +10,43 @@ import {
   type DriveProvider,
 } from '@/shared/drive/driveProvider';
 
-import { findBackups, type Backup } from './backupList';
+import {
+  lastBackupAmong,
+  listCompleteBackups,
+  type Backup,
+} from './backupList';
 import type { OnProgress } from './fileChunks';
 import { deriveKey } from './head';
 import { createJobRunner, type JobKind, type RunningJob } from './jobRunner';
 import { KEYS_SECRET, saveKey } from './keyring';
-import { makeBackup, type BackupReport } from './makeBackup';
+import { makeBackup } from './makeBackup';
+import type { MissingMedia } from './missingMedia';
+import { findMovable, uploadOriginals } from './offloading';
 import {
   bringOriginalsBack,
   copyOriginalsFrom,
   fetchOriginal,
-  offloadOriginals,
-  readOffloadable,
 } from './originals';
-import { STAGING_FOLDER, type BackupParts, type DriveWork } from './parts';
-import { restoreBackup } from './restoreBackup';
+import {
+  STAGING_FOLDER,
+  stepOf,
+  withStaging,
+  type BackupParts,
+  type DriveWork,
+} from './parts';
+import { restoreBackup, type RestoreReport } from './restoreBackup';
+import { createSaver, type Saver, type SaverStop } from './saver';
 
 const credentialSecret = (driveId: string) => `drive-${driveId}`;
 
 export interface BackupStatus {
   job: RunningJob | null;
-  /** Why the saver last stopped. It runs unasked, so it has nobody to throw to. */
-  saverError: unknown;
+  saverStop: SaverStop | null;
 }
 
-export const IDLE_BACKUP: BackupStatus = { job: null, saverError: null };
+export const IDLE_BACKUP: BackupStatus = { job: null, saverStop: null };
 
-/** A job gives false if it was cancelled. */
+/** A job gives false or null if it was cancelled. */
 export interface BackupService {
   drives: DriveChoice[];
   /** Signs in, and brings offloaded originals along. `leaveBehind` is asked if some cannot come. */
@@ -45,18 +55,17 @@ export interface BackupService {
     leaveBehind: (count: number) => Promise<boolean>
   ): Promise<boolean>;
   setPassphrase(passphrase: string): Promise<boolean>;
-  /** Gives null if it was cancelled. */
-  backUp(): Promise<BackupReport | null>;
+  backUp(): Promise<MissingMedia | null>;
   listBackups(signal?: AbortSignal): Promise<Backup[]>;
-  restore(backup: Backup, passphrase: string): Promise<boolean>;
-  /** Offloads what is due, if the saver is on. A failure goes to the status. */
-  runSaver(): Promise<void>;
+  restore(backup: Backup, passphrase: string): Promise<RestoreReport | null>;
+  saver: Saver;
   bringOriginalsBack(): Promise<boolean>;
   fetchOriginal(
     itemId: number,
     toPath: string,
     signal: AbortSignal
   ): Promise<void>;
+  /** At the user's wish, so the saver stays paused. */
   cancel(kind: JobKind): void;
   /** Cancels every job, waits for its end, and clears what any left behind. */
   stop(): Promise<void>;
@@ -74,8 +83,6 @@ export function createBackupService(
     db.write((tx) => changeSettings(tx, settings));
   /** Kept for its access token. */
   let opened: DriveProvider | null = null;
-  let saving: Promise<void> | null = null;
-  let saverAsked = false;
 
   async function openDrive(): Promise<DriveProvider> {
     const { backupProvider } = await db.read(readSettings);
@@ -93,20 +100,15 @@ export function createBackupService(
     return { ...parts, drive: await openDrive(), signal, onProgress };
   }
 
-  function onDrive(
+  async function onDrive<T>(
     kind: JobKind,
-    work: (job: DriveWork) => Promise<void>
-  ): Promise<boolean> {
-    return runner.run(kind, async (signal, onProgress) =>
-      work(await driveWorkOf(signal, onProgress))
-    );
-  }
-
-  async function staging(work: () => Promise<void>): Promise<void> {
-    await files.remove(STAGING_FOLDER);
-    await work().finally(() =>
-      files.remove(STAGING_FOLDER).catch(parts.onUntidy)
-    );
+    work: (job: DriveWork) => Promise<T>
+  ): Promise<T | null> {
+    let result: T | null = null;
+    await runner.run(kind, async (signal, onProgress) => {
+      result = await work(await driveWorkOf(signal, onProgress));
+    });
+    return result;
   }
 
   async function signOutOfAllBut(keptId: string | null): Promise<void> {
@@ -114,28 +116,19 @@ export function createBackupService(
       if (id !== keptId) await secrets.remove(credentialSecret(id));
   }
 
-  const isSaverDue = () =>
-    db.read(
-      async (reader) =>
-        (await readSettings(reader)).storageSaverOn &&
-        (await readOffloadable(reader)).length > 0
-    );
+  const saver = createSaver(parts, {
+    runJob: async (work) => (await onDrive('offload', work)) !== null,
+    cancelJob: () => runner.cancel('offload'),
+    onStop: (saverStop) => onStatus({ saverStop }),
+  });
 
-  /** Goes round again for what was attached meanwhile, unless it failed or was stopped. */
-  async function save(): Promise<void> {
-    try {
-      while (saverAsked) {
-        saverAsked = false;
-        if (!(await isSaverDue())) continue;
-        const finished = await onDrive('offload', async (job) => {
-          if (await isSaverDue()) await offloadOriginals(job);
-        });
-        if (!finished) break;
-      }
-      onStatus({ saverError: null });
-    } catch (saverError) {
-      onStatus({ saverError });
-    }
+  /** With the saver on, originals go up by themselves first, and not in the zip and again later. */
+  async function backUp(job: DriveWork): Promise<MissingMedia> {
+    const { storageSaverOn } = await db.read(readSettings);
+    if (!storageSaverOn || (await findMovable(parts)).length === 0)
+      return makeBackup(job, 'user');
+    await uploadOriginals(stepOf(job, 0, 2));
+    return makeBackup(stepOf(job, 1, 2), 'user');
   }
 
   async function tidy(work: () => Promise<void>): Promise<void> {
@@ -155,14 +148,16 @@ export function createBackupService(
         );
         if (leftCount > 0 && !(await leaveBehind(leftCount)))
           throw new CancelledError();
-        const { backupInstallId } = await db.read(readSettings);
-        const lastOwn = findBackups(await drive.list(signal)).find(
-          ({ complete, installId }) => complete && installId === backupInstallId
+        const { backupInstallId, journalBackup } = await db.read(readSettings);
+        const backups = await listCompleteBackups(drive, signal);
+        const isThere = backups.some(
+          ({ name }) => name === journalBackup?.name
         );
         await secrets.save(credentialSecret(choice.id), credential);
         await change({
           backupProvider: choice.id,
-          lastBackupAt: lastOwn?.createdAt ?? null,
+          ...lastBackupAmong(backups, backupInstallId),
+          journalBackup: isThere ? journalBackup : null,
         }).finally(() => (opened = null));
         await signOutOfAllBut(choice.id);
       });
@@ -173,29 +168,20 @@ export function createBackupService(
         await saveKey(secrets, key);
         await change({ backupKeyId: key.id });
       }),
-    async backUp() {
-      let report: BackupReport | null = null;
-      await onDrive('backup', (job) =>
-        staging(async () => void (report = await makeBackup(job)))
-      );
-      return report;
-    },
+    backUp: () => onDrive('backup', backUp),
     listBackups: async (signal) =>
-      findBackups(await (await openDrive()).list(signal)).filter(
-        ({ complete }) => complete
-      ),
+      listCompleteBackups(await openDrive(), signal),
     restore: (backup, passphrase) =>
       onDrive('restore', (job) =>
-        staging(() => restoreBackup(job, backup, passphrase))
+        withStaging(job, () => restoreBackup(job, backup, passphrase))
       ),
-    runSaver() {
-      saverAsked = true;
-      return (saving ??= save().finally(() => (saving = null)));
-    },
-    bringOriginalsBack: () => onDrive('bringBack', bringOriginalsBack),
+    saver,
+    bringOriginalsBack: async () =>
+      (await onDrive('bringBack', bringOriginalsBack)) !== null,
     fetchOriginal: async (itemId, toPath, signal) =>
       fetchOriginal(await driveWorkOf(signal, () => undefined), itemId, toPath),
-    cancel: runner.cancel,
+    cancel: (kind) =>
+      kind === 'offload' ? saver.pause() : runner.cancel(kind),
     stop() {
       runner.cancel();
       return tidy(() => files.remove(STAGING_FOLDER));
@@ -206,7 +192,7 @@ export function createBackupService(
         await signOutOfAllBut(null);
         await secrets.remove(KEYS_SECRET);
       });
-      onStatus({ saverError: null });
+      saver.clearStop();
     },
   };
 }

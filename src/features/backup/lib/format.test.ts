@@ -7,11 +7,11 @@ import { crc32 as referenceCrc32 } from 'node:zlib';
 import unzip from 'extract-zip';
 import * as fc from 'fast-check';
 
-import { changeSettings } from '@/entities/settings/lib/settings';
 import { deviceCrypto as webCrypto } from '@/shared/crypto/deviceCrypto.web';
 import { crc32 } from '@/shared/files/crc32';
 import { sha256 } from '@tools/support/backupPhone';
 import {
+  backUpAt,
   createBackupWorld,
   journalOf,
   restoreNewest,
@@ -34,13 +34,12 @@ async function collect(chunks) {
 test('the script in the docs and another zip library open a backup and an offloaded original', async () => {
   const [moved, kept] = [randomBytes(PART_BYTES), randomBytes(PART_BYTES + 3)];
   const phone = await world.usedPhone([moved]);
-  await phone.journal.db.write((tx) =>
-    changeSettings(tx, { storageSaverOn: true })
-  );
-  await phone.service.runSaver();
+  await phone.service.saver.turn(true);
+  await phone.service.saver.run();
+  await phone.service.saver.turn(false);
   await phone.attach(1, kept);
   await phone.service.setPassphrase('später');
-  await phone.service.backUp();
+  await backUpAt(phone, 200);
 
   const cwd = world.drives[0].folder;
   const script = /```js\n(.*?)```/s.exec(
@@ -54,7 +53,8 @@ test('the script in the docs and another zip library open a backup and an offloa
     });
   const streamOf = (kind) =>
     readdirSync(cwd)
-      .find((key) => key.startsWith(kind))
+      .sort()
+      .findLast((key) => key.startsWith(kind))
       .split('.')[0];
   const read = (path) => readFileSync(join(cwd, path));
 

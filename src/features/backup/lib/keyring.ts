@@ -12,13 +12,13 @@ import {
   downloadSealed,
   headKey,
   isIntact,
-  listKeys,
+  listFiles,
   uploadSealed,
 } from './sealedStream';
 
 export const KEYS_SECRET = 'backup-keys';
 
-async function readKeyring(
+export async function readKeyring(
   secrets: SecretStore
 ): Promise<Record<string, string>> {
   return z
@@ -75,7 +75,7 @@ export async function downloadKeyLinks(
   ids: string[],
   under: PassphraseKey
 ): Promise<void> {
-  const onDrive = await listKeys(job);
+  const onDrive = await listFiles(job);
   for (const id of ids) {
     const name = linkName(id, under);
     // A phone that had lost a key left no link. That is no reason to refuse the whole journal.

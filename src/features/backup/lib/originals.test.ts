@@ -2,12 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
+import { readSettings } from '@/entities/settings/lib/settings';
 import { eraseAllData } from '@/features/erase/lib/eraseAllData';
 import { sha256 } from '@tools/support/backupPhone';
 import {
   createBackupWorld,
   goOffline,
+  NOTHING_MISSING,
   PASSPHRASE,
   restoreNewest,
 } from '@tools/support/backupWorld';
@@ -22,9 +23,7 @@ let world, phone;
 beforeEach(async () => {
   world = createBackupWorld();
   phone = await world.usedPhone(ORIGINALS);
-  await phone.journal.db.write((tx) =>
-    changeSettings(tx, { storageSaverOn: true })
-  );
+  await phone.service.saver.turn(true);
 });
 afterEach(() => world.close());
 
@@ -34,7 +33,7 @@ const switchTo = (index, leaveBehind = false) =>
   phone.service.connect(phone.service.drives[index], async () => leaveBehind);
 
 test('originals leave encrypted, thumbnails stay, and opening needs the drive', async () => {
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   const { folder } = world.drives[0];
   expect((await phone.parts.files.list('media')).sort()).toEqual(
     (await phone.items()).map(({ thumbUri }) => thumbUri).sort()
@@ -53,7 +52,7 @@ test('originals leave encrypted, thumbnails stay, and opening needs the drive', 
   });
   expect(await phone.originalHashes()).toEqual(HASHES);
 
-  world.drives[0].before = (_, key) => key.endsWith('1') && goOffline();
+  world.drives[0].before = (_, key) => key?.endsWith('1') && goOffline();
   await expect(phone.originalHashes()).rejects.toThrow('cannot be reached');
   expect(await phone.parts.files.list('cache')).toEqual([]);
 });
@@ -62,23 +61,25 @@ test('an original stays until every part and the head are confirmed', async () =
   for (const ending of ['.000000', '.000001', '.head']) {
     world.drives[0].before = (call, key) =>
       call === 'upload' && key.endsWith(ending) && goOffline();
-    await phone.service.runSaver();
-    expect(phone.status.saverError).toMatchObject({ trouble: 'unreachable' });
+    await phone.service.saver.run();
+    expect(phone.status.saverStop.error).toMatchObject({
+      trouble: 'unreachable',
+    });
     expect(await offloaded()).toEqual([0, 0]);
     expect(await phone.originalHashes()).toEqual(HASHES);
   }
   world.drives[0].before = () => undefined;
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   expect(await offloaded()).toEqual([1, 1]);
-  expect(phone.status.saverError).toBeNull();
+  expect(phone.status.saverStop).toBeNull();
 });
 
 test('after two changes of passphrase and one of drive, the newest passphrase opens them all on a new phone', async () => {
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   await phone.service.setPassphrase('the second one');
   const third = randomBytes(10);
   await phone.attach(1, third);
-  await phone.service.runSaver();
+  await phone.service.saver.resume();
   await phone.service.setPassphrase('the third one');
   await switchTo(1);
   await phone.service.backUp();
@@ -91,7 +92,7 @@ test('after two changes of passphrase and one of drive, the newest passphrase op
 });
 
 test('a change of drive that cannot bring the originals asks, and can be undone', async () => {
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   world.drives[1].before = (call) => call === 'upload' && goOffline();
   await expect(switchTo(1, true)).rejects.toThrow('cannot be reached');
   world.drives[1].before = () => undefined;
@@ -109,14 +110,14 @@ test('a change of drive that cannot bring the originals asks, and can be undone'
 
 test('originals come back, and go again without a second copy unless the first is damaged', async () => {
   const { folder } = world.drives[0];
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   const [first, second] = await phone.items();
   await phone.service.bringOriginalsBack();
   expect(await offloaded()).toEqual([0, 0]);
   expect(await phone.originalHashes()).toEqual(HASHES);
 
   rmSync(join(folder, `${first.remoteKey}.000001`));
-  await phone.service.runSaver();
+  await phone.service.saver.resume();
   expect(
     (await phone.items()).map(({ remoteKey }) =>
       [first.remoteKey, second.remoteKey].indexOf(remoteKey)
@@ -126,7 +127,7 @@ test('originals come back, and go again without a second copy unless the first i
 });
 
 test('one lost original does not keep the others from coming back', async () => {
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   rmSync(
     join(world.drives[0].folder, `${(await phone.items())[0].remoteKey}.head`)
   );
@@ -137,7 +138,7 @@ test('one lost original does not keep the others from coming back', async () => 
 });
 
 test('Delete all data drops every secret, and an older backup still finds its originals', async () => {
-  await phone.service.runSaver();
+  await phone.service.saver.run();
   await phone.service.backUp();
   await eraseAllData(phone.journal.db, async () => {});
   await phone.service.forget();
@@ -160,8 +161,8 @@ test('a backup interrupts the saver, and loses nothing by it', async () => {
   let backingUp;
   world.drives[0].before = (call) =>
     void (call === 'upload' && (backingUp ??= phone.service.backUp()));
-  await phone.service.runSaver();
-  expect(await backingUp).toEqual({ missingFileCount: 0 });
+  await phone.service.saver.run();
+  expect(await backingUp).toEqual(NOTHING_MISSING);
   expect(await offloaded()).toEqual([0, 0]);
   expect(await phone.originalHashes()).toEqual(HASHES);
 });

@@ -1,10 +1,10 @@
-// The storage saver. Originals are never deleted from a drive: any backup, or any phone restored from one, may name them.
+// Originals on a drive. They are never deleted there: any backup, or any phone restored from one, may name them.
 import {
   holdingMediaFiles,
   newMediaPath,
 } from '@/entities/media/lib/mediaFiles';
 import { MEDIA_TOPIC, type MediaItem } from '@/entities/media/lib/mediaItem';
-import { toHex } from '@/shared/crypto/bytes';
+import { readSettings } from '@/entities/settings/lib/settings';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import {
   CancelledError,
@@ -14,50 +14,64 @@ import {
 import { writeChunks } from '@/shared/files/chunks';
 
 import { DamagedError } from './errors';
-import { meter, readChunks, totalBytes } from './fileChunks';
-import { currentKey, findKey } from './keyring';
+import { meter, totalBytes } from './fileChunks';
+import { findKey, readKeyring } from './keyring';
 import type { DriveWork } from './parts';
 import {
-  discarding,
   downloadHead,
   downloadSealed,
-  isIntact,
+  isWhole,
   keysOfStream,
-  listKeys,
-  uploadSealed,
+  listFiles,
 } from './sealedStream';
 
-type Offloaded = MediaItem & { remoteKey: string };
+export type Uploaded = MediaItem & { remoteKey: string };
 
-export function readOffloaded(reader: SqlReader): Promise<Offloaded[]> {
+export function readAllMedia(reader: SqlReader): Promise<MediaItem[]> {
+  return reader.all('SELECT * FROM media_items ORDER BY id');
+}
+
+function readOffloaded(reader: SqlReader): Promise<Uploaded[]> {
   return reader.all('SELECT * FROM media_items WHERE offloaded');
 }
 
-/** A trip under way keeps its originals until it ends. */
-export function readOffloadable(reader: SqlReader): Promise<MediaItem[]> {
-  return reader.all(
-    `SELECT m.* FROM media_items m JOIN trips t ON t.id = m.tripId
-     WHERE NOT m.offloaded AND t.state = 'finished' ORDER BY m.id`
+/** Off the phone, with no backup on this drive known to name them: after a change of drive, or as release 0.1 left them. */
+export async function hasStrandedOriginals(
+  reader: SqlReader
+): Promise<boolean> {
+  return (
+    (await readSettings(reader)).journalBackup === null &&
+    (await firstRow(
+      reader,
+      'SELECT 1 FROM media_items WHERE offloaded LIMIT 1'
+    )) !== null
   );
 }
 
-const keyIdOf = (remoteKey: string) => remoteKey.split('-')[1];
+export const keyIdOf = (remoteKey: string): string => remoteKey.split('-')[1];
 
-/** The passphrase keys that a database's offloaded originals are under. */
-export async function readNeededKeyIds(reader: SqlReader): Promise<string[]> {
-  const items = await readOffloaded(reader);
-  return [...new Set(items.map(({ remoteKey }) => keyIdOf(remoteKey)))];
+/** The passphrase keys that these items' offloaded originals are under. */
+export function neededKeyIds(items: MediaItem[]): string[] {
+  const ids = items.flatMap(({ offloaded, remoteKey }) =>
+    offloaded && remoteKey ? keyIdOf(remoteKey) : []
+  );
+  return [...new Set(ids)];
+}
+
+/** Whether an item's original is whole on the drive, under a key that this phone has. */
+export type IsOnDrive = (item: MediaItem) => boolean;
+
+export async function listOriginals(job: DriveWork): Promise<IsOnDrive> {
+  const listing = await listFiles(job);
+  const keyring = await readKeyring(job.secrets);
+  return ({ remoteKey, sizeBytes }) =>
+    remoteKey !== null &&
+    keyIdOf(remoteKey) in keyring &&
+    isWhole(listing, remoteKey, sizeBytes);
 }
 
 export function pathLike(path: string): string {
   return newMediaPath(/\.(\w{1,16})$/.exec(path)?.[1] ?? 'bin');
-}
-
-function isWhole(
-  { remoteKey, sizeBytes }: Offloaded,
-  onDrive: Set<string>
-): boolean {
-  return keysOfStream(remoteKey, sizeBytes).every((key) => onDrive.has(key));
 }
 
 async function* downloadOriginal(
@@ -71,50 +85,6 @@ async function* downloadOriginal(
       'This phone lacks the key to this original. Restore a backup to get it.'
     );
   yield* downloadSealed(job, name, head, key);
-}
-
-export async function offloadOriginals(job: DriveWork): Promise<void> {
-  const { db, files, crypto } = job;
-  const key = await currentKey(job);
-  const items = await db.read(readOffloadable);
-  const metered = meter(totalBytes(items), job.onProgress);
-
-  async function upload({
-    localUri,
-    sizeBytes,
-    remoteKey,
-  }: MediaItem): Promise<string> {
-    if (remoteKey && (await isIntact(job, remoteKey, key))) return remoteKey;
-    const name = `original-${key.id}-${toHex(crypto.randomBytes(16))}`;
-    await uploadSealed(
-      job,
-      name,
-      key,
-      metered(readChunks(files, localUri, sizeBytes))
-    ).catch(discarding(job, name));
-    return name;
-  }
-
-  for (const item of items) {
-    await holdingMediaFiles(async () => {
-      const { id, localUri, thumbUri, sizeBytes } = item;
-      // It may have been removed since. One without its thumbnail would leave nothing to show.
-      if (
-        (await files.sizeBytes(localUri)) !== sizeBytes ||
-        !(await files.sizeBytes(thumbUri))
-      )
-        return;
-      const remoteKey = await upload(item);
-      await db.write(async (tx) => {
-        await tx.run(
-          'UPDATE media_items SET offloaded = 1, remoteKey = ? WHERE id = ?',
-          [remoteKey, id]
-        );
-        tx.changed(MEDIA_TOPIC);
-      });
-      await files.remove(localUri);
-    });
-  }
 }
 
 export async function fetchOriginal(
@@ -169,13 +139,13 @@ export async function copyOriginalsFrom(
   openOld: () => Promise<DriveProvider>
 ): Promise<number> {
   const { db, drive, signal } = job;
-  const onDrive = await listKeys(job);
+  const listing = await listFiles(job);
   const absent = (await db.read(readOffloaded)).filter(
-    (item) => !isWhole(item, onDrive)
+    ({ remoteKey, sizeBytes }) => !isWhole(listing, remoteKey, sizeBytes)
   );
   let copiedCount = 0;
 
-  async function copy({ remoteKey, sizeBytes }: Offloaded): Promise<unknown> {
+  async function copy({ remoteKey, sizeBytes }: Uploaded): Promise<unknown> {
     for (const key of keysOfStream(remoteKey, sizeBytes)) {
       let bytes: Uint8Array;
       try {

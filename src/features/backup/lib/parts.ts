@@ -36,3 +36,23 @@ export interface BackupParts {
 export interface DriveWork extends BackupParts, Remote {
   onProgress: OnProgress;
 }
+
+export async function withStaging<T>(
+  { files, onUntidy }: BackupParts,
+  work: () => Promise<T>
+): Promise<T> {
+  await files.remove(STAGING_FOLDER);
+  return work().finally(() => files.remove(STAGING_FOLDER).catch(onUntidy));
+}
+
+/** One of a job's steps, with an equal share of its progress. */
+export function stepOf(
+  job: DriveWork,
+  index: number,
+  count: number
+): DriveWork {
+  return {
+    ...job,
+    onProgress: (share) => job.onProgress((index + share) / count),
+  };
+}

@@ -3,8 +3,11 @@ import {
   holdingMediaFiles,
   MEDIA_FOLDER,
 } from '@/entities/media/lib/mediaFiles';
-import type { MediaItem } from '@/entities/media/lib/mediaItem';
-import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
+import {
+  changeSettings,
+  readSettings,
+  type Settings,
+} from '@/entities/settings/lib/settings';
 import { readOpenTrip } from '@/entities/trip/lib/tripStore';
 import { EVERYTHING_TOPIC, type Database } from '@/shared/db/database';
 import type { DatabaseCopy } from '@/shared/db/databaseCopies';
@@ -14,12 +17,28 @@ import type { SqlReader, SqlValue } from '@/shared/db/sql';
 import { stopIfCancelled } from '@/shared/drive/driveProvider';
 import { writeChunks } from '@/shared/files/chunks';
 
-import type { Backup } from './backupList';
-import { DamagedError, NewerFormatError, TripOpenError } from './errors';
+import {
+  lastBackupAmong,
+  listCompleteBackups,
+  readLastTripId,
+  type Backup,
+} from './backupList';
+import {
+  DamagedError,
+  NewerFormatError,
+  TripOpenError,
+  WrongPassphraseError,
+} from './errors';
 import { meter } from './fileChunks';
-import { deriveKey } from './head';
+import { deriveKey, type PassphraseKey } from './head';
 import { downloadKeyLinks, saveKey } from './keyring';
-import { pathLike, readNeededKeyIds } from './originals';
+import { countOf, findMissingMedia, type MissingMedia } from './missingMedia';
+import {
+  listOriginals,
+  neededKeyIds,
+  pathLike,
+  readAllMedia,
+} from './originals';
 import {
   DATABASE_ENTRY,
   STAGED_DATABASE,
@@ -31,6 +50,15 @@ import { readZip } from './zipStream';
 
 /** From an entry's name to where it was staged. A name is only ever looked up, never used as a path. */
 type StagedFiles = Map<string, string>;
+
+export interface RestoreReport {
+  missing: MissingMedia;
+  /**
+   * For later backups. This phone keeps its `own`; with none, it has `adopted` the one entered,
+   * unless that does not open the drive's newest backup, and may have been `replaced` for a reason.
+   */
+  passphrase: 'own' | 'adopted' | 'replaced';
+}
 
 export async function refuseOpenTrip(reader: SqlReader): Promise<void> {
   if (await readOpenTrip(reader)) throw new TripOpenError();
@@ -74,19 +102,43 @@ function renameMedia(
 ): Promise<[from: string, to: string][]> {
   return next.write(async (tx) => {
     const moves: [string, string][] = [];
-    for (const item of await tx.all<MediaItem>('SELECT * FROM media_items')) {
+    for (const item of await readAllMedia(tx)) {
       const paths = [item.localUri, item.thumbUri].map((name) => {
         const [from, to] = [staged.get(name), pathLike(name)];
         if (from && name !== DATABASE_ENTRY) moves.push([from, to]);
         return to;
       });
+      // The saver had uploaded it, and was waiting for this backup to name it.
+      const isOnlyNamed = item.remoteKey !== null && !staged.has(item.localUri);
       await tx.run(
-        'UPDATE media_items SET localUri = ?, thumbUri = ? WHERE id = ?',
-        [...paths, item.id]
+        'UPDATE media_items SET localUri = ?, thumbUri = ?, offloaded = ? WHERE id = ?',
+        [...paths, isOnlyNamed ? 1 : item.offloaded, item.id]
       );
     }
     return moves;
   });
+}
+
+async function opensWith(
+  job: DriveWork,
+  backup: Backup,
+  passphrase: string,
+  key: PassphraseKey
+): Promise<boolean> {
+  try {
+    const head = await downloadHead(job, backup.name);
+    // Setting the same passphrase again gives it a new salt.
+    await head.unlock(
+      head.keyId === key.id
+        ? key
+        : await deriveKey(job.crypto, passphrase, head.keyId)
+    );
+    return true;
+  } catch (error) {
+    const refusals = [WrongPassphraseError, DamagedError, NewerFormatError];
+    if (refusals.some((refusal) => error instanceof refusal)) return false;
+    throw error;
+  }
 }
 
 /** In one turn of the live queue, so that no fix or tap falls between the check and the swap. */
@@ -94,20 +146,18 @@ function swap(
   job: DriveWork,
   copy: DatabaseCopy,
   next: Database,
-  backup: Backup,
-  keyId: string
+  backupSettings: Partial<Settings>
 ): Promise<void> {
   return job.db.maintain(async (live) => {
     await refuseOpenTrip(live);
-    const { onboarding, backupProvider, backupInstallId, backupKeyId } =
+    const { onboarding, backupProvider, backupInstallId } =
       await readSettings(live);
     await next.write(async (tx) => {
       await changeSettings(tx, {
         onboarding,
         backupProvider,
         backupInstallId,
-        backupKeyId: backupKeyId ?? keyId,
-        lastBackupAt: backup.createdAt,
+        ...backupSettings,
       });
       for (const table of job.deviceTables) {
         const rows = await live.all<Record<string, SqlValue>>(
@@ -126,7 +176,7 @@ export async function restoreBackup(
   job: DriveWork,
   backup: Backup,
   passphrase: string
-): Promise<void> {
+): Promise<RestoreReport> {
   const { db, files, copies } = job;
   await db.read(refuseOpenTrip);
   const head = await downloadHead(job, backup.name);
@@ -137,7 +187,16 @@ export async function restoreBackup(
     metered(downloadSealed(job, backup.name, head, key))
   );
 
+  const { backupKeyId, backupInstallId } = await db.read(readSettings);
+  const onDrive = [
+    ...(await listCompleteBackups(job.drive, job.signal)),
+    backup,
+  ];
+  const isAdopted =
+    backupKeyId === null && (await opensWith(job, onDrive[0], passphrase, key));
+
   const copy = await copies.open(STAGED_DATABASE);
+  let missing: MissingMedia;
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= copy.close());
   try {
@@ -150,11 +209,26 @@ export async function restoreBackup(
     const moves = await renameMedia(next, staged);
     // Keys are only added, so saving them early takes nothing from the present journal.
     await saveKey(job.secrets, key);
-    await downloadKeyLinks(job, await next.read(readNeededKeyIds), key);
-    await holdingMediaFiles(async () => {
+    const items = await next.read(readAllMedia);
+    await downloadKeyLinks(job, neededKeyIds(items), key);
+    const isOnDrive = await listOriginals(job);
+    missing = await holdingMediaFiles(async () => {
       try {
         for (const [from, to] of moves) await files.move(from, to);
-        await swap(job, copy, next, backup, key.id);
+        const lacking = await findMissingMedia(files, items, isOnDrive);
+        await swap(job, copy, next, {
+          ...lastBackupAmong(onDrive, backupInstallId),
+          backupKeyId: isAdopted ? key.id : backupKeyId,
+          journalBackup: {
+            name: backup.name,
+            // Whoever made it, the user chose it, so the saver must not replace it.
+            madeBy: 'user',
+            lastTripId: await next.read(readLastTripId),
+            missingCount: countOf(lacking),
+            namesAllUploads: true,
+          },
+        });
+        return lacking;
       } catch (error) {
         for (const [, to] of moves) await files.remove(to);
         throw error;
@@ -171,4 +245,6 @@ export async function restoreBackup(
   await db
     .maintain((live) => live.exec('PRAGMA wal_checkpoint(TRUNCATE)'))
     .catch(job.onUntidy);
+  if (backupKeyId !== null) return { missing, passphrase: 'own' };
+  return { missing, passphrase: isAdopted ? 'adopted' : 'replaced' };
 }

@@ -11,6 +11,8 @@ import { decodeHead, encodeHead, type Head, type PassphraseKey } from './head';
 /** Small enough for one request to either drive. */
 export const PART_BYTES = 4 * 2 ** 20;
 
+const TAG_BYTES = 16;
+
 /** A drive, for the length of one job. */
 export interface Remote {
   drive: DriveProvider;
@@ -109,11 +111,26 @@ function download({ drive, signal }: Remote, key: string): Promise<Uint8Array> {
   });
 }
 
-export async function listKeys({
-  drive,
-  signal,
-}: Remote): Promise<Set<string>> {
-  return new Set((await drive.list(signal)).map(({ key }) => key));
+/** The size of each file on the drive, by its key. */
+export type Listing = Map<string, number>;
+
+export async function listFiles({ drive, signal }: Remote): Promise<Listing> {
+  const files = await drive.list(signal);
+  return new Map(files.map(({ key, sizeBytes }) => [key, sizeBytes]));
+}
+
+/** Whether a stream's head is listed, and each part at its full size. */
+export function isWhole(
+  listing: Listing,
+  name: string,
+  sizeBytes: number
+): boolean {
+  return keysOfStream(name, sizeBytes).every((key, index) =>
+    key === headKey(name)
+      ? listing.has(key)
+      : listing.get(key) ===
+        Math.min(PART_BYTES, sizeBytes - index * PART_BYTES) + TAG_BYTES
+  );
 }
 
 export async function downloadHead(
@@ -139,6 +156,17 @@ export async function* downloadSealed(
     );
     if (!plain) throw new DamagedError();
     yield plain;
+  }
+}
+
+/** Whether a stream's head can be read, and all its parts are listed. */
+export async function isListed(remote: Remote, name: string): Promise<boolean> {
+  try {
+    const { sizeBytes } = await downloadHead(remote, name);
+    return isWhole(await listFiles(remote), name, sizeBytes);
+  } catch (error) {
+    if (error instanceof DamagedError) return false;
+    throw error;
   }
 }
 

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
 import { SETTINGS_TOPIC } from '@/entities/settings/lib/settings';
@@ -15,13 +16,15 @@ const TOPICS = [MEDIA_TOPIC, TRIPS_TOPIC, SETTINGS_TOPIC, EVERYTHING_TOPIC];
 export function useStorageSaver(db: Database, service: BackupService): void {
   useEffect(() => {
     let unmetered = false;
-    const run = () => void (unmetered && isForeground() && service.runSaver());
+    const run = () => void (unmetered && isForeground() && service.saver.run());
+    const appState = AppState.addEventListener('change', run);
     const stops = [
+      () => appState.remove(),
       NetInfo.addEventListener(({ isConnected, details }) => {
         const wasUnmetered = unmetered;
         unmetered = isConnected !== false && !details?.isConnectionExpensive;
         if (unmetered) run();
-        else if (wasUnmetered) service.cancel('offload');
+        else if (wasUnmetered) service.saver.interrupt();
       }),
       db.subscribe(
         (changes) => TOPICS.some((topic) => changes.has(topic)) && run()

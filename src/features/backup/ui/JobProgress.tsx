@@ -9,7 +9,7 @@ const LABELS: Record<JobKind, string> = {
   restore: 'Restoring',
   connect: 'Connecting',
   passphrase: 'Saving the passphrase',
-  offload: 'Moving originals to your drive',
+  offload: 'Saving originals to your drive',
   bringBack: 'Bringing originals back',
   tidy: 'Tidying up',
 };

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useRestoreOutcome } from '../model/useRestoreOutcome';
 import { Overview } from './Overview';
 import { PassphraseStep } from './PassphraseStep';
 import { RestoreStep } from './RestoreStep';
@@ -8,7 +9,9 @@ import { RestoreStep } from './RestoreStep';
 export function BackupPage(): ReactElement {
   const [step, setStep] = useState<'passphrase' | 'restore' | null>(null);
   const close = () => setStep(null);
+  const tellOutcome = useRestoreOutcome(() => setStep('passphrase'));
   if (step === 'passphrase') return <PassphraseStep onClose={close} />;
-  if (step === 'restore') return <RestoreStep onClose={close} />;
+  if (step === 'restore')
+    return <RestoreStep onClose={close} onRestored={tellOutcome} />;
   return <Overview onOpen={setStep} />;
 }

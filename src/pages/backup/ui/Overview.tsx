@@ -1,12 +1,12 @@
 import { CloudUpload, History, KeyRound, RotateCcw } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { useFormats, useSettings } from '@/entities/settings/model/useSettings';
+import { useSettings } from '@/entities/settings/model/useSettings';
+import { countOf } from '@/features/backup/lib/missingMedia';
 import { refuseOpenTrip } from '@/features/backup/lib/restoreBackup';
 import { useBackups } from '@/features/backup/model/BackupContext';
 import { JobProgress } from '@/features/backup/ui/JobProgress';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import { formatCount } from '@/shared/format/counts';
 import { Button } from '@/shared/ui/Button';
 import { tell } from '@/shared/ui/dialog';
 import { Page, PageBody } from '@/shared/ui/Page';
@@ -15,6 +15,7 @@ import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 
 import { useBackupText } from '../model/useBackupText';
+import { useMissingText } from '../model/useMissingText';
 import { DriveRows } from './DriveRows';
 import { StorageRows } from './StorageRows';
 
@@ -25,19 +26,18 @@ export function Overview({
 }): ReactElement {
   const db = useDatabase();
   const { service, job } = useBackups();
-  const { backupProvider, backupKeyId, lastBackupAt } = useSettings();
-  const { when } = useBackupText();
-  const { locale } = useFormats();
+  const { backupProvider, backupKeyId } = useSettings();
+  const describeMissing = useMissingText();
   const ready = backupProvider !== null && backupKeyId !== null;
 
   const backUp = useAction('Could not back up', async () => {
-    const report = await service.backUp();
-    if (report?.missingFileCount)
+    const missing = await service.backUp();
+    if (missing && countOf(missing) > 0)
       void tell(
-        'Backed up, with files missing',
-        `This phone has lost ${formatCount(report.missingFileCount, 'media file', locale)}. Everything else is backed up. Earlier backups may hold what is lost, so they all stay on your drive.`
+        'Backed up, with media missing',
+        `${await describeMissing(missing)} Everything else is backed up. Earlier backups may hold what is missing, so they all stay on your drive.`
       );
-    else if (report)
+    else if (missing)
       void tell(
         'Backup complete',
         'Your drive has confirmed every part of it.'
@@ -71,7 +71,7 @@ export function Overview({
       <PageBody>
         <Text tone="soft">
           {ready
-            ? 'Backups are encrypted on this phone, then saved to your own drive.'
+            ? 'Backups are encrypted on this phone, then saved to your own drive. The three newest are kept.'
             : 'Choose a drive and set a passphrase to back up. To restore, just choose the drive.'}
         </Text>
         <DriveRows />
@@ -81,15 +81,28 @@ export function Overview({
             label={backupKeyId ? 'Change passphrase' : 'Set a passphrase'}
             onPress={() => onOpen('passphrase')}
           />
-          <Row
-            icon={History}
-            label="Last backup"
-            detail={lastBackupAt === null ? 'Never' : when(lastBackupAt)}
-          />
+          <LastBackupRow />
           <LinkRow icon={RotateCcw} label="Restore" onPress={openRestore.run} />
         </RowGroup>
         <StorageRows ready={ready} />
       </PageBody>
     </Page>
+  );
+}
+
+function LastBackupRow(): ReactElement {
+  const { lastBackupAt, lastBackupIsOwn, journalBackup } = useSettings();
+  const { when } = useBackupText();
+  const facts = [
+    lastBackupAt === null ? 'Never' : when(lastBackupAt),
+    !lastBackupIsOwn && 'Another install',
+    journalBackup?.missingCount && 'Media missing',
+  ];
+  return (
+    <Row
+      icon={History}
+      label="Last backup"
+      detail={facts.filter(Boolean).join(' · ')}
+    />
   );
 }

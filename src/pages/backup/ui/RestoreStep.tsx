@@ -8,15 +8,22 @@ import { useBackups } from '@/features/backup/model/BackupContext';
 import { JobProgress } from '@/features/backup/ui/JobProgress';
 import { PassphraseField } from '@/features/backup/ui/PassphraseField';
 import { Button } from '@/shared/ui/Button';
-import { confirm, tell } from '@/shared/ui/dialog';
+import { ask, confirm } from '@/shared/ui/dialog';
 import { FormEnd, Page, PageBody } from '@/shared/ui/Page';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
 
 import { useBackupText } from '../model/useBackupText';
+import type { Restored } from '../model/useRestoreOutcome';
 import { BackupChoices } from './BackupChoices';
 
-export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
+export function RestoreStep({
+  onClose,
+  onRestored,
+}: {
+  onClose(): void;
+  onRestored(restored: Restored): void;
+}): ReactElement {
   const { service, job } = useBackups();
   const queryClient = useQueryClient();
   const { when } = useBackupText();
@@ -36,25 +43,26 @@ export function RestoreStep({ onClose }: { onClose(): void }): ReactElement {
     };
     if (!passphrase || !(await confirm(question))) return;
     try {
-      if (!(await service.restore(backup, passphrase))) return;
+      const report = await service.restore(backup, passphrase);
+      if (!report) return;
+      onClose();
+      onRestored({ report, passphrase });
     } catch (error) {
-      if (error instanceof WrongPassphraseError) return setFault(error.message);
-      throw error;
+      if (!(error instanceof WrongPassphraseError)) throw error;
+      setFault(error.message);
     }
-    onClose();
-    void tell('Backup restored', 'Your trips, fog and media are back.');
   });
 
   // Staying here keeps other screens from writing to a journal that is about to be replaced.
   usePreventRemove(true, async () => {
     if (!restore.busy) return chosen ? setChosen(null) : onClose();
-    const question = {
+    const stops = await ask({
       title: 'Stop restoring?',
       detail: 'Nothing has been replaced yet.',
-      label: 'Stop restoring',
-      dismissLabel: 'Keep going',
-    };
-    if (await confirm(question)) service.cancel('restore');
+      choices: [{ label: 'Stop', value: true }],
+      dismissLabel: 'Keep restoring',
+    });
+    if (stops) service.cancel('restore');
   });
 
   return (

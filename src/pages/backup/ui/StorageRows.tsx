@@ -4,24 +4,26 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
-import { changeSettings } from '@/entities/settings/lib/settings';
 import { useSettings } from '@/entities/settings/model/useSettings';
 import { measureUsedSpace } from '@/features/backup/lib/usedSpace';
 import { useBackups } from '@/features/backup/model/BackupContext';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { deviceFiles } from '@/shared/files/deviceFiles';
 import { NO_FIGURE } from '@/shared/format/measures';
+import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { LinkRow, Row, RowGroup, SwitchRow } from '@/shared/ui/Rows';
-import { explainError, useAction } from '@/shared/ui/useAction';
+import { useAction } from '@/shared/ui/useAction';
 
 import { useBackupText } from '../model/useBackupText';
+import { useSaverState } from '../model/useSaverState';
 
 export function StorageRows({ ready }: { ready: boolean }): ReactElement {
   const db = useDatabase();
-  const { service, saverError, job } = useBackups();
+  const { service, job } = useBackups();
   const { storageSaverOn } = useSettings();
   const { size } = useBackupText();
+  const saverState = useSaverState();
   const {
     data: space,
     isError,
@@ -36,10 +38,7 @@ export function StorageRows({ ready }: { ready: boolean }): ReactElement {
 
   const setSaver = useAction(
     'Could not change the storage saver',
-    async (on: boolean) => {
-      await db.write((tx) => changeSettings(tx, { storageSaverOn: on }));
-      if (!on) service.cancel('offload');
-    }
+    service.saver.turn
   );
   const bringBack = useAction(
     'Could not bring every original back',
@@ -53,13 +52,28 @@ export function StorageRows({ ready }: { ready: boolean }): ReactElement {
           label="Storage saver"
           detail={
             ready
-              ? 'On Wi-Fi, moves originals to your drive, encrypted. Thumbnails stay here.'
+              ? 'On Wi-Fi, backs up and moves originals to your drive, encrypted. Thumbnails stay here.'
               : 'Needs a drive and a passphrase.'
           }
           on={storageSaverOn}
-          disabled={!ready}
+          disabled={!ready && !storageSaverOn}
           onChange={setSaver.run}
         />
+        {ready && saverState && (
+          <Row
+            label={saverState.label}
+            detail={saverState.detail}
+            value={
+              saverState.resumeLabel && (
+                <Button
+                  kind="link"
+                  label={saverState.resumeLabel}
+                  onPress={() => void service.saver.resume()}
+                />
+              )
+            }
+          />
+        )}
         <Row label="Trips and fog" value={sizeOf(space?.journalBytes)} />
         <Row label="Media on this phone" value={sizeOf(space?.mediaBytes)} />
         <Row
@@ -80,14 +94,6 @@ export function StorageRows({ ready }: { ready: boolean }): ReactElement {
           icon={TriangleAlert}
           text="Could not measure the used space."
           action={{ label: 'Retry', onPress: () => void refetch() }}
-        />
-      )}
-      {storageSaverOn && !job && saverError !== null && (
-        <Notice
-          urgent
-          icon={TriangleAlert}
-          text={`Some originals are still on this phone. ${explainError(saverError)}`}
-          action={{ label: 'Retry', onPress: () => void service.runSaver() }}
         />
       )}
     </View>

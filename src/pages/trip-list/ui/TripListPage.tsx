@@ -12,6 +12,7 @@ import { SectionList, View } from 'react-native';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
+import { BackupReminder } from '@/features/backup/ui/BackupReminder';
 import { Button } from '@/shared/ui/Button';
 import { Page } from '@/shared/ui/Page';
 import { Skeleton } from '@/shared/ui/Skeleton';
@@ -74,6 +75,7 @@ export function TripListPage(): ReactElement {
           paddingBottom: bottomPx,
         }}
         onEndReached={readMore}
+        ListHeaderComponent={matches ? null : <BackupReminder />}
         renderSectionHeader={({ section }) => (
           <MonthHeader
             firstTrip={section.data[0]}
