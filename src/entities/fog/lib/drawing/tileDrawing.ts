@@ -36,6 +36,8 @@ const DISC_SPACINGS = [0.7, 0.5, 0.4];
 const FIRST_GLOWING_LEVEL = 3;
 const SPECK_LINE_LENGTH = 32;
 const BILLOW_SHARE = 0.3;
+/** About a centimetre. The phone's map gets the shape as text, which further digits nearly double. */
+const STEPS_PER_DEGREE = 1e7;
 
 /** The side of a square with the same area on screen as one cell. */
 export function cellSizePx(lat: number, zoom: number): number {
@@ -68,12 +70,15 @@ function scatterAlong(line: Line): Line {
 
 /** The meridian through the centres of a column of squares. */
 export function lonOfSquare(level: number, col: number): number {
-  return ((col + 0.5) * (1 << level)) / COLS_PER_DEGREE - 180;
+  const lon = ((col + 0.5) * (1 << level)) / COLS_PER_DEGREE - 180;
+  return Math.round(lon * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 }
 
 export function latOfSquare(level: number, row: number): number {
   const lat = ((row + 0.5) * (1 << level)) / ROWS_PER_DEGREE - 90;
-  return lat > MOST_LAT ? MOST_LAT : lat < -MOST_LAT ? -MOST_LAT : lat;
+  if (lat > MOST_LAT) return MOST_LAT;
+  if (lat < -MOST_LAT) return -MOST_LAT;
+  return Math.round(lat * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 }
 
 function soften(line: Line, isClosed: boolean, roundness: number): Line {
