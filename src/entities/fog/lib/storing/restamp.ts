@@ -11,7 +11,8 @@ import {
 import { retimeStamped, type ReadPoints } from './fogWriter';
 import { saveStamps, selectStamps } from './stamps';
 
-const STAMPS_PER_STEP = 16;
+/** In streets walked for years, one stamp can mean reading thousands of others. */
+const STAMPS_PER_STEP = 6;
 
 const WAITING_STAMPS = `fog_credit_backlog b CROSS JOIN fog_visits
   ON fog_visits.segmentId = b.segmentId AND (fog_visits.block, fog_visits.tileKey) > (b.block, b.tileKey)`;

@@ -5,7 +5,7 @@ import type { LatLon } from '@/shared/geo/sphere';
 
 import type { Point } from '../footprint';
 
-export const ROUTE_PAGE_POINTS = 2000;
+export const ROUTE_PAGE_POINTS = 1000;
 
 // CROSS JOIN keeps segments as the outer loop, which gives the points in order without a sort.
 const SELECT_ROUTE = `
