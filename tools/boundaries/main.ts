@@ -1,28 +1,31 @@
 // Usage: node tools/run.mjs tools/boundaries/main.ts
-import { createHash } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-
-import {
-  BOUNDARY_FILES,
-  type BoundaryContent,
-} from '@/entities/region/lib/boundaryFormat';
+import type { BoundaryContent } from '@/entities/region/lib/boundaryFormat';
 import { LOCAL_LAYERS } from '@/entities/region/lib/region';
 
+import { readBundledNames, writeBundle } from './bundle';
 import { buildCountries } from './countries';
 import { encodeAreas, encodeLand } from './encode';
 import { installInputs } from './inputs';
 import { buildJapan } from './japan';
-import { byId, coarsen, forDrawing, reshape, simplifyTo } from './shapes';
-import { readSubdivisions } from './subdivisions';
+import { checkNames } from './names/checkNames';
+import { reportNames } from './names/reportNames';
+import {
+  byId,
+  coarsen,
+  forDrawing,
+  reshape,
+  simplifyTo,
+  type Area,
+} from './shapes';
+import { readSubdivisions, type Subdivision } from './subdivisions';
 import { buildUnitedStates } from './unitedStates';
 
-const FOLDER = 'assets/boundaries';
 const WORLD_STEP_M = 20_000;
 
-async function build(): Promise<BoundaryContent> {
-  const countries = await buildCountries();
-  const codes = countries.map(({ properties }) => properties.id).sort();
-  const all = readSubdivisions(codes);
+async function buildShapes(
+  countries: Area[],
+  all: Subdivision[]
+): Promise<BoundaryContent> {
   const within = (code: string) =>
     all.filter(({ area }) => area.properties.parentId === code);
   const areas = all.map(({ area }) => area);
@@ -58,20 +61,14 @@ async function build(): Promise<BoundaryContent> {
 
 async function main(): Promise<void> {
   installInputs();
-  const content = await build();
-  const hash = createHash('sha256');
-  for (const name of BOUNDARY_FILES) {
-    // Plain ASCII, which Hermes holds in one byte a character.
-    const text = JSON.stringify(content[name]).replace(
-      /[^ -~]/g,
-      (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`
-    );
-    hash.update(text);
-    writeFileSync(`${FOLDER}/${name}.boundaries`, text);
-    console.log(`${name}: ${Math.round(text.length / 1000)} kB`);
-  }
-  const version = hash.digest('hex').slice(0, 16);
-  writeFileSync(`${FOLDER}/version.json`, `{ "version": "${version}" }\n`);
+  const countries = await buildCountries();
+  const subdivisions = readSubdivisions(
+    countries.map(({ properties }) => properties.id).sort()
+  );
+  const content = await buildShapes(countries, subdivisions);
+  const layers = checkNames(content, subdivisions);
+  reportNames(layers, readBundledNames());
+  writeBundle(content, Object.values(layers).flat());
 }
 
 main().catch((error: Error) => {

@@ -1,6 +1,5 @@
 import type { FeatureCollection } from 'geojson';
 
-import { countryName } from './countries';
 import { readInputJson } from './inputs';
 import { toArea, type Area, type Outline } from './shapes';
 
@@ -9,8 +8,12 @@ interface Source {
   iso_a2: string;
   iso_3166_2: string;
   fips: string;
+  postal: string;
+  admin: string;
+  geonunit: string;
   name: string;
   name_en: string;
+  gn_name: string;
   type_en: string;
 }
 
@@ -41,39 +44,8 @@ const MENDED_PARENTS: Record<string, string> = {
   'USG+00?': 'CU',
 };
 
-/** By the name in the source. */
-const MENDED_NAMES: Record<string, string> = {
-  'MX Distrito Federal': 'Mexico City',
-  'DK Hovedstaden': 'Capital Region',
-  'DE Bremen': 'Bremen',
-  'CO San Andrés y Providencia': 'San Andrés y Providencia',
-  'AR Ciudad de Buenos Aires': 'Buenos Aires City',
-  'RU Moskva': 'Moscow',
-  'RU Moskovskaya': 'Moscow Oblast',
-  'RU Altay': 'Altai Krai',
-  'RU Gorno-Altay': 'Altai Republic',
-  'UA Kiev': 'Kyiv Oblast',
-  'UA Kiev City': 'Kyiv',
-};
-
 const parentOf = (source: Source): string =>
   MENDED_PARENTS[source.adm1_code] ?? source.iso_a2;
-
-/** The first kind of name that tells it from the rest of its country. */
-function nameOf(source: Source, family: Source[]): string {
-  if (family.length === 1) return countryName(parentOf(source));
-  const mended = MENDED_NAMES[`${source.iso_a2} ${source.name}`];
-  if (mended) return mended;
-  const kinds = [
-    (one: Source) => one.name_en,
-    (one: Source) => one.name,
-    (one: Source) => `${one.name} (${one.type_en})`,
-  ];
-  const telling = kinds.find((kind) =>
-    family.every((other) => other === source || kind(other) !== kind(source))
-  );
-  return telling?.(source) ?? source.name;
-}
 
 export interface Subdivision {
   area: Area;
@@ -89,11 +61,10 @@ export function readSubdivisions(countryCodes: string[]): Subdivision[] {
     const family = features.filter(
       ({ properties }) => properties.name && parentOf(properties) === parentId
     );
-    const sources = family.map(({ properties }) => properties);
     return family.map(({ properties: source, geometry }) => ({
       source,
       area: toArea(
-        { id: source.adm1_code, name: nameOf(source, sources), parentId },
+        { id: source.adm1_code, name: source.name, parentId },
         geometry
       ),
     }));

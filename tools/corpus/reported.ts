@@ -34,6 +34,15 @@ const CHECKS: Record<string, (trace: Trace, expected: never) => void> = {
       expected
     );
   },
+  regionNames({ regions }, expected: string[]) {
+    const names = regions.map(({ name }) => name);
+    for (const name of expected)
+      assert(names.includes(name), `no ${name} among ${names.join(', ')}`);
+  },
+  notRegionNames({ regions }, wrong: string[]) {
+    for (const { name } of regions)
+      assert(!wrong.includes(name), `a region is called ${name}`);
+  },
   stayFogged: assertFogged,
   clearAt(trace, places: LatLon[]) {
     for (const place of places) assertClear(trace, place);

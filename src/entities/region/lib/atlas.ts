@@ -24,7 +24,7 @@ export interface Interior {
 
 /** The bundled boundaries. Each file is read when it is first needed. */
 export interface Atlas {
-  /** Changes whenever the files do. */
+  /** That of the shapes, a dot, and that of the names. */
   version: string;
   world(): Promise<BoundaryContent['world']>;
   /** That of the country which is or holds this region. */

@@ -16,10 +16,10 @@ import {
   type Database,
   type Transaction,
 } from '@/shared/db/database';
-import { firstRow } from '@/shared/db/sql';
 import { SECOND_MS } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
 
+import { adoptBoundaries, prepareToAdopt } from './adoptBoundaries';
 import { findPasses } from './findPasses';
 import { nameSomeTrips } from './tripNaming';
 
@@ -31,25 +31,9 @@ const SEGMENTS_PER_STEP = 50;
 export const WAIT_MS = 15 * SECOND_MS;
 const URGENT_TOPICS = [EVERYTHING_TOPIC, TRIPS_TOPIC, REGIONS_WANTED_TOPIC];
 
-/** With other boundaries any answer may differ, so every point is looked up again. */
-async function adoptBoundaries(tx: Transaction, version: string) {
-  const stored = await firstRow<{ version: string }>(
-    tx,
-    'SELECT version FROM region_boundaries'
-  );
-  if (stored?.version === version) return;
-  await tx.exec(`
-    DELETE FROM region_visits; DELETE FROM region_passes; DELETE FROM region_cells;
-    DELETE FROM region_backlog; DELETE FROM region_boundaries;
-    UPDATE trips SET placeIsStale = 1;
-    INSERT INTO region_backlog SELECT id, 0 FROM segments`);
-  await tx.run('INSERT INTO region_boundaries VALUES (?)', [version]);
-  tx.changed(REGIONS_TOPIC);
-}
-
 /** Works off a little of the backlog, newest first, and says whether more may be left. */
 async function workOffStep(tx: Transaction, atlas: Atlas): Promise<boolean> {
-  await adoptBoundaries(tx, atlas.version);
+  await adoptBoundaries(tx, atlas);
   const waiting = await tx.all<BacklogEntry & Pick<FogPath, 'tripId'>>(
     `SELECT segmentId, fromPointId, tripId FROM region_backlog LEFT JOIN segments ON id = segmentId
      ORDER BY segmentId DESC LIMIT ${SEGMENTS_PER_STEP}`
@@ -98,6 +82,7 @@ export async function catchUpRegions(
   db: Database,
   atlas: Atlas
 ): Promise<void> {
+  await prepareToAdopt(db, atlas);
   const pace = createPace();
   for (;;) {
     const hasBacklog = await db.write((tx) => workOffStep(tx, atlas));
