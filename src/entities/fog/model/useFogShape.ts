@@ -20,6 +20,7 @@ function subscribeToAppState(listener: () => void): () => void {
 /** The fog of a view, kept up to date. The share is null until the first read. */
 export function useFogShape(viewport: Viewport | null): {
   shape: FeatureCollection;
+  exploredM2: number;
   exploredShare: number | null;
 } {
   const db = useDatabase();
@@ -41,5 +42,5 @@ export function useFogShape(viewport: Viewport | null): {
     [watch, isShown, viewport]
   );
 
-  return picture ?? { shape: FULL_FOG, exploredShare: null };
+  return picture ?? { shape: FULL_FOG, exploredM2: 0, exploredShare: null };
 }

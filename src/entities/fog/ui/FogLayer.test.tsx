@@ -57,7 +57,9 @@ test('starts fully fogged, follows the database, and rests in the background', a
   render(
     <DatabaseContext value={db}>
       <ViewportContext value={createStore(() => viewport)}>
-        <FogLayer onExplored={(share) => shares.push(share)} />
+        <FogLayer
+          onExplored={({ exploredShare }) => shares.push(exploredShare)}
+        />
       </ViewportContext>
     </DatabaseContext>
   );

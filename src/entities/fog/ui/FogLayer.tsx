@@ -3,13 +3,14 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { MapSource } from '@/shared/map/MapSource';
 import { useViewport } from '@/shared/map/viewport';
 
+import type { Explored } from '../lib/drawing/exploredShare';
 import { mistBlockOf, mistShapeOf, NO_MIST } from '../lib/drawing/mist';
 import { useFogShape } from '../model/useFogShape';
 import { FOG_LAYERS, MIST_LAYERS, THIN_FOG_LAYERS } from './fogStyle';
 
 interface FogLayerProps {
-  /** Told the cleared share of the view, from 0 to 1, whenever it changes. */
-  onExplored?(share: number): void;
+  /** Told how much of the view is cleared, whenever it changes. */
+  onExplored?(explored: Explored): void;
   /** For a map that another screen covers. It keeps its picture and reads nothing. */
   resting?: boolean;
   /** A light veil, through which the map can be read. */
@@ -26,7 +27,9 @@ export function FogLayer({
   thin,
 }: FogLayerProps): ReactNode {
   const viewport = useViewport();
-  const { shape, exploredShare } = useFogShape(resting ? null : viewport);
+  const { shape, exploredM2, exploredShare } = useFogShape(
+    resting ? null : viewport
+  );
   const [zoom, west, north, east, south] =
     viewport && !thin ? mistBlockOf(viewport) : NO_MIST;
   const mist = useMemo(
@@ -35,8 +38,8 @@ export function FogLayer({
   );
 
   useEffect(() => {
-    if (exploredShare !== null) onExplored?.(exploredShare);
-  }, [exploredShare, onExplored]);
+    if (exploredShare !== null) onExplored?.({ exploredM2, exploredShare });
+  }, [exploredM2, exploredShare, onExplored]);
 
   return (
     <>

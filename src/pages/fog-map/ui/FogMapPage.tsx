@@ -49,7 +49,7 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
     ({ access }) => access?.grant === 'denied'
   );
   const { position, lastPlace, locate } = useWhereabouts();
-  const [exploredShare, setExploredShare] = useState(0);
+  const [explored, setExplored] = useState({ exploredM2: 0, exploredShare: 0 });
   const map = useRef<MapHandle>(null);
   const bounds = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.bounds;
   const following = useRef(!bounds);
@@ -99,7 +99,7 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
             coveredPx={coveredPx}
             onUserMove={() => (following.current = false)}
           >
-            <FogLayer onExplored={setExploredShare} resting={!focused} />
+            <FogLayer onExplored={setExplored} resting={!focused} />
             <RouteMarks
               position={position ? [position.lon, position.lat] : undefined}
             />
@@ -125,7 +125,7 @@ export function FogMapPage({ demo }: { demo?: ReactNode }): ReactElement {
             ? { kind: 'on-trip', trip: openTrip }
             : { kind: refused ? 'refused' : 'ready' }
         }
-        exploredShare={CAN_DRAW_MAP ? exploredShare : null}
+        explored={CAN_DRAW_MAP ? explored : null}
         formats={formats}
         demo={demo}
         start={start}

@@ -2,7 +2,7 @@ import { Play } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatExploredShare } from '@/entities/fog/lib/drawing/exploredShare';
+import type { Explored } from '@/entities/fog/lib/drawing/exploredShare';
 import type { Trip } from '@/entities/trip/lib/trip';
 import { OpenTripBar } from '@/entities/trip/ui/OpenTripBar';
 import type { Formats } from '@/shared/format/measures';
@@ -10,13 +10,15 @@ import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
 import type { Work } from '@/shared/ui/useAction';
 
+import { describeExplored } from '../lib/exploredText';
+
 export type HomeState =
   { kind: 'ready' | 'refused' } | { kind: 'on-trip'; trip: Trip };
 
 interface Props {
   state: HomeState;
   /** Null where no map can be drawn. */
-  exploredShare: number | null;
+  explored: Explored | null;
   formats: Formats;
   demo: ReactNode;
   start: Work;
@@ -25,22 +27,23 @@ interface Props {
 
 export function HomeSheet({
   state,
-  exploredShare,
+  explored,
   formats,
   demo,
   start,
   onOpenTrip,
 }: Props): ReactElement {
+  const exploredText = explored && describeExplored(explored, formats);
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {exploredShare !== null && (
+        {exploredText && (
           <View accessible>
             <Text testID="explored-share" size="title" figure>
-              {formatExploredShare(exploredShare)}
+              {exploredText.figure}
             </Text>
             <Text size="caption" tone="faint">
-              of this view explored
+              {exploredText.caption}
             </Text>
           </View>
         )}

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import geohash from 'ngeohash';
 
-import { unwrapLon } from '@/shared/geo/sphere';
+import {
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+  unwrapLon,
+} from '@/shared/geo/sphere';
 import {
   draw,
   ON_180,
@@ -48,7 +52,11 @@ test('the explored share is the cleared area in view over the area of the view',
             );
           }, 0);
           const expected = cleared / areaOf(south, west, north, east);
-          const { exploredShare } = await draw(db, viewport);
+          const { exploredShare, exploredM2 } = await draw(db, viewport);
+          const expectedM2 = cleared * RADIANS_PER_DEGREE * EARTH_RADIUS_M ** 2;
+          expect(Math.abs(exploredM2 - expectedM2)).toBeLessThanOrEqual(
+            expectedM2 * 0.005
+          );
           expect(Math.abs(exploredShare - expected)).toBeLessThanOrEqual(
             expected * 0.005
           );

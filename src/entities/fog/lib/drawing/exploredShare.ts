@@ -1,7 +1,13 @@
 import type { SqlReader } from '@/shared/db/sql';
 import type { Bounds } from '@/shared/geo/sphere';
 
-import { bandAreaDm2, cellAreaDm2, type Tile, TILE_SIDE } from '../grid';
+import {
+  bandAreaDm2,
+  cellAreaDm2,
+  DM2_PER_M2,
+  type Tile,
+  TILE_SIDE,
+} from '../grid';
 import { countBits, type Mask } from '../mask';
 import { TOP_LEVEL } from '../storing/summary';
 import type { TileCache } from './tileCache';
@@ -49,15 +55,21 @@ function quartersOf({ level, col, row }: Tile): Tile[] {
   }));
 }
 
-/** Cleared area over the area within the bounds, from 0 to 1. */
-export async function readExploredShare(
+export interface Explored {
+  /** The cleared area within a view. */
+  exploredM2: number;
+  /** That over the view's own, from 0 to 1. */
+  exploredShare: number;
+}
+
+export async function readExplored(
   reader: SqlReader,
   cache: TileCache,
   bounds: Bounds
-): Promise<number> {
+): Promise<Explored> {
   const box = cellBoxOf(bounds);
   const boxDm2 = bandAreaDm2(box.south, box.north) * (box.east - box.west);
-  if (!(boxDm2 > 0)) return 0;
+  if (!(boxDm2 > 0)) return { exploredM2: 0, exploredShare: 0 };
   const longestSide = Math.max(box.east - box.west, box.north - box.south);
   const fittingLevel = Math.ceil(Math.log2(longestSide / TILE_SIDE / 8));
 
@@ -91,7 +103,10 @@ export async function readExploredShare(
     }
     tiles = cut.flatMap(quartersOf);
   }
-  return Math.min(1, clearedDm2 / boxDm2);
+  return {
+    exploredM2: clearedDm2 / DM2_PER_M2,
+    exploredShare: Math.min(1, clearedDm2 / boxDm2),
+  };
 }
 
 /** Two significant digits, so that a small share never reads as 0% nor a large one as 100%. */

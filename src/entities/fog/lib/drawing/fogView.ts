@@ -6,7 +6,7 @@ import type { Viewport } from '@/shared/map/mapTypes';
 import { clamp } from '@/shared/map/projection';
 import { createPace } from '@/shared/time/pace';
 
-import { readExploredShare } from './exploredShare';
+import { readExplored, type Explored } from './exploredShare';
 import { type DrawnTile, fogShapeOf, FULL_FOG } from './fogShape';
 import { type Tile, TILE_SIDE, tileOfKey } from '../grid';
 import { isSamePatch, type Patch, patchOf } from './patch';
@@ -20,10 +20,9 @@ import {
 } from './tileDrawing';
 import { type CellBox, cellBoxOf, keyOfTile, tilesIn } from './tileRange';
 
-export interface FogPicture {
+export interface FogPicture extends Explored {
   /** The very same object as last time, if nothing in it changed. */
   shape: FeatureCollection;
-  exploredShare: number;
 }
 
 export interface FogView {
@@ -136,8 +135,8 @@ export function createFogView(): FogView {
       const pace = createPace(undefined, STEP_MS);
       const toDraw = await db.read((reader) => readPatches(reader, viewport));
       await pace();
-      const exploredShare = await db.read((reader) =>
-        readExploredShare(reader, cache, viewport.bounds)
+      const explored = await db.read((reader) =>
+        readExplored(reader, cache, viewport.bounds)
       );
       const tiles: KnownTile[] = [];
       for (const tile of toDraw) {
@@ -151,7 +150,7 @@ export function createFogView(): FogView {
         shown = { tiles, shape: fogShapeOf(tiles) };
       }
       await pace();
-      return { shape: shown.shape, exploredShare };
+      return { shape: shown.shape, ...explored };
     },
     forget: cache.forget,
   };

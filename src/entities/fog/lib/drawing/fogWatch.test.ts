@@ -71,7 +71,11 @@ test('forgets everything on a change with no keys', async () => {
     await tx.exec('DELETE FROM fog_tiles');
     tx.changed('fog');
   });
-  expect(await latest()).toEqual({ shape: FULL_FOG, exploredShare: 0 });
+  expect(await latest()).toEqual({
+    shape: FULL_FOG,
+    exploredM2: 0,
+    exploredShare: 0,
+  });
 });
 
 test('draws nothing while hidden, and only the newest view on return', async () => {
