@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { offsetBy, type LatLon } from '@/shared/geo/sphere';
+import { gpxOf } from '@tools/support/trackFiles';
 
-import { expect, straightRoute, test } from './support/fixtures';
+import { expect, standAt, straightRoute, test } from './support/fixtures';
+import {
+  chooseFile,
+  finishImport,
+  openFromSettings,
+} from './support/importing';
 import {
   button,
   choose,
@@ -13,7 +19,7 @@ import {
   reviewScreen,
   shown,
 } from './support/journey';
-import { pixelOf, showsRoute } from './support/mapPixels';
+import { pixelOf, showsRoute, showsTiles } from './support/mapPixels';
 
 const TIMES_SQUARE = { lat: 40.758, lon: -73.9855 };
 const SHIBUYA = { lat: 35.6595, lon: 139.7005 };
@@ -31,6 +37,39 @@ function roundTheCorner(start: LatLon, sideM: number): LatLon[] {
     ...straightRoute(offsetBy(start, sideM, 0), { northM: sideM, stepM: 90 }),
   ];
 }
+
+/** A short walk at each place and time. */
+async function importWalks(
+  page: Page,
+  ...walks: [LatLon, string][]
+): Promise<void> {
+  const lines = walks.map(([start, time]) =>
+    roundTheCorner(start, 450).map((place, step) => ({
+      ...place,
+      ts: Date.parse(time) + step * 50_000,
+    }))
+  );
+  await openFromSettings(page, 'Import Footprints');
+  await chooseFile(page, `${walks[0][1]}.gpx`, gpxOf(...lines));
+  await finishImport(page);
+  await openTab(page, 'Footprints');
+}
+
+const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true }).filter({ visible: true });
+
+/** Whether the map shows a place, with nothing over it. */
+async function isInView(page: Page, place: LatLon): Promise<boolean> {
+  return page.evaluate(
+    ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-pose]'),
+    await pixelOf(page, place)
+  );
+}
+
+const zoomOf = async (page: Page): Promise<number> =>
+  JSON.parse(
+    (await page.locator('[data-pose]:visible').getAttribute('data-pose'))!
+  ).zoom;
 
 async function openFootprints(page: Page): Promise<void> {
   await button(page, 'Back').click();
@@ -67,13 +106,11 @@ test('a tap on the map opens the region under it, down to an island', async ({
     const { x, y } = await pixelOf(page, place);
     await page.mouse.click(x, y);
   }
-  const heading = (name: string) =>
-    page.getByRole('heading', { name, exact: true }).filter({ visible: true });
   /** A region takes taps only once it is drawn. */
   const tapOpen = (place: LatLon, name: string) =>
     expect(async () => {
-      if (!(await heading(name).isVisible())) await tap(place);
-      await expect(heading(name)).toBeVisible({ timeout: 5000 });
+      if (!(await heading(page, name).isVisible())) await tap(place);
+      await expect(heading(page, name)).toBeVisible({ timeout: 5000 });
     }).toPass();
 
   await install(page, BREWSTER_COUNTY);
@@ -88,7 +125,7 @@ test('a tap on the map opens the region under it, down to an island', async ({
 
   // The tap on the sea opened nothing.
   await button(page, 'Back').click();
-  await expect(heading('Texas')).toBeVisible();
+  await expect(heading(page, 'Texas')).toBeVisible();
 });
 
 test('with no base map, Japan goes down to its municipalities', async ({
@@ -153,4 +190,131 @@ test('a short walk shows on an island as large as a province', async ({
   await expect(page.getByLabel(/as an island/)).toBeVisible();
   await expect.poll(() => showsRoute(page)).toBe(true);
   await reviewScreen(page, 'island-short-walk');
+
+  await button(page, 'Show my streets').click();
+  await expect.poll(() => zoomOf(page)).toBeGreaterThan(15);
+  await expect.poll(() => showsRoute(page)).toBe(true);
+  await expect.poll(() => showsTiles(page)).toBe(true);
+  await reviewScreen(page, 'island-streets');
+  await button(page, 'Show the whole area').click();
+  await expect.poll(() => zoomOf(page)).toBeLessThan(7);
+});
+
+test.describe('on a phone in New York', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('an island has its own dates, and the last keeps up with a stay', async ({
+    page,
+  }) => {
+    await install(page, SHIBUYA, new Date('2026-06-20T07:00+09:00'));
+    await importWalks(
+      page,
+      [SHIBUYA, '2026-06-10T07:00+09:00'],
+      [SHIBUYA, '2026-06-12T07:00+09:00']
+    );
+    async function openShibuya(): Promise<void> {
+      await button(page, /^Japan/).click();
+      await button(page, /^Tokyo/).click();
+      await button(page, 'Shibuya').click();
+    }
+    const dates = shown(page, /Jun.*2026/);
+    await openShibuya();
+    await expect(dates).toHaveText([/\b10\b/, /\b12\b/]);
+
+    await page.reload();
+    await openTab(page, 'Settings');
+    await page.getByRole('switch', { name: /^Always-on/ }).click();
+    await openTab(page, 'Footprints');
+    await openShibuya();
+    for (const day of [21, 22, 23]) {
+      await page.clock.fastForward('24:00:00');
+      await standAt(page, offsetBy(SHIBUYA, day % 2, 0));
+      await expect(dates.last()).toHaveText(new RegExp(`\\b${day}\\b`));
+    }
+  });
+});
+
+test('the world opens on every place walked, and follows new ones', async ({
+  page,
+}) => {
+  await install(page);
+  await importWalks(page, [SHIBUYA, '2026-05-01T09:00Z']);
+  await expect(shown(page, /^1 of 249/)).toBeVisible();
+  await importWalks(page, [TIMES_SQUARE, '2026-05-05T09:00Z']);
+  await expect(shown(page, /^2 of 249/)).toBeVisible();
+  for (const place of [SHIBUYA, TIMES_SQUARE])
+    await expect.poll(() => isInView(page, place)).toBe(true);
+  await reviewScreen(page, 'world-pacific');
+
+  // No map of a phone's width holds all these.
+  await importWalks(
+    page,
+    [MUNICH, '2026-05-10T09:00Z'],
+    [{ lat: 21.3, lon: -157.85 }, '2026-05-15T09:00Z'],
+    [{ lat: 28.61, lon: 77.21 }, '2026-05-20T09:00Z']
+  );
+  await expect(shown(page, /^4 of 249/)).toBeVisible();
+  const sketch = page.getByRole('img', { name: /in the world$/ });
+  await expect(sketch).toBeVisible();
+  await reviewScreen(page, 'world-whole');
+  const { width, height } = (await sketch.boundingBox())!;
+  // In the Sahara.
+  await sketch.click({ position: { x: width * 0.52, y: height * 0.48 } });
+  await expect(shown(page, /^Not visited yet\./)).toBeVisible();
+});
+
+test('a double tap opens one region', async ({ page }) => {
+  await install(page);
+  await importWalks(page, [SHIBUYA, '2026-05-01T09:00Z']);
+  for (const delay of [0, 120]) {
+    const { x, y } = await button(page, /^Japan/)
+      .boundingBox()
+      .then((box) => box!);
+    await button(page, /^Japan/).hover();
+    await page.mouse.dblclick(x + 40, y + 20, { delay });
+    await button(page, 'Show those not visited').hover();
+    await expect(heading(page, 'Japan')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(heading(page, 'Footprints')).toBeVisible();
+  }
+  await button(page, /^Japan/).hover();
+  const { x, y } = await pixelOf(page, { lat: 36.5, lon: 138.5 });
+  await page.mouse.dblclick(x, y, { delay: 120 });
+  await button(page, 'Show those not visited').hover();
+  await expect(heading(page, 'Japan')).toBeVisible();
+});
+
+test('an unvisited country in the far north opens clear of Back, and its list folds', async ({
+  page,
+}) => {
+  await install(page);
+  await importWalks(page, [MUNICH, '2026-05-01T09:00Z']);
+  await button(page, 'Show those not visited').click();
+  await button(page, /^Russia/).click();
+  await expect(shown(page, /^Not visited yet\./)).toBeVisible();
+  await reviewScreen(page, 'footprints-russia');
+  const back = (await button(page, 'Back').boundingBox())!;
+  const franzJosefLand = await pixelOf(page, { lat: 81, lon: 55 });
+  expect(franzJosefLand.y).toBeGreaterThan(back.y + back.height);
+
+  await button(page, 'Back').click();
+  await button(page, 'Hide those not visited').click();
+  await expect(button(page, /^Russia/)).toBeHidden();
+});
+
+test('from afar the Fog Map tells the cleared area', async ({ page }) => {
+  await install(page);
+  await importWalks(page, [MUNICH, '2026-05-01T09:00Z']);
+  await openTab(page, 'Settings');
+  await shown(page, 'About the borders').scrollIntoViewIfNeeded();
+  await reviewScreen(page, 'settings-credits');
+  await openTab(page, 'Map');
+  const figure = page.getByTestId('explored-share');
+  await expect(figure).toHaveText(/[1-9].*%$/);
+  await page.mouse.move(195, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(figure).toHaveText(/^\d\d,\d00 m²$/, { timeout: 1000 });
+  }).toPass();
+  await reviewScreen(page, 'map-from-afar');
 });

@@ -30,17 +30,24 @@ const frameStyle: CSSProperties = {
   overflow: 'clip',
 };
 
-const containerStyle: CSSProperties = {
+const containerStyle = (fogless?: boolean): CSSProperties => ({
   position: 'absolute',
-  inset: -OVERSCAN_PX,
+  inset: fogless ? 0 : -OVERSCAN_PX,
   isolation: 'isolate',
-};
+});
 
 export function MapView(props: MapViewProps): ReactNode {
   return <MapFrame {...props} Renderer={BrowserMap} />;
 }
 
-function BrowserMap({ rig, layout, label, locked, children }: RendererProps) {
+function BrowserMap({
+  rig,
+  layout,
+  label,
+  locked,
+  fogless,
+  children,
+}: RendererProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap | null>(null);
   const hasTiles = useBaseMapStatus() === 'ready';
@@ -78,7 +85,7 @@ function BrowserMap({ rig, layout, label, locked, children }: RendererProps) {
   return (
     <>
       <div style={frameStyle}>
-        <div ref={container} style={containerStyle} />
+        <div ref={container} style={containerStyle(fogless)} />
       </div>
       <LibreMapContext value={map}>{map && children}</LibreMapContext>
       <MapCredit coveredPx={layout.coveredPx} />

@@ -1,9 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import type { MapLayout } from '@/shared/map/fitCamera';
 import { MapSource } from '@/shared/map/MapSource';
-import type { LayerStyle } from '@/shared/map/mapTypes';
+import type { LayerStyle, MapHandle, SizePx } from '@/shared/map/mapTypes';
 import { MapView } from '@/shared/map/MapView';
 
+import { fitsOnMap, roomAboveWorldPx } from '../lib/framing';
 import type { Ink, ShapeMapProps } from './shapeMapTypes';
 import { ShapeSketch } from './ShapeSketch';
 
@@ -30,25 +33,62 @@ function toLayer(
   };
 }
 
-/** Shapes on the map, or in SVG where there can be no map. */
+/** Shapes on the map, or in SVG where there can be no map or it cannot hold their frame. */
 export function ShapeMap(props: ShapeMapProps): ReactElement {
-  const { label, shape, inks, bounds, coveredPx, pitchDeg } = props;
+  const [sizePx, setSizePx] = useState<SizePx>();
+  const layout = sizePx && {
+    sizePx,
+    coveredPx: { top: 0, right: 0, bottom: 0, left: 0, ...props.coveredPx },
+  };
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout: size } }) => {
+        // A hidden screen measures zero.
+        if (size.width > 0) setSizePx(size);
+      }}
+    >
+      {layout &&
+        (fitsOnMap(props.bounds, layout) ? (
+          <FramedMap {...props} layout={layout} />
+        ) : (
+          <ShapeSketch {...props} />
+        ))}
+    </View>
+  );
+}
+
+function FramedMap({
+  layout,
+  ...props
+}: ShapeMapProps & { layout: MapLayout }): ReactElement {
+  const { label, shape, inks, bounds, pitchDeg } = props;
   const layers = useMemo(() => inks.map(toLayer), [inks]);
+  const map = useRef<MapHandle>(null);
+  useEffect(
+    () => map.current?.moveTo({ bounds, pitchDeg }),
+    [bounds, pitchDeg]
+  );
+  const topPx = roomAboveWorldPx(bounds, layout);
+  const coveredPx = { ...layout.coveredPx, top: layout.coveredPx.top - topPx };
 
   return (
-    <MapView
-      label={label}
-      initialCamera={{ bounds, pitchDeg }}
-      coveredPx={coveredPx}
-      fogless
-      fallback={<ShapeSketch {...props} />}
-    >
-      <MapSource
-        id="regions"
-        shape={shape}
-        layers={layers}
-        onPressFeature={props.onPressFeature}
-      />
-    </MapView>
+    <View className="flex-1" style={{ marginTop: topPx }}>
+      <MapView
+        ref={map}
+        label={label}
+        initialCamera={{ bounds, pitchDeg }}
+        coveredPx={coveredPx}
+        fogless
+        fallback={<ShapeSketch {...props} coveredPx={coveredPx} />}
+      >
+        <MapSource
+          id="regions"
+          shape={shape}
+          layers={layers}
+          onPressFeature={props.onPressFeature}
+        />
+      </MapView>
+    </View>
   );
 }

@@ -25,7 +25,7 @@ const landAt = (name, lon, lat) => ({
 
 test.each([
   ['America', -280, 80],
-  ['Japan', -42, 318],
+  ['the Pacific', 100, 300],
   ['nowhere', -168, 180],
 ])(
   'a world framed on %s shows every land, and each takes a tap',

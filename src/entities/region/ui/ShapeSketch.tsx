@@ -17,7 +17,7 @@ type View2d = Pick<
 
 /** A sketch cannot be dragged, and has one copy of the world, so it shows that from edge to edge. */
 const withinOneWorld = (bounds: Bounds): Bounds =>
-  bounds.east - bounds.west > 359
+  bounds.east - bounds.west > 180
     ? { ...bounds, west: -180, east: 180 }
     : bounds;
 

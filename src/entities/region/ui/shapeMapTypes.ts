@@ -14,6 +14,7 @@ export interface ShapeMapProps {
   /** Each feature's `kind` chooses its inks. */
   shape: FeatureCollection<MultiPolygon | MultiLineString | MultiPoint>;
   inks: readonly Ink[];
+  /** The camera goes to each new one. */
   bounds: Bounds;
   coveredPx: Partial<EdgesPx>;
   pitchDeg?: number;

@@ -22,10 +22,10 @@ export interface GpsRest extends LatLon {
 
 type Sighting = Fix & { accuracyM: number };
 
-const isSighting = (fix: Fix): fix is Sighting =>
+export const isSighting = (fix: Fix): fix is Sighting =>
   (fix.accuracyM ?? 0) > 0 && isOnEarth(fix);
 
-export function showsLeaving(rest: GpsRest, fix: Fix): boolean {
+export function showsLeaving(rest: LatLon, fix: Fix): boolean {
   return (
     isSighting(fix) && haversineM(rest, fix) > PLACE_RADIUS_M + fix.accuracyM
   );

@@ -13,7 +13,6 @@ import {
   type RegionVisit,
 } from '@/entities/region/lib/region';
 import { LEVEL_PLURALS } from '@/entities/region/lib/regionText';
-import { boundsAround } from '@/shared/geo/bounds';
 import type { Bounds } from '@/shared/geo/sphere';
 
 /** How many regions of one level there are within another. */
@@ -35,15 +34,7 @@ export interface Chart {
   place: Place;
   totals: Total[];
   children: Child[];
-  bounds: Bounds;
 }
-
-const INHABITED_WORLD: Bounds = {
-  west: -168,
-  south: -55,
-  east: 180,
-  north: 75,
-};
 
 const subdivisionLevel = (countryCode: string): RegionLevel =>
   LOCAL_LAYERS[countryCode]?.subdivision ?? 'state';
@@ -65,11 +56,13 @@ export async function chartWorld(atlas: Atlas): Promise<Chart> {
     place: [],
     totals: [{ level: 'country', within: null, count: children.length }],
     children: children.sort(byName),
-    bounds: INHABITED_WORLD,
   };
 }
 
-export async function chartRegion(atlas: Atlas, id: string): Promise<Chart> {
+export async function chartRegion(
+  atlas: Atlas,
+  id: string
+): Promise<Chart & { bounds: Bounds }> {
   const { rows, placeOf } = await atlas.interiorAround(id);
   const place = placeOf(id);
   const { countryCode } = place[0];
@@ -108,23 +101,6 @@ export async function chartRegion(atlas: Atlas, id: string): Promise<Chart> {
   };
 }
 
-/** The world is wider than a phone at the map's lowest zoom, so it opens on the most explored country. */
-export function frameOf(
-  { place, children, bounds }: Chart,
-  visits: readonly RegionVisit[]
-): Bounds {
-  const [home] = visits
-    .filter(({ level }) => level === 'country')
-    .sort((a, b) => b.cellCount - a.cellCount);
-  const land = children.find(({ region }) => region.id === home?.id)?.land;
-  if (place.length > 0 || !land?.length) return bounds;
-  const { west, east } = boundsAround(
-    land.reduce((a, b) => (a[0].length >= b[0].length ? a : b))[0]
-  );
-  const lon = (west + east) / 2;
-  return { ...bounds, west: lon - 180, east: lon + 180 };
-}
-
 export function countVisited(
   { level, within }: Total,
   visits: readonly RegionVisit[]
@@ -153,4 +129,16 @@ export function describeTotal(
       ? 'region'
       : 'regions';
   return `${visitedCount.toLocaleString(locale)} of ${count.toLocaleString(locale)} ${noun}`;
+}
+
+/** For a chart in which no region is lit. */
+export function describeUnlit(
+  { place: [region] }: Chart,
+  visits: readonly Region[]
+): string {
+  if (!region)
+    return 'Nothing is lit up yet. Record a trip or import a route, and the places that you pass through appear here.';
+  return visits.some(({ id }) => id === region.id)
+    ? 'You have been here, but only offshore or on a remote islet.'
+    : 'Not visited yet. Once you pass through, your places light up here.';
 }

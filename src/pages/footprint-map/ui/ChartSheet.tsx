@@ -11,6 +11,7 @@ import { Text } from '@/shared/ui/Text';
 import {
   countVisited,
   describeTotal,
+  describeUnlit,
   type Chart,
   type Child,
 } from '../lib/chart';
@@ -68,21 +69,18 @@ export function ChartSheet({
       {visited.length > 0 ? (
         <RowGroup title="Visited">{visited.map(toRow)}</RowGroup>
       ) : (
-        <Text tone="faint">
-          Nothing is lit up yet. Record a trip or import a route, and the places
-          that you pass through appear here.
-        </Text>
+        <Text tone="faint">{describeUnlit(chart, visits)}</Text>
       )}
-      {others.length > 0 &&
-        (showsAll ? (
-          <RowGroup title="Not visited yet">{others.map(toRow)}</RowGroup>
-        ) : (
-          <Button
-            kind="outline"
-            label="Show those not visited"
-            onPress={() => setShowsAll(true)}
-          />
-        ))}
+      {others.length > 0 && (
+        <Button
+          kind="outline"
+          label={`${showsAll ? 'Hide' : 'Show'} those not visited`}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
+      {others.length > 0 && showsAll && (
+        <RowGroup title="Not visited yet">{others.map(toRow)}</RowGroup>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
@@ -6,7 +6,9 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { isIsland, type Region } from '@/entities/region/lib/region';
 import { useVisits } from '@/entities/region/model/useRegions';
 import { useFormats } from '@/entities/settings/model/useSettings';
+import type { Bounds } from '@/shared/geo/sphere';
 import type { StackRoutes } from '@/shared/navigation/routes';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed } from '@/shared/ui/StateMessage';
@@ -21,43 +23,54 @@ const MAP_SHARE = 0.46;
 /** A choropleth above the list of the same regions. */
 export function ChartView({
   chart,
+  bounds,
   lead,
 }: {
   chart: UseQueryResult<Chart>;
+  bounds?: Bounds;
   lead?: ReactNode;
 }): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const isFocused = useIsFocused();
   const { locale } = useFormats();
   const visits = useVisits();
   const open = useCallback(
-    (region: Region) =>
+    (region: Region) => {
+      // A second tap can land here before the screen of the first has covered this one.
+      if (!navigation.isFocused()) return;
       navigation.push(isIsland(region) ? 'Island' : 'Region', {
         regionId: region.id,
-      }),
+      });
+    },
     [navigation]
   );
   const loaded = chart.data &&
     visits.data && { chart: chart.data, visits: visits.data, onOpen: open };
 
   return (
-    <MapPage
-      mapShare={MAP_SHARE}
-      lead={lead}
-      notices={<BacklogNotice />}
-      renderMap={(coveredPx) =>
-        loaded && <Choropleth {...loaded} coveredPx={coveredPx} />
-      }
-    >
-      {chart.isError || visits.isError ? (
-        <ReadFailed
-          what="your regions"
-          onRetry={() => Promise.all([chart.refetch(), visits.refetch()])}
-        />
-      ) : loaded ? (
-        <ChartSheet {...loaded} locale={locale} />
-      ) : (
-        <Skeleton blocks={['h-8 w-1/2', 'h-5', 'h-cover']} />
-      )}
-    </MapPage>
+    <DoubleTapGuard step={isFocused} className="flex-1">
+      <MapPage
+        mapShare={MAP_SHARE}
+        lead={lead}
+        notices={<BacklogNotice />}
+        renderMap={(coveredPx) =>
+          loaded &&
+          bounds && (
+            <Choropleth {...loaded} bounds={bounds} coveredPx={coveredPx} />
+          )
+        }
+      >
+        {chart.isError || visits.isError ? (
+          <ReadFailed
+            what="your regions"
+            onRetry={() => Promise.all([chart.refetch(), visits.refetch()])}
+          />
+        ) : loaded ? (
+          <ChartSheet {...loaded} locale={locale} />
+        ) : (
+          <Skeleton blocks={['h-8 w-1/2', 'h-5', 'h-cover']} />
+        )}
+      </MapPage>
+    </DoubleTapGuard>
   );
 }

@@ -6,7 +6,7 @@ import { ShapeMap } from '@/entities/region/ui/ShapeMap';
 import type { Ink, ShapeMapProps } from '@/entities/region/ui/shapeMapTypes';
 import { colors, FOG_OPACITY, spacingPx } from '@/shared/ui/tokens';
 
-import { frameOf, type Chart } from '../lib/chart';
+import type { Chart } from '../lib/chart';
 
 const BORDER_PX = spacingPx.px / 2;
 
@@ -19,7 +19,7 @@ const INKS: Ink[] = [
   { kind: 'visited', color: colors['accent-deep'], widthPx: BORDER_PX },
 ];
 
-interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
+interface Props extends Pick<ShapeMapProps, 'bounds' | 'coveredPx'> {
   chart: Chart;
   visits: RegionVisit[];
   onOpen(region: Region): void;
@@ -28,6 +28,7 @@ interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
 export function Choropleth({
   chart,
   visits,
+  bounds,
   coveredPx,
   onOpen,
 }: Props): ReactElement {
@@ -47,7 +48,6 @@ export function Choropleth({
       })),
     };
   }, [chart, visitedText]);
-  const bounds = useMemo(() => frameOf(chart, visits), [chart, visits]);
   const openFeature = useCallback(
     (properties: GeoJsonProperties) =>
       onOpen(chart.children[properties?.index].region),

@@ -12,5 +12,11 @@ export function RegionPage({ route }: PageProps<'Region'>): ReactElement {
   const chart = useAtlas(['chart', regionId], (atlas) =>
     chartRegion(atlas, regionId)
   );
-  return <ChartView chart={chart} lead={<BackButton />} />;
+  return (
+    <ChartView
+      chart={chart}
+      bounds={chart.data?.bounds}
+      lead={<BackButton />}
+    />
+  );
 }

@@ -41,51 +41,73 @@ const INKS: Ink[] = [
   ...streetInks(colors.accent, ROUTE_PX.gap + spacingPx.px),
 ];
 
+/** Close up the island would be a blank page, so the base map shows through it. */
+const STREET_INKS = INKS.map((ink) =>
+  ink.widthPx ? ink : { ...ink, opacity: 0 }
+);
+
 interface Props extends Pick<ShapeMapProps, 'coveredPx'> {
   island: Island;
   streets: Street[];
+  /** In place of the whole island. */
+  framesStreets: boolean;
 }
 
-export function IslandMap({ island, streets, coveredPx }: Props): ReactElement {
-  const drawing = useMemo((): Pick<ShapeMapProps, 'shape' | 'bounds'> => {
-    const lines = streets.map((street) =>
-      street.map(([lon, lat]) => [unwrapLon(lon, island.bounds.west), lat])
-    );
-    return {
-      bounds: boundsAround(cornersOf(island.bounds).concat(lines.flat())),
-      shape: {
-        type: 'FeatureCollection',
-        features: [
-          {
-            type: 'Feature',
-            properties: { kind: 'land' },
-            geometry: { type: 'MultiPolygon', coordinates: island.outline },
+export function IslandMap({
+  island,
+  streets,
+  framesStreets,
+  coveredPx,
+}: Props): ReactElement {
+  const lines = useMemo(
+    () =>
+      streets.map((street) =>
+        street.map(([lon, lat]) => [unwrapLon(lon, island.bounds.west), lat])
+      ),
+    [island, streets]
+  );
+  const bounds = useMemo(
+    () =>
+      boundsAround(
+        lines.flat().concat(framesStreets ? [] : cornersOf(island.bounds))
+      ),
+    [island, lines, framesStreets]
+  );
+  const shape = useMemo(
+    (): ShapeMapProps['shape'] => ({
+      type: 'FeatureCollection',
+      features: [
+        {
+          type: 'Feature',
+          properties: { kind: 'land' },
+          geometry: { type: 'MultiPolygon', coordinates: island.outline },
+        },
+        {
+          type: 'Feature',
+          properties: { kind: 'street' },
+          geometry: {
+            type: 'MultiLineString',
+            coordinates: lines.filter((line) => line.length > 1),
           },
-          {
-            type: 'Feature',
-            properties: { kind: 'street' },
-            geometry: {
-              type: 'MultiLineString',
-              coordinates: lines.filter((line) => line.length > 1),
-            },
+        },
+        {
+          type: 'Feature',
+          properties: { kind: 'street-start' },
+          geometry: {
+            type: 'MultiPoint',
+            coordinates: lines.map(([start]) => start),
           },
-          {
-            type: 'Feature',
-            properties: { kind: 'street-start' },
-            geometry: {
-              type: 'MultiPoint',
-              coordinates: lines.map(([start]) => start),
-            },
-          },
-        ],
-      },
-    };
-  }, [island, streets]);
+        },
+      ],
+    }),
+    [island, lines]
+  );
   return (
     <ShapeMap
-      {...drawing}
+      shape={shape}
+      bounds={bounds}
       label={`${island.place[0].name} as an island, with the streets that you took`}
-      inks={INKS}
+      inks={framesStreets ? STREET_INKS : INKS}
       pitchDeg={PITCH_DEG}
       coveredPx={coveredPx}
     />

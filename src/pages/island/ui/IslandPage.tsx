@@ -1,30 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import type { RegionVisit } from '@/entities/region/lib/region';
-import {
-  AtlasContext,
-  useAtlas,
-  useVisits,
-} from '@/entities/region/model/useRegions';
+import { REGIONS_TOPIC } from '@/entities/region/lib/region';
+import { AtlasContext, useAtlas } from '@/entities/region/model/useRegions';
 import { RegionHeading } from '@/entities/region/ui/RegionHeading';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { readStreets } from '@/features/regions/lib/regionStreets';
 import { useDatabase } from '@/shared/db/DatabaseContext';
-import { formatMoment } from '@/shared/format/dates';
+import { useStored } from '@/shared/db/useStored';
 import type { PageProps } from '@/shared/navigation/routes';
 import { useRequired } from '@/shared/react/useRequired';
-import { useClock } from '@/shared/time/useClock';
 import { BackButton } from '@/shared/ui/BackButton';
+import { Button } from '@/shared/ui/Button';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { MapPage } from '@/shared/ui/MapPage';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
-import { Row, RowGroup } from '@/shared/ui/Rows';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed } from '@/shared/ui/StateMessage';
-import { Text } from '@/shared/ui/Text';
 
 import { shapeIsland } from '../lib/island';
+import { datesOf, readVisitEnds } from '../lib/visitDates';
+import { useStayIn } from '../model/useStayIn';
 import { IslandMap } from './IslandMap';
+import { VisitDates } from './VisitDates';
 
 export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
   const { regionId } = route.params;
@@ -33,7 +31,12 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
   const island = useAtlas(['island', regionId], () =>
     shapeIsland(atlas, regionId)
   );
-  const visits = useVisits();
+  const ends = useStored([REGIONS_TOPIC, 'ends', regionId], (reader) =>
+    readVisitEnds(reader, regionId)
+  );
+  const stay = useStayIn(regionId);
+  const formats = useFormats();
+  const [framesStreets, setFramesStreets] = useState(false);
   const [streetsShare, setStreetsShare] = useState(0);
   // Read afresh at each opening, and not for each point that is recorded meanwhile.
   const streets = useQuery({
@@ -42,7 +45,7 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
     gcTime: 0,
     structuralSharing: false,
   });
-  const queries = [island, visits, streets];
+  const queries = [island, ends, streets];
 
   return (
     <MapPage
@@ -53,6 +56,7 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
           <IslandMap
             island={island.data}
             streets={streets.data}
+            framesStreets={framesStreets}
             coveredPx={coveredPx}
           />
         )
@@ -63,7 +67,7 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
           what="this island"
           onRetry={() => queries.forEach(({ refetch }) => refetch())}
         />
-      ) : island.data && visits.data ? (
+      ) : island.data && ends.isSuccess ? (
         <>
           <RegionHeading
             title={island.data.place[0].name}
@@ -72,32 +76,25 @@ export function IslandPage({ route }: PageProps<'Island'>): ReactElement {
           {streets.isPending && (
             <ProgressBar label="Drawing your streets" share={streetsShare} />
           )}
-          <VisitDates visit={visits.data.find(({ id }) => id === regionId)} />
+          <VisitDates
+            dates={ends.data && datesOf(ends.data, stay)}
+            formats={formats}
+          />
+          {!!streets.data?.length && (
+            <DoubleTapGuard step={framesStreets}>
+              <Button
+                kind="outline"
+                label={
+                  framesStreets ? 'Show the whole area' : 'Show my streets'
+                }
+                onPress={() => setFramesStreets(!framesStreets)}
+              />
+            </DoubleTapGuard>
+          )}
         </>
       ) : (
         <Skeleton blocks={['h-8 w-1/2', 'h-button', 'h-button']} />
       )}
     </MapPage>
-  );
-}
-
-function VisitDates({ visit }: { visit?: RegionVisit }): ReactElement {
-  const formats = useFormats();
-  const clock = useClock();
-  const dateOf = (ts: number) =>
-    formatMoment(
-      { ts, utcOffsetMin: clock.utcOffsetMin(ts) },
-      'shortDate',
-      formats
-    );
-  return visit ? (
-    <RowGroup>
-      <Row label="First visit" value={dateOf(visit.firstTs)} />
-      <Row label="Last visit" value={dateOf(visit.lastTs)} />
-    </RowGroup>
-  ) : (
-    <Text tone="faint">
-      Not visited yet. Once you pass through, your streets appear here.
-    </Text>
   );
 }
