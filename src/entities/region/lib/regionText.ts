@@ -9,12 +9,20 @@ export const LEVEL_PLURALS: Record<RegionLevel, string> = {
 };
 
 const MOST_NAMED = 3;
+const MOST_LETTERS = 30;
 
 const distinct = <T>(items: T[]): T[] => [...new Set(items)];
 
+/** Long names are counted sooner, so that the line fits a phone. */
 function listOf(names: string[]): string {
-  if (names.length <= MOST_NAMED) return names.join(', ');
-  const named = MOST_NAMED - 1;
+  const fits = (count: number) =>
+    names.slice(0, count).join(', ').length <= MOST_LETTERS;
+  if (
+    names.length < MOST_NAMED ||
+    (names.length === MOST_NAMED && fits(MOST_NAMED))
+  )
+    return names.join(', ');
+  const named = fits(MOST_NAMED - 1) ? MOST_NAMED - 1 : 1;
   return `${names.slice(0, named).join(', ')} and ${names.length - named} more`;
 }
 

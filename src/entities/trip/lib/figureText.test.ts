@@ -1,7 +1,10 @@
+import * as fc from 'fast-check';
+
 import { readDay } from '@/features/editing/lib/days';
 import { deleteSelected, planJoin } from '@/features/editing/lib/edits';
 import { saveDraft } from '@/features/editing/lib/editWriter';
 import { selectWithin } from '@/features/editing/lib/lasso';
+import { formatExactDuration } from '@/shared/format/measures';
 import { offsetBy } from '@/shared/geo/sphere';
 import { fixAt, HOME, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
@@ -78,6 +81,38 @@ test.each([
     });
   }
 );
+
+test('moving and stopped time add up to the duration, as they are written', () => {
+  const UNITS_S = { h: 3600, min: 60, s: 1 };
+  const secondsIn = (text) =>
+    [...text.matchAll(/(\d+) (\w+)/g)].reduce(
+      (sum, [, count, unit]) => sum + count * UNITS_S[unit],
+      0
+    );
+  const lengthsMs = (min) =>
+    fc.oneof(fc.integer({ min, max: 400_000 }), fc.integer({ min, max: 4e7 }));
+  fc.assert(
+    fc.property(
+      lengthsMs(60_000),
+      lengthsMs(300_000),
+      (movingMs, stoppedMs) => {
+        const toTs = movingMs + stoppedMs;
+        const parts = [
+          { kind: 'leg', fromTs: 0, toTs: movingMs, distanceM: 100 },
+          { kind: 'stop', fromTs: movingMs, toTs, distanceM: 0 },
+        ];
+        const { split } = describeFigures(
+          { origin: 'imported' },
+          { parts },
+          FORMATS
+        );
+        expect(secondsIn(split.moving) + secondsIn(split.stopped)).toBe(
+          secondsIn(formatExactDuration(toTs))
+        );
+      }
+    )
+  );
+});
 
 test('a drive and a walk get a speed, though their average is a runner’s', async () => {
   const { speed } = await cardAfter([

@@ -1,9 +1,11 @@
 import {
   formatDistance,
+  formatExactDuration,
   formatDuration,
   formatSpeed,
   type Formats,
 } from '@/shared/format/measures';
+import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
 
 import {
   averageSpeedMps,
@@ -16,10 +18,14 @@ import type { Trip } from './trip';
 /** Less than both of these is only the way in and out of a building. */
 const NOTICEABLE_M = 100;
 const NOTICEABLE_SHARE = 0.05;
+/** A shorter duration shows its seconds. */
+const SHORT_MS = 10 * MINUTE_MS;
 
 export interface FigureText {
   speedLabel: string;
   speed: string;
+  /** False when the trip never moved. */
+  hasSpeed: boolean;
   /** Null unless the trip has both legs and stops. */
   split: { moving: string; stopped: string } | null;
   /** What the figures leave out or guess. */
@@ -31,11 +37,8 @@ export function describeFigures(
   timeline: Timeline,
   formats: Formats
 ): FigureText {
-  const speed = formatSpeed(
-    averageSpeedMps(timeline.parts),
-    formats,
-    fastestLegMps(timeline.parts)
-  );
+  const speedMps = averageSpeedMps(timeline.parts);
+  const speed = formatSpeed(speedMps, formats, fastestLegMps(timeline.parts));
   const movingMs = totalOf(timeline.parts, 'leg').durationMs;
   const stoppedMs = totalOf(timeline.parts, 'stop').durationMs;
   // How often another app logged says nothing of its GPS.
@@ -46,14 +49,29 @@ export function describeFigures(
   return {
     speedLabel: speed.label,
     speed: speed.text,
+    hasSpeed: speedMps !== null,
     split:
-      movingMs > 0 && stoppedMs > 0
-        ? {
-            moving: formatDuration(movingMs),
-            stopped: formatDuration(stoppedMs),
-          }
-        : null,
+      movingMs > 0 && stoppedMs > 0 ? describeSplit(movingMs, stoppedMs) : null,
     caveat: caveats.filter(Boolean).join(' ') || null,
+  };
+}
+
+/** Each rounded alone, the two could miss the duration above them by a minute. */
+function describeSplit(
+  movingMs: number,
+  stoppedMs: number
+): FigureText['split'] {
+  const totalMs = movingMs + stoppedMs;
+  const [unitMs, format] =
+    totalMs < SHORT_MS
+      ? [SECOND_MS, formatExactDuration]
+      : [MINUTE_MS, formatDuration];
+  const rounded = (lengthMs: number) => Math.round(lengthMs / unitMs) * unitMs;
+  return {
+    moving: format(
+      movingMs < unitMs ? movingMs : rounded(totalMs) - rounded(stoppedMs)
+    ),
+    stopped: format(stoppedMs),
   };
 }
 

@@ -129,6 +129,19 @@ test('other trips from the same home give the same wrong guess, so they cannot b
   expect(Math.hypot(x - otherX, y - otherY)).toBeLessThan(6);
 });
 
+test('an out-and-back and a loop past the door show nothing near it, and keep their far ends', async () => {
+  const [door, far] = [at(0, 0), at(2000, 0)];
+  for (const corners of [
+    [door, far, door],
+    [door, far, at(-900, 20), at(0, 900), at(10, -900), door],
+  ]) {
+    const shown = await hideEnds([line(...corners)], 'secret', testCrypto);
+    const distancesM = along(shown).map((place) => apartM(place, door));
+    expect(Math.min(...distancesM)).toBeGreaterThan(HIDDEN_M);
+    expect(along(shown)).toContainEqual(far);
+  }
+});
+
 test('a short walk, one position and no route leave nothing', async () => {
   for (const route of [[line(at(0, 0), at(350, 0))], [line(at(0, 0))], []])
     expect(await hideEnds(route, 'secret', testCrypto)).toEqual([]);

@@ -13,25 +13,27 @@ interface PhotoBackdrop {
 }
 
 /** The original, since a thumbnail is smaller than the picture. Failing that, the thumbnail. */
-export function usePhotoBackdrop(photo: MediaItem | null): PhotoBackdrop {
-  const [isOn, setIsOn] = useState(true);
-  const [failedCount, setFailedCount] = useState(0);
+export function usePhotoBackdrop(
+  photo: MediaItem | undefined,
+  startsOn: boolean
+): PhotoBackdrop {
+  const [choice, setChoice] = useState<boolean>();
+  const [failedPaths, setFailedPaths] = useState<string[]>([]);
   const [loadedPath, setLoadedPath] = useState<string>();
   const paths = !photo
     ? []
     : photo.offloaded
       ? [photo.thumbUri]
       : [photo.localUri, photo.thumbUri];
-  const path = paths.at(failedCount);
+  const path = paths.find((each) => !failedPaths.includes(each));
+  const isOn = choice ?? startsOn;
+  if (loadedPath && !(isOn && path === loadedPath)) setLoadedPath(undefined);
   return {
     path,
     isOn,
     isLoaded: path === loadedPath,
-    turn(on) {
-      setIsOn(on);
-      setLoadedPath(undefined);
-    },
+    turn: setChoice,
     onLoad: () => setLoadedPath(path),
-    onError: () => setFailedCount(failedCount + 1),
+    onError: () => path && setFailedPaths([...failedPaths, path]),
   };
 }

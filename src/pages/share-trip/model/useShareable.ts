@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { MediaItem } from '@/entities/media/lib/mediaItem';
-import { useFirstPhoto } from '@/entities/media/model/useTripMedia';
+import { useTripMedia } from '@/entities/media/model/useTripMedia';
 import { decodeRoute, type RoutePiece } from '@/entities/trip/lib/routePieces';
 import { TRIPS_TOPIC, type Trip } from '@/entities/trip/lib/trip';
 import { readTrip } from '@/entities/trip/lib/tripStore';
@@ -14,7 +14,7 @@ import { unreadOf, type Unread } from '@/shared/ui/UnreadPage';
 
 export interface Shareable {
   trip: Trip;
-  photo: MediaItem | null;
+  photos: MediaItem[];
   route: RoutePiece[];
   routeWithoutEnds: RoutePiece[];
 }
@@ -23,7 +23,7 @@ export function useShareable(
   tripId: number
 ): Unread | ({ kind: 'ready' } & Shareable) {
   const db = useDatabase();
-  const photo = useFirstPhoto(tripId) ?? null;
+  const media = useTripMedia(tripId);
   const stored = useStored(
     [TRIPS_TOPIC, 'to-share', tripId],
     async (reader) => {
@@ -46,7 +46,9 @@ export function useShareable(
     enabled: trip !== undefined,
   });
   if (!trip) return unreadOf(stored);
+  if (!media.data) return unreadOf(media);
+  const photos = media.data.filter(({ kind }) => kind === 'photo');
   return routes.data
-    ? { kind: 'ready', trip, photo, ...routes.data }
+    ? { kind: 'ready', trip, photos, ...routes.data }
     : unreadOf(routes);
 }

@@ -2,7 +2,8 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 
 import { insertMediaItem } from '@/entities/media/lib/mediaStore';
-import { START_TS, walkEast } from '@tools/support/fixes';
+import { offsetBy } from '@/shared/geo/sphere';
+import { HOME, START_TS, walkEast } from '@tools/support/fixes';
 import { installPhotoPhone } from '@tools/support/media/fakePhotoPhone';
 import { renderPage } from '@tools/support/media/renderPage';
 import { openJournal } from '@tools/support/testJournal';
@@ -26,24 +27,25 @@ jest.doMock('react-native-view-shot', () => ({
 }));
 const { ShareTripPage } = jest.requireActual('./ShareTripPage');
 
-async function openPage({ hasPhoto = false, walkS = 900 } = {}) {
+async function openPage({ photos = [], walkS = 900 } = {}) {
   phone.reset();
   const { db, recordTrip } = await openJournal();
   const tripId = await recordTrip(walkEast(0, walkS));
-  if (hasPhoto)
+  for (const [name, facts] of photos)
     await db.write((tx) =>
       insertMediaItem(tx, {
         tripId,
         kind: 'photo',
-        localUri: 'media/original.jpg',
+        localUri: `media/${name}.jpg`,
         thumbUri: 'media/thumb.jpg',
-        captureTs: START_TS,
+        captureTs: START_TS + 400_000,
         durationMs: null,
         libraryId: null,
         lat: null,
         lon: null,
         sizeBytes: 8,
-        sha256: 'hash',
+        sha256: name,
+        ...facts,
       })
     );
   await renderPage(db, <ShareTripPage route={{ params: { tripId } }} />);
@@ -66,7 +68,7 @@ test.each(['ios', 'android'] as const)(
 );
 
 test('Share waits for the photo, and takes the thumbnail when the original does not open', async () => {
-  const share = await openPage({ hasPhoto: true });
+  const share = await openPage({ photos: [['original', {}]] });
   const photo = () => screen.UNSAFE_getByType('Picture' as never);
   expect(photo().props.source.uri).toMatch(/original\.jpg$/);
   await fireEventAsync(photo(), 'error');
@@ -79,4 +81,39 @@ test('Share waits for the photo, and takes the thumbnail when the original does 
 test('the ends are hidden at first, and the page says when that is the whole route', async () => {
   await openPage({ walkS: 200 });
   expect(screen.getByText(/hides all of this short route/)).toBeOnTheScreen();
+});
+
+const shownPhoto = () =>
+  screen
+    .UNSAFE_queryByType('Picture' as never)
+    ?.props.source.uri.match(/(\w+)\.jpg$/)[1];
+const turn = (label, on) =>
+  fireEventAsync(screen.getByLabelText(label), 'valueChange', on);
+
+test('with the ends hidden, the photo is the first that was taken away from both', async () => {
+  await openPage({
+    photos: [
+      ['breakfast', { captureTs: START_TS - 3_600_000 }],
+      ['door', offsetBy(HOME, 190, 0)],
+      [
+        'arrival',
+        walkEast(0, 900)
+          .slice(-1)
+          .map(({ lat, lon }) => ({ lat, lon }))[0],
+      ],
+      ['view', offsetBy(HOME, 600, 0)],
+    ],
+  });
+  expect(shownPhoto()).toBe('view');
+  await turn('Hide start and end', false);
+  expect(shownPhoto()).toBe('breakfast');
+});
+
+test('a photo of the door is used only when the user turns it on', async () => {
+  const share = await openPage({ photos: [['door', HOME]] });
+  expect(shownPhoto()).toBeUndefined();
+  expect(share).toBeEnabled();
+  expect(screen.getByText(/may show where you set out/)).toBeOnTheScreen();
+  await turn('Use a photo', true);
+  expect(shownPhoto()).toBe('door');
 });

@@ -6,6 +6,7 @@ import { StoredPicture } from '@/entities/media/ui/Picture';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { describeTrip } from '@/entities/trip/lib/tripText';
 import { fileStemOf } from '@/entities/trip/lib/tripTitle';
+import { isPhotoNearEnds } from '@/features/sharing/lib/photoNearEnds';
 import { PicturePreview } from '@/features/sharing/ui/PicturePreview';
 import { PICTURE_PX } from '@/features/sharing/ui/pictureSize';
 import { TripPicture } from '@/features/sharing/ui/TripPicture';
@@ -33,13 +34,16 @@ export function ShareTripPage({ route }: PageProps<'ShareTrip'>): ReactElement {
 
 function Composer({
   trip,
-  photo,
+  photos,
   route,
   routeWithoutEnds,
 }: Shareable): ReactElement {
   const text = describeTrip(trip, useFormats());
   const [hidesEnds, setHidesEnds] = useState(true);
-  const backdrop = usePhotoBackdrop(photo);
+  const safePhoto = photos.find(
+    (photo) => !hidesEnds || !isPhotoNearEnds(photo, trip, route)
+  );
+  const backdrop = usePhotoBackdrop(safePhoto ?? photos[0], Boolean(safePhoto));
   const photoPath = backdrop.isOn ? backdrop.path : undefined;
   const pieces = hidesEnds ? routeWithoutEnds : route;
 
@@ -106,7 +110,12 @@ function Composer({
               )}
               {backdrop.path && (
                 <SwitchRow
-                  label="Use the first photo"
+                  label="Use a photo"
+                  detail={
+                    safePhoto
+                      ? undefined
+                      : 'It may show where you set out or ended.'
+                  }
                   on={backdrop.isOn}
                   disabled={share.busy}
                   onChange={backdrop.turn}

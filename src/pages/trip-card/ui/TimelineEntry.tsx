@@ -50,25 +50,28 @@ export function TimelineEntry({
       <Rail kind={part?.kind ?? 'end'} />
       <View className="flex-1 py-2">
         {stacked && timeText}
-        <Text
-          size={isLeg ? 'lead' : 'body'}
-          tone={isLeg ? 'main' : 'soft'}
-          figure={isLeg}
-        >
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text
+            size={isLeg ? 'lead' : 'body'}
+            tone={isLeg ? 'main' : 'soft'}
+            figure={isLeg}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          {isLeg && (
+            <Scan
+              size={iconPx.small}
+              color={colors[isChosen ? 'accent-deep' : 'text-faint']}
+            />
+          )}
+        </View>
         {detail && (
           <Text size="label" tone={isChosen ? 'soft' : 'faint'}>
             {detail}
           </Text>
         )}
       </View>
-      {isLeg && (
-        <Scan
-          size={iconPx.small}
-          color={colors[isChosen ? 'accent-deep' : 'text-faint']}
-        />
-      )}
     </>
   );
   if (!part || part.kind === 'pause')

@@ -73,7 +73,7 @@ test('a short, empty trip shows its seconds and says why it is empty', async () 
   await renderTripScreens(journal, { route, tripId });
   await screen.findByLabelText('Duration: 1 min 35 s');
   expect(screen.getByText(/^No GPS signal/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Replay|New ground/)).toBeNull();
+  expect(screen.queryByText(/Replay|New ground|Avg/)).toBeNull();
 });
 
 test('a failed read can be tried again', async () => {

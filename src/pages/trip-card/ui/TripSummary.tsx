@@ -29,6 +29,10 @@ export function TripSummary({
   parts,
   hasPhotoMarks,
 }: Props): ReactElement {
+  const average = {
+    label: figures?.speedLabel ?? 'Average',
+    value: figures?.speed ?? NO_FIGURE,
+  };
   return (
     <View className="gap-3">
       <View className="gap-1">
@@ -44,10 +48,7 @@ export function TripSummary({
         figures={[
           { label: 'Distance', value: text.distance },
           { label: 'Duration', value: text.duration },
-          {
-            label: figures?.speedLabel ?? 'Average',
-            value: figures?.speed ?? NO_FIGURE,
-          },
+          ...(figures?.hasSpeed === false ? [] : [average]),
         ]}
       />
       {figures?.split && <TimeSplit parts={parts} {...figures.split} />}

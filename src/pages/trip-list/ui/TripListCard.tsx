@@ -46,14 +46,22 @@ export const TripListCard = memo(function TripListCard({
         <Text size="heading" bold numberOfLines={2}>
           {text.title}
         </Text>
-        <Text size="label" tone="faint" numberOfLines={isCramped ? 3 : 1}>
-          {places ? `${text.dates} · ${places}` : text.dates}
-        </Text>
-        <Text
-          size="body"
-          tone="soft"
-          figure
-        >{`${text.distance} · ${text.duration}`}</Text>
+        {places !== '' && (
+          <Text size="label" tone="faint" numberOfLines={isCramped ? 3 : 1}>
+            {/* The line keeps its height while the places are read. */}
+            {places ?? '\u00a0'}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text size="label" tone="faint">
+            {text.dates}
+          </Text>
+          <Text
+            size="body"
+            tone="soft"
+            figure
+          >{`${text.distance} · ${text.duration}`}</Text>
+        </View>
       </View>
     </Pressable>
   );
