@@ -1,5 +1,8 @@
 // An original leaves the phone in three steps: it is uploaded, a backup names it, and it is read back.
-import { holdingMediaFiles } from '@/entities/media/lib/mediaFiles';
+import {
+  holdingMediaFiles,
+  removeMediaFile,
+} from '@/entities/media/lib/mediaFiles';
 import { MEDIA_TOPIC, type MediaItem } from '@/entities/media/lib/mediaItem';
 import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
 import { toHex } from '@/shared/crypto/bytes';
@@ -103,7 +106,7 @@ export async function releaseOriginals(job: DriveWork): Promise<boolean> {
       tx.changed(MEDIA_TOPIC);
     });
     if (isSafe) {
-      await files.remove(localUri);
+      await removeMediaFile(files, localUri);
       releasedCount++;
     }
     job.onProgress((index + 1) / items.length);

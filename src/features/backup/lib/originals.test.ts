@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { keepWhileShown } from '@/entities/media/lib/mediaFiles';
 import { readSettings } from '@/entities/settings/lib/settings';
 import { eraseAllData } from '@/features/erase/lib/eraseAllData';
 import { sha256 } from '@tools/support/backupPhone';
@@ -55,6 +56,15 @@ test('originals leave encrypted, thumbnails stay, and opening needs the drive', 
   world.drives[0].before = (_, key) => key?.endsWith('1') && goOffline();
   await expect(phone.originalHashes()).rejects.toThrow('cannot be reached');
   expect(await phone.parts.files.list('cache')).toEqual([]);
+});
+
+test('an original that is on show is offloaded, but keeps its file meanwhile', async () => {
+  const [, { localUri }] = await phone.items();
+  const release = keepWhileShown(localUri);
+  await phone.service.saver.run();
+  expect(await offloaded()).toEqual([1, 1]);
+  expect(await phone.parts.files.sizeBytes(localUri)).toBe(4000);
+  release();
 });
 
 test('an original stays until every part and the head are confirmed', async () => {
