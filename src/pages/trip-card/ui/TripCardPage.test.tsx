@@ -1,5 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { removeDroppedSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
 import { press, renderTripScreens } from '@tools/support/renderTripScreens';
@@ -101,4 +103,9 @@ test('Delete lies behind More, and asks first', async () => {
   expect(await journal.db.read((db) => readTrip(db, tripId))).not.toBeNull();
   await press('Delete trip');
   expect(await screen.findByText('This trip was deleted')).toBeOnTheScreen();
+  // The clearing up goes on behind the screen, and must not outlive the test.
+  await screen.unmountAsync();
+  await removeDroppedSegments(journal.db);
+  await settleTrips(journal.db);
+  await new Promise((resolve) => setTimeout(resolve, 100));
 });
