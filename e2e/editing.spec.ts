@@ -1,12 +1,15 @@
 import { offsetBy } from '@/shared/geo/sphere';
+import { colors } from '@/shared/ui/tokens';
 import { gpxOf } from '@tools/support/trackFiles';
 
 import {
   expect,
   isFoggedAt,
   pixelOf,
+  standAt,
   straightRoute,
   test,
+  walk,
 } from './support/fixtures';
 import {
   chooseFile,
@@ -25,15 +28,18 @@ import {
   reviewScreen,
   shown,
 } from './support/journey';
+import { colorsAt } from './support/mapPixels';
+
+const at = (eastM, northM = 0) => offsetBy(MUNICH, eastM, northM);
 
 /** A route through corners, each given in metres east and north of `origin`. */
 function routeThrough(origin, corners, stepM = 40) {
   const route = [offsetBy(origin, corners[0][0], corners[0][1])];
-  for (const [at, [eastM, northM]] of corners.slice(1).entries())
+  for (const [index, [eastM, northM]] of corners.slice(1).entries())
     route.push(
       ...straightRoute(route.at(-1)!, {
-        eastM: eastM - corners[at][0],
-        northM: northM - corners[at][1],
+        eastM: eastM - corners[index][0],
+        northM: northM - corners[index][1],
         stepM,
       })
     );
@@ -59,6 +65,23 @@ async function lasso(page, corner, opposite) {
 const putLassoAway = (page) =>
   page.getByRole('radio', { name: 'Move' }).click();
 
+async function tap(page, ...places) {
+  await putLassoAway(page);
+  const pixels = [];
+  for (const place of places) pixels.push(await pixelOf(page, place));
+  await page.getByRole('radio', { name: 'Lasso' }).click();
+  for (const { x, y } of pixels) {
+    await page.mouse.click(x, y);
+    await expect(shown(page, /selected in/)).toBeVisible();
+  }
+}
+
+async function importLines(page, ...lines) {
+  await openFromSettings(page, 'Import Footprints');
+  await chooseFile(page, 'lines.gpx', gpxOf(...lines));
+  await finishImport(page);
+}
+
 async function save(page) {
   await button(page, 'Save').click();
   await expect(button(page, 'Undo')).toBeHidden();
@@ -67,7 +90,6 @@ async function save(page) {
 test('check 8: deleting a stray loop brings back its fog and corrects the trip', async ({
   page,
 }) => {
-  const at = (eastM, northM) => offsetBy(MUNICH, eastM, northM);
   await install(page, at(-120, 0));
   await recordTrip(
     page,
@@ -95,7 +117,15 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   expect(await isFoggedAt(page, at(0, 160))).toBe(false);
   await button(page, 'Back').click();
   await choose(page, 'Keep editing');
-  await save(page);
+  await button(page, 'Save').click();
+  await expect(
+    shown(page, /^“Tuesday.*” loses 32\d m, which leaves 2[34]\d m/)
+  ).toBeVisible();
+  await reviewScreen(page, 'edit-shorten');
+  await choose(page, 'Keep editing');
+  await button(page, 'Save').click();
+  await choose(page, 'Save and shorten');
+  await expect(button(page, 'Undo')).toBeHidden();
 
   await expect.poll(() => isFoggedAt(page, at(0, 160))).toBe(true);
   expect(await isFoggedAt(page, at(-80, 13))).toBe(false);
@@ -103,6 +133,22 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   await button(page, 'Back').click();
   await openTab(page, 'Trips');
   await expect(shown(page, /^2[34]\d m/)).toBeVisible();
+
+  await page.evaluate(() => {
+    const distances = (window['distances'] = new Set());
+    new MutationObserver(() =>
+      document
+        .querySelectorAll('[aria-label^="Distance: "]')
+        .forEach(({ ariaLabel }) => distances.add(ariaLabel))
+    ).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+  });
+  await page.getByRole('button', { name: /Tuesday/ }).click();
+  await expect(figure(page, 'Distance')).toHaveText(/^2[34]\d m$/);
+  expect(await page.evaluate(() => window['distances'].size)).toBe(1);
 });
 
 test('check 8: deleting a stray loop in another state lowers the count of regions', async ({
@@ -120,9 +166,7 @@ test('check 8: deleting a stray loop in another state lowers the count of region
     [-2000, 0],
   ]);
   await install(page, stateLine);
-  await openFromSettings(page, 'Import Footprints');
-  await chooseFile(page, 'day.gpx', gpxOf(inMissouri, inKansas));
-  await finishImport(page);
+  await importLines(page, inMissouri, inKansas);
   await openTab(page, 'Footprints');
   await expect(button(page, /^United States.*2 of 50 states/)).toBeVisible();
 
@@ -143,7 +187,6 @@ test('check 8: deleting a stray loop in another state lowers the count of region
 test('an old day is found, joined and split, and leaving discards only when told to', async ({
   page,
 }) => {
-  const at = (eastM, northM) => offsetBy(MUNICH, eastM, northM);
   const old = [-200, -160, -120, 120, 160, 200].map((eastM, index) => ({
     ...at(eastM, 0),
     ts: Date.UTC(1982, 2, 4, 12) + index * 20_000,
@@ -151,14 +194,20 @@ test('an old day is found, joined and split, and leaving discards only when told
   await install(page);
   await openFromSettings(page, 'Import Footprints');
   await chooseFiles(page, {
-    'old.gpx': gpxOf(old),
+    'old.gpx': gpxOf(old.slice(0, 3), old.slice(3)),
     'untimed.gpx': gpxOf([at(0, 900)]),
   });
   await finishImport(page);
   await button(page, 'Edit Footprints').click();
   await button(page, /Jun.* 2026$/).click();
   await expect(button(page, '1982')).toBeVisible();
+  await button(page, '2026').click();
+  await button(page, 'June 2026').click();
+  await expect(button(page, 'Months of 2026')).toBeVisible();
   await reviewScreen(page, 'edit-days');
+  await button(page, 'Months of 2026').click();
+  await expect(button(page, 'June 2026')).toBeVisible();
+  await button(page, 'All years').click();
   await button(page, '1982').click();
   await button(page, 'March 1982').click();
   await button(page, /^Thu.* 1982$/).click();
@@ -175,9 +224,9 @@ test('an old day is found, joined and split, and leaving discards only when told
   await expect(shown(page, /^1 segment\./)).toBeVisible();
   await expect.poll(() => isFoggedAt(page, at(0, 13))).toBe(false);
 
-  const { x, y } = await pixelOf(page, old[3]);
-  await page.getByRole('radio', { name: 'Lasso' }).click();
-  await page.mouse.click(x, y);
+  await tap(page, at(30));
+  await expect(shown(page, '2 points selected in 1 segment')).toBeVisible();
+  await reviewScreen(page, 'edit-line');
   await button(page, 'Split').click();
   await expect(shown(page, /^2 segments\./)).toBeVisible();
   await button(page, 'Later day').click();
@@ -186,4 +235,96 @@ test('an old day is found, joined and split, and leaving discards only when told
   await button(page, 'Earlier day').click();
   await expect(button(page, 'Earlier day')).toBeDisabled();
   await expect(shown(page, /^1 segment\./)).toBeVisible();
+});
+
+test('Join draws and adds the line between the chosen ends, by lasso or by two taps', async ({
+  page,
+}) => {
+  const line = (fromM, eastM) => [
+    at(fromM),
+    ...straightRoute(at(fromM), { eastM, stepM: 30 }),
+  ];
+  const gap = [-30, -20, -10, 0, 10, 20, 30].map((eastM) => at(eastM));
+  await install(page);
+  await importLines(page, line(-400, 300), line(400, -300));
+  await openFromSettings(page, 'Edit Footprints');
+  await expect(
+    shown(page, 'Delete and Split need a point or a line.')
+  ).toBeVisible();
+  expect(await colorsAt(page, gap)).not.toContain(colors['text-main']);
+
+  await lasso(page, at(-150, 60), at(150, -60));
+  await putLassoAway(page);
+  await expect.poll(() => colorsAt(page, gap)).toContain(colors['text-main']);
+  await button(page, 'Join').click();
+  await expect(
+    shown(page, 'Join with a straight line of 200 m?')
+  ).toBeVisible();
+  await reviewScreen(page, 'edit-join');
+  await choose(page, 'Cancel');
+
+  await tap(page, at(-110));
+  await expect(
+    shown(page, 'To join, tap an end of another segment.')
+  ).toBeVisible();
+  await expect(button(page, 'Join')).toBeDisabled();
+  await tap(page, at(110));
+  await button(page, 'Join').click();
+  await expect(
+    shown(page, 'Join with a straight line of 200 m?')
+  ).toBeVisible();
+  await choose(page, 'Join segments');
+
+  await button(page, 'Save').evaluate((save: HTMLElement) => {
+    save.click();
+    save.click();
+  });
+  await expect(button(page, 'Undo')).toBeHidden();
+  await expect(shown(page, /^1 segment\./)).toBeVisible();
+  await putLassoAway(page);
+  await expect.poll(() => isFoggedAt(page, at(0, 16))).toBe(false);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a trip, an import and always-on are told apart, and always-on outlives a save', async ({
+  page,
+}) => {
+  const along = (northM) =>
+    routeThrough(MUNICH, [
+      [-120, northM],
+      [120, northM],
+    ]);
+  await install(page, at(-120));
+  await recordTrip(page, along(0));
+  await button(page, 'Back').click();
+  await importLines(page, along(60));
+  await openTab(page, 'Map');
+  await page.clock.fastForward(60_000);
+  await standAt(page, at(-120, -61));
+  await button(page, 'Always-on Off').click();
+  await choose(page, 'Turn on');
+  await expect(button(page, 'Always-on On')).toBeVisible();
+  await page.waitForFunction(() => window.fixDelivery.size > 0);
+  await walk(page, along(-60), { stepS: 20 });
+
+  await openFromSettings(page, 'Edit Footprints');
+  await expect(shown(page, /^3 segments\./)).toBeVisible();
+  await expect
+    .poll(() => colorsAt(page, [at(0, 60), at(0), at(0, -60)]))
+    .toEqual([colors.photo, colors.accent, colors.good]);
+  await lasso(page, at(-60, 80), at(20, -80));
+  for (const held of ['Trip: 2', 'Import: 2', 'Always-on: 2'])
+    await expect(shown(page, held)).toBeVisible();
+  await reviewScreen(page, 'edit-kinds');
+
+  await tap(page, at(-120, -60));
+  await button(page, 'Delete').click();
+  await save(page);
+  await walk(page, [at(120, -100), at(120, -140)], { stepS: 20 });
+  await button(page, 'Back').click();
+  await button(page, 'Edit Footprints').click();
+  await expect(shown(page, /^3 segments\./)).toBeVisible();
+  await expect
+    .poll(() => colorsAt(page, [at(120, -80)]))
+    .toEqual([colors.good]);
 });

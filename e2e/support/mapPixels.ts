@@ -144,3 +144,17 @@ export async function showsRouteAt(
   const { map, colorAt } = await photograph(page);
   return isCoral(colorAt(project(place, map)));
 }
+
+/** The map's colours at these places, written as the tokens are. */
+export async function colorsAt(
+  page: Page,
+  places: LatLon[]
+): Promise<string[]> {
+  const { map, colorAt } = await photograph(page);
+  return places.map(
+    (place) =>
+      `#${Buffer.from(colorAt(project(place, map)))
+        .toString('hex')
+        .toUpperCase()}`
+  );
+}

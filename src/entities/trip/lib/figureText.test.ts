@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
 import { readDay } from '@/features/editing/lib/days';
-import { deleteSelected, planJoin } from '@/features/editing/lib/edits';
+import { deleteSelected } from '@/features/editing/lib/edits';
 import { saveDraft } from '@/features/editing/lib/editWriter';
+import { planJoin } from '@/features/editing/lib/joins';
 import { selectWithin } from '@/features/editing/lib/lasso';
 import { formatExactDuration } from '@/shared/format/measures';
-import { offsetBy } from '@/shared/geo/sphere';
-import { fixAt, HOME, START_TS } from '@tools/support/fixes';
+import { loopAround } from '@tools/support/drafts';
+import { fixAt, START_TS } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
 import { adjust, make, spanAt } from '@tools/support/tripSpans';
 
@@ -47,13 +48,8 @@ async function cardAfter(fixes) {
 
 async function edit({ db, clock }, change, fromM, toM) {
   const { pieces } = await readDay(db, START_TS, clock);
-  const loop = [
-    [fromM, -5],
-    [toM, -5],
-    [toM, 5],
-    [fromM, 5],
-  ].map(([eastM, northM]) => offsetBy(HOME, eastM, northM));
-  const after = change(pieces, selectWithin(pieces, loop));
+  const loop = loopAround(fromM, toM);
+  const after = change(pieces, await selectWithin(pieces, loop));
   await db.write((tx) => saveDraft(tx, pieces, after));
 }
 

@@ -8,9 +8,11 @@ import {
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 import { wallClock } from '@/shared/format/dates';
+import type { Bounds } from '@/shared/geo/sphere';
 import { MINUTE_MS, type Clock } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
 
+import { boundsOfLines } from './chunks';
 import type { Piece } from './editWriter';
 
 export type Unit = 'year' | 'month' | 'day';
@@ -28,6 +30,7 @@ export interface FoundDay extends Period {
 
 export interface Day extends FoundDay {
   pieces: Piece[];
+  bounds: Bounds | null;
 }
 
 /** The year, month or day around a time, by the phone's time zone. */
@@ -106,6 +109,7 @@ export async function readDay(
   );
   return {
     ...day,
+    bounds: await boundsOfLines([...points.values()], pace),
     pieces: segments
       .filter(({ id }) => points.has(id))
       .map((origin) => ({ origin, points: points.get(origin.id)! })),

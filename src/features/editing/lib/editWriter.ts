@@ -23,23 +23,27 @@ export interface Piece {
   points: readonly Point[];
 }
 
+export function changedPieces(
+  before: readonly Piece[],
+  after: readonly Piece[]
+): Record<'removed' | 'added', Piece[]> {
+  return {
+    removed: without(before, after).sort((a, b) => a.origin.id - b.origin.id),
+    added: without(after, before),
+  };
+}
+
 /** Replaces the pieces that an edit changed. `finishEdits` does the rest, if it is long. */
 export async function saveDraft(
   tx: Transaction,
   before: readonly Piece[],
   after: readonly Piece[]
 ): Promise<void> {
-  const removed = without(before, after).sort(
-    (a, b) => a.origin.id - b.origin.id
-  );
+  const { removed, added } = changedPieces(before, after);
   const origins = removed.map(({ origin }) => origin);
   if (origins.some(({ locked }) => locked)) throw new StaleEditError();
 
-  const { stored, edited } = await withLateChanges(
-    tx,
-    removed,
-    without(after, before)
-  );
+  const { stored, edited } = await withLateChanges(tx, removed, added);
   const handovers = await closeStretchesForEdit(tx, origins);
   await replacePieces(tx, stored, edited);
   await carryLinesOver(tx, handovers);
@@ -52,9 +56,12 @@ export async function saveDraft(
        ORDER BY startTs, id`,
       [tripId]
     );
-    // A late batch landed where a join now runs.
-    if (segments.some(({ startTs }, at) => startTs < segments[at - 1]?.endTs))
-      throw new StaleEditError();
+    // A late batch landed where a join now runs. A file's own segments may overlap.
+    const overlaps = segments.some(
+      ({ startTs, importId }, at) =>
+        importId === null && startTs < segments[at - 1]?.endTs
+    );
+    if (overlaps) throw new StaleEditError();
     await relabelStretches(tx, tripId, segments);
     await summariseTrip(tx, tripId);
   }

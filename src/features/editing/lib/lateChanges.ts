@@ -2,6 +2,7 @@ import type { Point } from '@/entities/footprint/lib/footprint';
 import type { SqlReader } from '@/shared/db/sql';
 
 import type { Piece } from './editWriter';
+import { runsOf } from './selection';
 
 export class StaleEditError extends Error {
   constructor() {
@@ -87,11 +88,13 @@ export async function withLateChanges(
     );
     edited = rest;
     // The rules can take a point back and store it again.
-    const kept = late.filter(({ ts }) => !deletedTimes.has(ts));
-    const at = edited.findIndex((other) => other.points.at(-1) === last);
-    if (at >= 0)
-      edited[at] = { ...edited[at], points: edited[at].points.concat(kept) };
-    else if (kept.length > 0) edited.push({ origin, points: kept });
+    const deleted = late.filter(({ ts }) => deletedTimes.has(ts));
+    for (const run of runsOf(late, deleted).others) {
+      const at = edited.findIndex((other) => other.points.at(-1) === last);
+      if (at < 0 || run[0] !== late[0]) edited.push({ origin, points: run });
+      else
+        edited[at] = { ...edited[at], points: edited[at].points.concat(run) };
+    }
   }
   return { stored, edited };
 }

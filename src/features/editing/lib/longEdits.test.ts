@@ -2,13 +2,15 @@ import * as fc from 'fast-check';
 
 import { setTripSpan } from '@/entities/footprint/lib/moving/tripSpan';
 import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import { gapBetween } from '@tools/support/drafts';
 import { fixAt, START_TS } from '@tools/support/fixes';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
 
 import { readDay } from './days';
-import { canSplit, deleteSelected, planJoin, splitSelected } from './edits';
+import { canSplit, deleteSelected, splitSelected } from './edits';
 import { finishEdits, saveDraft } from './editWriter';
+import { planJoin } from './joins';
 
 /** Round a lake more than once, so that cells are shared, with one loss of GPS. */
 const laps = (count) =>
@@ -45,7 +47,7 @@ test('deleting one point and joining the ends inserts no point again', async () 
   const halves = await piecesOf(journal);
   await save(
     halves,
-    planJoin(halves, new Map(halves.map((half) => [half, []])))['pieces']
+    planJoin(halves, gapBetween(halves[0], halves[1]))['pieces']
   );
 
   const joined = await piecesOf(journal);
@@ -63,7 +65,7 @@ function apply(pieces, { tool, which, at, count }) {
     return canSplit(selection) ? splitSelected(pieces, selection) : pieces;
   const next = pieces[(which % pieces.length) + 1];
   return (
-    (next && planJoin(pieces, selection.set(next, []))['pieces']) ?? pieces
+    (next && planJoin(pieces, gapBetween(piece, next))['pieces']) ?? pieces
   );
 }
 

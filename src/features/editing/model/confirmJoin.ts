@@ -1,8 +1,8 @@
 import { formatDistance, type Formats } from '@/shared/format/measures';
 import { confirm, tell } from '@/shared/ui/dialog';
 
-import { MAX_JOIN_M, type Join } from '../lib/edits';
 import type { Piece } from '../lib/editWriter';
+import { MAX_JOIN_M, type Join } from '../lib/joins';
 
 /** Gives the joined pieces once the user agrees, or tells why there can be no such join. */
 export async function confirmJoin(
@@ -16,7 +16,8 @@ export async function confirmJoin(
     );
     return null;
   }
-  const length = formatDistance(join.lengthM, formats);
+  // The title wraps near the figure, which must stay with its unit.
+  const length = formatDistance(join.lengthM, formats).replace(' ', '\u00a0');
   if (join.kind === 'too-long') {
     await tell(
       'Too far apart to join',
@@ -29,7 +30,7 @@ export async function confirmJoin(
     detail:
       join.kind === 'merge'
         ? 'Fog clears along the line, as if you had travelled it.'
-        : 'Fog clears along the line. These come from different recordings, so it counts toward no trip.',
+        : 'Fog clears along the line. These ends do not follow each other in one recording, so it is a line of its own, and counts toward no trip.',
     label: 'Join segments',
   });
   return sure ? join.pieces : null;

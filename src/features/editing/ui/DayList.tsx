@@ -1,16 +1,20 @@
+import { ArrowLeft } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 
-import type { Only, Period } from '@/entities/footprint/lib/reading/dayReader';
+import type { Only } from '@/entities/footprint/lib/reading/dayReader';
 import { FOOTPRINTS_TOPIC } from '@/entities/footprint/lib/footprint';
 import { useStored } from '@/shared/db/useStored';
 import { formatMoment, wallClock } from '@/shared/format/dates';
 import type { Formats } from '@/shared/format/measures';
 import { useClock } from '@/shared/time/useClock';
+import { Button } from '@/shared/ui/Button';
 import { LinkRow, RowGroup } from '@/shared/ui/Rows';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { ReadFailed } from '@/shared/ui/StateMessage';
 
 import { ALL_TIME, periodAt, readTimesWithin, type Unit } from '../lib/days';
+
+const UNITS: Unit[] = ['year', 'month', 'day'];
 
 interface Props {
   formats: Formats;
@@ -21,35 +25,57 @@ interface Props {
 /** The years, then the months, then the days that have footprints. */
 export function DayList({ formats, only, onPick }: Props): ReactElement {
   const clock = useClock();
-  const [{ unit, within }, setLevel] = useState<{ unit: Unit; within: Period }>(
-    { unit: 'year', within: ALL_TIME }
-  );
+  // A time in the opened year, and then in the opened month.
+  const [opened, setOpened] = useState<number[]>([]);
+  const unit = UNITS[opened.length];
+  const parentUnit = UNITS[opened.length - 1];
+  const within = parentUnit
+    ? periodAt(opened.at(-1)!, parentUnit, clock)
+    : ALL_TIME;
   const times = useStored(
     [FOOTPRINTS_TOPIC, 'times', unit, within, only],
     (reader) => readTimesWithin(reader, within, unit, clock, only)
   );
-  if (times.isError)
-    return <ReadFailed what="the days" onRetry={times.refetch} />;
-  if (!times.data) return <Skeleton blocks={['h-button', 'h-button']} />;
 
-  function labelOf(ts: number): string {
+  function labelOf(ts: number, size: Unit): string {
     const moment = { ts, utcOffsetMin: clock.utcOffsetMin(ts) };
-    return unit === 'year'
+    return size === 'year'
       ? String(wallClock(moment).getUTCFullYear())
-      : formatMoment(moment, unit === 'day' ? 'date' : 'month', formats);
-  }
-
-  function open(ts: number): void {
-    if (unit === 'day') return onPick(ts);
-    const within = periodAt(ts, unit, clock);
-    setLevel({ unit: unit === 'year' ? 'month' : 'day', within });
+      : formatMoment(moment, size === 'day' ? 'date' : 'month', formats);
   }
 
   return (
-    <RowGroup>
-      {times.data.map((ts) => (
-        <LinkRow key={ts} label={labelOf(ts)} onPress={() => open(ts)} />
-      ))}
-    </RowGroup>
+    <>
+      {parentUnit && (
+        <Button
+          kind="link"
+          listed
+          icon={ArrowLeft}
+          label={
+            unit === 'day'
+              ? `Months of ${labelOf(opened[0], 'year')}`
+              : 'All years'
+          }
+          onPress={() => setOpened(opened.slice(0, -1))}
+        />
+      )}
+      {times.isError ? (
+        <ReadFailed what="the days" onRetry={times.refetch} />
+      ) : !times.data ? (
+        <Skeleton blocks={['h-button', 'h-button']} />
+      ) : (
+        <RowGroup>
+          {times.data.map((ts) => (
+            <LinkRow
+              key={ts}
+              label={labelOf(ts, unit)}
+              onPress={() =>
+                unit === 'day' ? onPick(ts) : setOpened([...opened, ts])
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import Svg, { Polygon } from 'react-native-svg';
 import type { PointPx } from '@/shared/map/mapTypes';
 import { colors, spacingPx } from '@/shared/ui/tokens';
 
-const TAP_REACH_PX = spacingPx[3];
+const TAP_SLIP_PX = spacingPx[3];
 const OUTLINE_PX = 2;
 const FILL_OPACITY = 0.2;
 // Keeps the browser from scrolling or selecting text under the finger.
@@ -16,27 +16,19 @@ const placeOf = ({ nativeEvent }: GestureResponderEvent): PointPx => ({
   y: nativeEvent.locationY,
 });
 
-/** A tap stands for a small loop around the finger. */
-function toLoop(trail: PointPx[]): PointPx[] {
-  const [{ x, y }] = trail;
-  if (trail.some((at) => Math.hypot(at.x - x, at.y - y) > TAP_REACH_PX))
-    return trail;
-  const [left, right] = [x - TAP_REACH_PX, x + TAP_REACH_PX];
-  const [top, bottom] = [y - TAP_REACH_PX, y + TAP_REACH_PX];
-  return [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
+function isTap([first, ...rest]: PointPx[]): boolean {
+  return rest.every(
+    ({ x, y }) => Math.hypot(x - first.x, y - first.y) <= TAP_SLIP_PX
+  );
 }
 
-/** Lies over the whole map, and reports the loop that a finger draws. */
-export function Lasso({
-  onDrawn,
-}: {
+interface Props {
   onDrawn(loop: PointPx[]): void;
-}): ReactElement {
+  onTapped(place: PointPx): void;
+}
+
+/** Lies over the whole map, and reports the loop that a finger draws or the place that it taps. */
+export function Lasso({ onDrawn, onTapped }: Props): ReactElement {
   const [trail, setTrail] = useState<PointPx[]>([]);
   function extend(event: GestureResponderEvent): void {
     const place = placeOf(event);
@@ -52,7 +44,9 @@ export function Lasso({
       onResponderMove={extend}
       onResponderTerminate={() => setTrail([])}
       onResponderRelease={(event) => {
-        onDrawn(toLoop([...trail, placeOf(event)]));
+        const drawn = [...trail, placeOf(event)];
+        if (isTap(drawn)) onTapped(drawn[0]);
+        else onDrawn(drawn);
         setTrail([]);
       }}
     >

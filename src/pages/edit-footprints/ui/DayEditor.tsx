@@ -5,23 +5,21 @@ import { View } from 'react-native';
 
 import { useFormats } from '@/entities/settings/model/useSettings';
 import type { Day } from '@/features/editing/lib/days';
-import { finishEdits, saveDraft } from '@/features/editing/lib/editWriter';
 import { useDraft } from '@/features/editing/model/useDraft';
+import { useSave } from '@/features/editing/model/useSave';
 import { DayBar } from '@/features/editing/ui/DayBar';
 import { DayList } from '@/features/editing/ui/DayList';
 import { EditTools } from '@/features/editing/ui/EditTools';
-import { useDatabase } from '@/shared/db/DatabaseContext';
 import { formatMoment } from '@/shared/format/dates';
 import { BaseMapNotice } from '@/shared/map/BaseMapNotice';
 import { useClock } from '@/shared/time/useClock';
 import { BackButton } from '@/shared/ui/BackButton';
 import { Button } from '@/shared/ui/Button';
-import { confirm, tell } from '@/shared/ui/dialog';
+import { confirm } from '@/shared/ui/dialog';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Notice } from '@/shared/ui/Notice';
 import { Segmented } from '@/shared/ui/Segmented';
-import { explainError, useAction } from '@/shared/ui/useAction';
 
 import { DraftMap } from './DraftMap';
 
@@ -39,26 +37,22 @@ interface Props {
 
 export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
   const navigation = useNavigation();
-  const db = useDatabase();
   const clock = useClock();
   const formats = useFormats();
   const draft = useDraft(day.pieces);
   const [isLassoOn, setLassoOn] = useState(false);
   const [isListOpen, setListOpen] = useState(false);
 
-  const save = useAction('Could not save the edits', async () => {
-    await db.write((tx) => saveDraft(tx, day.pieces, draft.pieces));
-    onOpenDay(day.fromTs);
-    finishEdits(db).catch((error) =>
-      tell('The edits are saved, but not all shown yet', explainError(error))
-    );
-  });
+  const save = useSave(day.pieces, draft.pieces, formats, () =>
+    onOpenDay(day.fromTs)
+  );
   const isBusy = save.busy || isLoading;
   const hasUnsavedEdits = draft.isChanged && !isLoading;
 
   async function leave(go: () => void): Promise<void> {
     const sure =
       !hasUnsavedEdits ||
+      (save.busy && (await save.outcome())) ||
       (await confirm({
         title: 'Discard your edits?',
         detail: 'They are not saved yet.',
@@ -67,7 +61,7 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
       }));
     if (sure) go();
   }
-  usePreventRemove(hasUnsavedEdits && !save.busy, ({ data }) =>
+  usePreventRemove(hasUnsavedEdits, ({ data }) =>
     leave(() => navigation.dispatch(data.action))
   );
   const goToDay = (ts: number) =>
@@ -109,6 +103,7 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
         <DraftMap
           key={day.fromTs}
           draft={draft}
+          bounds={day.bounds}
           coveredPx={coveredPx}
           isLassoOn={isLassoOn && !isBusy}
         />

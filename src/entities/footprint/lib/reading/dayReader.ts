@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/shared/db/sql';
+import type { LatLon } from '@/shared/geo/sphere';
 
 import type { Point, Segment } from '../footprint';
 
@@ -65,6 +66,31 @@ export function readDaySegments(
      ORDER BY id`,
     [...day, ...day, ...day, ...day]
   );
+}
+
+/** A segment with the places of its first and last accepted points. */
+export type Leg = Segment & Record<'first' | 'last', LatLon>;
+
+/** A trip's segments in order, whichever days they lie on. */
+export async function readTripLegs(
+  reader: SqlReader,
+  tripId: number
+): Promise<Leg[]> {
+  const endId = (end: 'min' | 'max') =>
+    `(SELECT ${end}(id) FROM points WHERE segmentId = s.id AND accepted = 1)`;
+  const rows = await reader.all<
+    Segment & LatLon & Record<'lastLat' | 'lastLon', number>
+  >(
+    `SELECT s.*, a.lat, a.lon, z.lat AS lastLat, z.lon AS lastLon FROM segments s
+     CROSS JOIN points a ON a.id = ${endId('min')} CROSS JOIN points z ON z.id = ${endId('max')}
+     WHERE s.tripId = ? ORDER BY s.startTs, s.id`,
+    [tripId]
+  );
+  return rows.map(({ lat, lon, lastLat, lastLon, ...segment }) => ({
+    ...segment,
+    first: { lat, lon },
+    last: { lat: lastLat, lon: lastLon },
+  }));
 }
 
 /** The accepted points of segments whose ids ascend. Each page is a read of its own. */

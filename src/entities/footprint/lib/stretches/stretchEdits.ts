@@ -1,6 +1,7 @@
-import type { SqlWriter } from '@/shared/db/sql';
+import type { SqlReader, SqlWriter } from '@/shared/db/sql';
 
 import type { Segment } from '../footprint';
+import type { Span } from '../span';
 import { readUnsealedStretches, type Stretch } from './stretchStore';
 
 /** Always-on's move from a sealed stretch, whose newest point had this time, to a new one. */
@@ -74,29 +75,48 @@ async function readNewestTs(
   return ts ?? fromTs - 1;
 }
 
+type Timed = Pick<Segment, 'stretchId' | 'startTs' | 'endTs'>;
+
 /**
- * Distance runs between neighbouring segments of one stretch. A join can span two, so this labels
- * a finished trip's segments, given in order, to differ exactly where a pause lies between them.
+ * Distance runs between neighbouring segments of one stretch. A join can span two, so this gives
+ * a finished trip's segments, in order, stretches that differ exactly where a pause lies between.
  */
+export async function labelByPauses(
+  reader: SqlReader,
+  tripId: number,
+  segments: readonly Timed[]
+): Promise<number[]> {
+  const stretches = await reader.all<Span & { id: number }>(
+    'SELECT id, fromTs, toTs FROM stretches WHERE tripId = ? ORDER BY id',
+    [tripId]
+  );
+  const byId = new Map(stretches.map((stretch) => [stretch.id, stretch]));
+  // Its own comes first, since those of an imported trip can touch or overlap.
+  function stretchAt({ stretchId }: Timed, ts: number): number {
+    const own = byId.get(stretchId!);
+    return own && own.fromTs <= ts && ts <= own.toTs
+      ? own.id
+      : stretches.find(({ toTs }) => ts <= toTs)!.id;
+  }
+  let label = 0;
+  return segments.map((segment, at) => {
+    const before = segments[at - 1];
+    const own = stretchAt(segment, segment.startTs);
+    if (!before || stretchAt(before, before.endTs) !== own) label = own;
+    return label;
+  });
+}
+
 export async function relabelStretches(
   writer: SqlWriter,
   tripId: number,
   segments: readonly Segment[]
 ): Promise<void> {
-  const stretches = await writer.all<{ id: number; toTs: number }>(
-    'SELECT id, toTs FROM stretches WHERE tripId = ? ORDER BY id',
-    [tripId]
-  );
-  const stretchAt = (ts: number) =>
-    stretches.find(({ toTs }) => ts <= toTs)!.id;
-  let label = 0;
-  for (const [at, { id, startTs, stretchId }] of segments.entries()) {
-    const own = stretchAt(startTs);
-    if (at === 0 || stretchAt(segments[at - 1].endTs) !== own) label = own;
-    if (label !== stretchId)
+  const labels = await labelByPauses(writer, tripId, segments);
+  for (const [at, { id, stretchId }] of segments.entries())
+    if (labels[at] !== stretchId)
       await writer.run('UPDATE segments SET stretchId = ? WHERE id = ?', [
-        label,
+        labels[at],
         id,
       ]);
-  }
 }
