@@ -194,18 +194,19 @@ test('the saver shows when it has stopped, and what it moves is back after a rei
   const photoHash = await setUpWithPhoto(page, ROUTE.slice(0, 4));
   async function expectState(label, detail) {
     await expect(shown(page, new RegExp(`^${label}$`))).toBeVisible();
+    await page.setViewportSize({ width: 320, height: 568 });
     await shown(page, detail).scrollIntoViewIfNeeded();
-    await reviewScreen(page, `saver-${label}`);
+    await reviewScreen(page, label.toLowerCase().replaceAll(' ', '-'));
   }
   const release = await holdDrive(page, 'put');
   await saver.click();
-  await expectState('Working', 'Keep the app open.');
+  await expectState('Saver working', 'Keep the app open.');
   await button(page, 'Cancel').click();
   await release();
-  await expectState('Paused', '1 original still to move.');
+  await expectState('Saver paused', '1 original still to move.');
   await context.setOffline(true);
   await button(page, 'Resume').click();
-  await expectState('Stopped', 'The drive cannot be reached');
+  await expectState('Saver stopped', 'The drive cannot be reached');
   expect(await storedHashes(page, 'media')).toContain(photoHash);
   await context.setOffline(false);
   await expectState('Nothing left to move', 'Media on this phone');
@@ -215,7 +216,7 @@ test('the saver shows when it has stopped, and what it moves is back after a rei
   const laterHash = await attachPhoto(page);
   await backToTabs(page);
   await openBackup(page);
-  await expectState('Waiting', 'at most once a day');
+  await expectState('Saver waiting', 'at most once a day');
   await button(page, 'Run now').click();
   await expect(shown(page, 'Nothing left to move')).toBeVisible();
   expect(await storedHashes(page, 'media')).not.toContain(laterHash);

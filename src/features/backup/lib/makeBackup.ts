@@ -6,6 +6,7 @@ import {
   type JournalBackup,
 } from '@/entities/settings/lib/settings';
 import { toHex } from '@/shared/crypto/bytes';
+import { createPace } from '@/shared/time/pace';
 
 import { backupName, pruneBackups, readLastTripId } from './backupList';
 import { meter, readChunks, totalBytes } from './fileChunks';
@@ -36,7 +37,9 @@ async function uploadZip(
   paths: string[]
 ): Promise<void> {
   const stored: { path: string; sizeBytes: number }[] = [];
+  const pace = createPace();
   for (const path of new Set(paths)) {
+    await pace();
     const sizeBytes = await job.files.sizeBytes(path);
     if (sizeBytes !== null) stored.push({ path, sizeBytes });
   }

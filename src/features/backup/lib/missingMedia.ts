@@ -1,5 +1,6 @@
 import type { MediaItem } from '@/entities/media/lib/mediaItem';
 import type { FileStore } from '@/shared/files/fileStore';
+import { createPace } from '@/shared/time/pace';
 
 import type { IsOnDrive } from './originals';
 
@@ -30,7 +31,9 @@ export async function findMissingMedia(
     offloadedCount: 0,
     tripIds: [],
   };
+  const pace = createPace();
   for (const item of items) {
+    await pace();
     const earlierCount = countOf(missing);
     if (item.offloaded && !isOnDrive(item)) missing.offloadedCount++;
     for (const path of pathsOnPhone(item))

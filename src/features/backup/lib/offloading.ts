@@ -7,6 +7,7 @@ import { MEDIA_TOPIC, type MediaItem } from '@/entities/media/lib/mediaItem';
 import { changeSettings, readSettings } from '@/entities/settings/lib/settings';
 import { toHex } from '@/shared/crypto/bytes';
 import { DriveError } from '@/shared/drive/driveProvider';
+import { createPace } from '@/shared/time/pace';
 
 import { meter, readChunks, totalBytes } from './fileChunks';
 import { currentKey, findKey } from './keyring';
@@ -24,27 +25,36 @@ async function hasBothFiles({ files }: Phone, item: MediaItem) {
   );
 }
 
-/** The originals that the saver has yet to move. A trip under way keeps its own until it ends. */
-export async function findMovable(phone: Phone): Promise<MediaItem[]> {
+/** A trip under way keeps its originals until it ends. */
+async function findOnPhone<Item extends MediaItem>(
+  phone: Phone,
+  condition: string
+): Promise<Item[]> {
   const items = await phone.db.read((reader) =>
-    reader.all<MediaItem>(
+    reader.all<Item>(
       `SELECT m.* FROM media_items m JOIN trips t ON t.id = m.tripId
-       WHERE NOT m.offloaded AND t.state = 'finished' ORDER BY m.id`
+       WHERE NOT m.offloaded AND t.state = 'finished' AND ${condition} ORDER BY m.id`
     )
   );
-  const movable: MediaItem[] = [];
-  for (const item of items)
-    if (await hasBothFiles(phone, item)) movable.push(item);
-  return movable;
+  const pace = createPace();
+  const found: Item[] = [];
+  for (const item of items) {
+    await pace();
+    if (await hasBothFiles(phone, item)) found.push(item);
+  }
+  return found;
 }
+
+/** The originals that the saver has yet to move. */
+export const findMovable = (phone: Phone): Promise<MediaItem[]> =>
+  findOnPhone(phone, 'TRUE');
 
 /** Those that are uploaded, and that the journal's backup names. */
 export async function findNamed(phone: Phone): Promise<Uploaded[]> {
   const { journalBackup } = await phone.db.read(readSettings);
-  if (!journalBackup?.namesAllUploads) return [];
-  return (await findMovable(phone)).filter(
-    (item): item is Uploaded => item.remoteKey !== null
-  );
+  return journalBackup?.namesAllUploads
+    ? findOnPhone(phone, 'm.remoteKey NOT NULL')
+    : [];
 }
 
 export async function uploadOriginals(job: DriveWork): Promise<void> {

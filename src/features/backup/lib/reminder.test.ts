@@ -9,6 +9,9 @@ import { START_TS, walkEast } from '@tools/support/fixes';
 
 import { readReminder } from './reminder';
 
+const ADD_OLD_IMPORTED_TRIP = `INSERT INTO trips (state, origin, startTs, endTs, startUtcOffsetMin)
+  VALUES ('finished', 'imported', 1, 2, 0)`;
+
 let world, phone;
 beforeEach(async () => {
   world = createBackupWorld();
@@ -28,6 +31,15 @@ test('with no backup, it comes two weeks after the first trip, and can be put of
   expect([await countOn(28), await countOn(30)]).toEqual([0, 1]);
 });
 
+test('old trips that were imported count from the import', async () => {
+  phone = await world.newPhone();
+  await write((tx) =>
+    tx.exec(`${ADD_OLD_IMPORTED_TRIP};
+             INSERT INTO imports (fileName, format, importedAt, pointCount) VALUES ('a.gpx', 'gpx', ${START_TS}, 2)`)
+  );
+  expect([await countOn(13), await countOn(15)]).toEqual([0, 1]);
+});
+
 test('after a backup it needs two weeks and a trip that the backup lacks', async () => {
   await backUpAt(phone, 200);
   expect(await countOn(81)).toBe(0);
@@ -40,10 +52,7 @@ test('a trip that was open in the backup counts, and so does an old one imported
   await backUpAt(phone, 1000);
   await phone.journal.deliver(walkEast(1001, 1050));
   await phone.journal.recorder.finish();
-  await write((tx) =>
-    tx.exec(`INSERT INTO trips (state, origin, startTs, endTs, startUtcOffsetMin)
-             VALUES ('finished', 'imported', 1, 2, 0)`)
-  );
+  await write((tx) => tx.exec(ADD_OLD_IMPORTED_TRIP));
   expect(await countOn(15)).toBe(2);
 });
 

@@ -26,18 +26,21 @@ export async function readReminder(
   const backedUpAt = journalBackup || lastBackupIsOwn ? lastBackupAt : null;
   if (isRecent(backedUpAt)) return null;
   // A trip that was imported or made since can have any date, so its id tells.
-  const [{ count, firstEndTs }] = await reader.all<{
+  const [{ count, firstAddedTs }] = await reader.all<{
     count: number;
-    firstEndTs: number | null;
+    firstAddedTs: number | null;
   }>(
     `WITH given (backedUpAt, nowTs, lastTripId) AS (VALUES (?, ?, ?))
-     SELECT count(*) AS count, min(endTs) AS firstEndTs FROM trips, given
+     SELECT count(*) AS count,
+            min(iif(origin = 'imported', (SELECT min(importedAt) FROM imports), endTs)) AS firstAddedTs
+     FROM trips, given
      WHERE state = 'finished' AND NOT isDemo AND (
        backedUpAt IS NULL
        OR coalesce(id > lastTripId, origin <> 'recorded')
        OR (endTs > backedUpAt AND endTs <= nowTs))`,
     [backedUpAt, nowTs, journalBackup?.lastTripId ?? null]
   );
-  if (count === 0 || (backedUpAt === null && isRecent(firstEndTs))) return null;
+  if (count === 0 || (backedUpAt === null && isRecent(firstAddedTs)))
+    return null;
   return { about: 'trips', count };
 }

@@ -21,7 +21,7 @@ export function BackupReminder(): ReactNode {
   const reminder = useReminder();
   if (!reminder) return null;
   return (
-    <View className="pt-2">
+    <View className="py-2">
       <Notice
         icon={CloudUpload}
         text={

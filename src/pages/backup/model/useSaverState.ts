@@ -37,7 +37,7 @@ export function useSaverState(): SaverState | null {
   );
 
   if (job?.kind === 'offload')
-    return { label: 'Working', detail: 'Keep the app open.' };
+    return { label: 'Saver working', detail: 'Keep the app open.' };
   const waitingCount = storageSaverOn ? movableCount : 0;
   if (waitingCount === undefined) return null;
   if (waitingCount === 0 && !isStranded)
@@ -46,18 +46,18 @@ export function useSaverState(): SaverState | null {
   const left = isStranded
     ? 'Originals on your drive still need a backup.'
     : `${formatCount(waitingCount, 'original', locale)} still to move.`;
-  if (job) return { label: 'Waiting', detail: left };
+  if (job) return { label: 'Saver waiting', detail: left };
   if (saverStop?.by === 'failure')
     return {
-      label: 'Stopped',
+      label: 'Saver stopped',
       detail: `${left} ${explainError(saverStop.error)}`,
       resumeLabel: 'Resume',
     };
   if (saverStop)
-    return { label: 'Paused', detail: left, resumeLabel: 'Resume' };
+    return { label: 'Saver paused', detail: left, resumeLabel: 'Resume' };
   return {
-    label: 'Waiting',
-    detail: `${left} The saver runs on Wi-Fi, at most once a day.`,
+    label: 'Saver waiting',
+    detail: `${left} It runs on Wi-Fi, at most once a day.`,
     resumeLabel: 'Run now',
   };
 }
