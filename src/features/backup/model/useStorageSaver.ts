@@ -15,14 +15,19 @@ const TOPICS = [MEDIA_TOPIC, TRIPS_TOPIC, SETTINGS_TOPIC, EVERYTHING_TOPIC];
 /** Runs the saver whenever there may be work for it, but never unasked on mobile data. */
 export function useStorageSaver(db: Database, service: BackupService): void {
   useEffect(() => {
+    let online = false;
     let unmetered = false;
-    const run = () => void (unmetered && isForeground() && service.saver.run());
+    const run = () =>
+      void (online && unmetered && isForeground() && service.saver.run());
     const appState = AppState.addEventListener('change', run);
     const stops = [
       () => appState.remove(),
       NetInfo.addEventListener(({ isConnected, details }) => {
+        online = isConnected !== false;
+        // A job under way waits out an outage by itself.
+        if (!online) return;
         const wasUnmetered = unmetered;
-        unmetered = isConnected !== false && !details?.isConnectionExpensive;
+        unmetered = !details?.isConnectionExpensive;
         if (unmetered) run();
         else if (wasUnmetered) service.saver.interrupt();
       }),
