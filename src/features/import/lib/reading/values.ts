@@ -12,11 +12,14 @@ export const isRealTime = (ts: number): boolean =>
   ts >= FIRST_REAL_TS && ts !== NO_TIME;
 
 const ISO_TIME =
-  /^\s*(\d{4})-(\d\d?)-(\d\d?)(?:[T ]([01]?\d|2[0-4]):([0-5]\d)(?::([0-5]\d|60)(?:[.,](\d{1,3})\d*)?)?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?\s*$/i;
+  /^\s*(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]([01]?\d|2[0-4]):([0-5]\d)(?::([0-5]\d|60)(?:[.,](\d{1,3})\d*)?)?)?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?(?:\[[\w/+-]+\])?\s*$/i;
+const COMPACT_TIME = /^\s*(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)/i;
 
 /** Not `Date.parse`, which reads a time with no zone as local and differs between engines. */
 export function readTime(text: string): number {
-  const parts = ISO_TIME.exec(text);
+  const parts =
+    ISO_TIME.exec(text) ??
+    ISO_TIME.exec(text.replace(COMPACT_TIME, '$1-$2-$3T$4:$5:$6'));
   if (!parts) return NO_TIME;
   const year = +parts[1];
   const month = +parts[2];

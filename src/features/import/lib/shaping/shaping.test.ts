@@ -32,6 +32,9 @@ async function shape(lines: number[][], stepM = 10, period = null) {
 }
 
 const IN_1970 = -START_TS / 1000 + 5;
+const [IN_1980, IN_2099] = [1980, 2099].map(
+  (year) => (Date.UTC(year, 0, 6) - START_TS) / 1000
+);
 const steps = (count, seconds) =>
   Array.from({ length: count }, (none, at) => at * seconds);
 
@@ -41,6 +44,28 @@ test.each([
   ['a placeholder', [[0, IN_1970, 20]], [0, 10, 20]],
   ['a stray time', [[0, 10, 9e6, 30]], [0, 10, 20, 30]],
   ['a stray first time', [[9e6, 10, 20]], [10, 10, 20]],
+  ['a stray second time', [[0, -9000, 20, 30]], [0, 10, 20, 30]],
+  ['a first time in 1980', [[IN_1980, 10, 20, 30]], [10, 10, 20, 30]],
+  ['a last time in 2099', [[0, 10, 20, IN_2099]], [0, 10, 20, 20]],
+  [
+    'a run from an unset clock',
+    [
+      steps(8, 10)
+        .with(6, IN_1980)
+        .with(7, IN_1980 + 1),
+    ],
+    [0, 10, 20, 30, 40, 50, 50, 50],
+  ],
+  [
+    'a run that is hours early',
+    [steps(30, 10).with(9, -9000).with(10, -8990)],
+    steps(30, 10),
+  ],
+  [
+    'a run that is hours late',
+    [steps(30, 10).with(9, 9000).with(10, 9010)],
+    steps(30, 10),
+  ],
   [
     'a time at a pause',
     [
@@ -89,6 +114,17 @@ test('a reversed track keeps its times and is no outing, and two joined outings 
   });
   const { timing, lines } = await shape([[9000, 9010, 9020, 0, 10, 20]]);
   expect([timing, lines.length]).toEqual(['timed', 2]);
+});
+
+test('outings that are years apart keep their own dates', async () => {
+  const times = [...steps(40, 10), ...steps(200, 10).map((at) => at + 1e8)];
+  expect((await shape([times])).seconds).toEqual(times);
+});
+
+test('a long track that is joined to an earlier one loses no time', async () => {
+  const times = [...steps(100, 10).map((at) => at + 9000), ...steps(100, 10)];
+  const { seconds, lines } = await shape([times]);
+  expect([seconds, lines.length]).toEqual([times, 2]);
 });
 
 test('whatever the times, each point gets one, and those of a timed track never go back within a line', () =>

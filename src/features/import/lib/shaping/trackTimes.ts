@@ -1,9 +1,9 @@
 import { haversineM, type LatLon } from '@/shared/geo/sphere';
-import { MINUTE_MS } from '@/shared/time/clock';
 
 import type { Period } from '../reading/trackListener';
 import { FIELDS, LAT, LINK, LON, TS } from '../reading/trackPoints';
 import { isRealTime, NO_TIME } from '../reading/values';
+import { findDisorder, type Disorder } from './strayTimes';
 
 export interface Dating {
   /** Only a track that is `timed` can be a trip. One that is `dated` says when, but not in what order or how long. */
@@ -34,31 +34,27 @@ function linesOf(points: Float64Array): Range[] {
   return lines;
 }
 
-/** A time that goes back is a stray if it is alone or only just behind. Otherwise the clock was set, or two outings were joined. */
-async function findDisorder(
+/** As indexes of the track's points. */
+async function disorderOf(
   points: Float64Array,
   isOwn: Uint8Array,
   pace: Pace
-): Promise<{ strays: number[]; restarts: number[] }> {
-  const [strays, restarts]: number[][] = [[], []];
+): Promise<Disorder> {
+  const all: Disorder = { unset: [], strays: [], restarts: [] };
+  const indexes = new Uint32Array(isOwn.length);
+  const times = new Float64Array(isOwn.length);
   for (const [from, to] of linesOf(points)) {
-    let beforeTs = -Infinity;
-    for (let index = from, next; index < to; index = next) {
-      for (next = index + 1; next < to && !isOwn[next];) next++;
-      if (index % POINTS_PER_PACE === 0) await pace();
+    let count = 0;
+    for (let index = from; index < to; index++) {
       if (!isOwn[index]) continue;
-      const ts = points[index * FIELDS + TS];
-      const afterTs = next < to ? points[next * FIELDS + TS] : Infinity;
-      const isAlone = beforeTs <= afterTs && (ts < beforeTs || ts > afterTs);
-      if (isAlone || (ts < beforeTs && beforeTs - ts < MINUTE_MS)) {
-        strays.push(index);
-        continue;
-      }
-      if (ts < beforeTs) restarts.push(index);
-      beforeTs = ts;
+      indexes[count] = index;
+      times[count++] = points[index * FIELDS + TS];
     }
+    const found = await findDisorder(times.subarray(0, count), pace);
+    for (const kind of ['unset', 'strays', 'restarts'] as const)
+      for (const at of found[kind]) all[kind].push(indexes[at]);
   }
-  return { strays, restarts };
+  return all;
 }
 
 /** Spreads the time between two points over those between them, by distance. */
@@ -133,14 +129,14 @@ export async function dateTrack(
     return { timing: 'timed', isOwn };
   }
 
-  const { strays, restarts } = await findDisorder(points, isOwn, pace);
+  const { unset, strays, restarts } = await disorderOf(points, isOwn, pace);
+  for (const index of unset) isOwn[index] = 0;
   const isInOrder =
     strays.length + restarts.length <= Math.max(1, ownCount * MOST_STRAY_SHARE);
   if (isInOrder) {
     for (const index of strays) isOwn[index] = 0;
     for (const index of restarts) points[index * FIELDS + LINK] = 1;
   }
-  if (ownCount < count || (isInOrder && strays.length > 0))
-    await fillFromNeighbours(points, isOwn, pace);
+  if (isOwn.includes(0)) await fillFromNeighbours(points, isOwn, pace);
   return { timing: isInOrder ? 'timed' : 'dated', isOwn };
 }
