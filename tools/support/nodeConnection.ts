@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statfsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -54,6 +54,11 @@ function connect(file: Sqlite.Database): Connection {
         return { lastRowId: Number(lastInsertRowid), changes };
       }),
     exec: (sql) => attempt(() => void file.exec(sql)),
+    async freeBytes() {
+      if (file.memory) return Infinity;
+      const { bavail, bsize } = statfsSync(file.name);
+      return bavail * bsize;
+    },
     close: () => attempt(() => void file.close()),
   };
 }

@@ -36,6 +36,7 @@ export interface Database {
   subscribe(listener: (changes: Changes) => void): () => void;
   /** Tells subscribers of a change that no transaction made. */
   announce(topics: string[]): void;
+  freeBytes: Connection['freeBytes'];
   close(): Promise<void>;
 }
 
@@ -118,6 +119,7 @@ export function createDatabase(connection: Connection): Database {
     },
     announce: (topics) =>
       notify(new Map(topics.map((topic) => [topic, new Set()]))),
+    freeBytes: () => connection.freeBytes(),
     close: () => enqueue(() => connection.close()),
   };
 }

@@ -4,6 +4,8 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 
+import { readFreeBytes } from '@/shared/files/freeSpace';
+
 import type { DatabaseCopy } from './databaseCopies';
 import type { Connection, SqlReader } from './sql';
 
@@ -17,6 +19,7 @@ function connect(file: SQLiteDatabase): Connection {
       return { lastRowId: lastInsertRowId, changes };
     },
     exec: (sql) => file.execAsync(sql),
+    freeBytes: readFreeBytes,
     close: () => file.closeAsync(),
   };
   handles.set(connection, file);

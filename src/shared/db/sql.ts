@@ -15,6 +15,8 @@ export interface SqlWriter extends SqlReader {
 
 /** One open SQLite file. Each platform supplies one. */
 export interface Connection extends SqlWriter {
+  /** On the disk that holds it. */
+  freeBytes(): Promise<number>;
   close(): Promise<void>;
 }
 

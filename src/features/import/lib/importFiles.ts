@@ -9,15 +9,12 @@ import {
 } from './preview';
 import { Refusal } from './reading/refusal';
 import type { TrackFile } from './reading/trackFile';
-import {
-  clearDroppedImports,
-  UNFLUSHED,
-  type ImportControls,
-} from './settleImports';
+import { clearDroppedImports, type ImportControls } from './settleImports';
 import { problemOf, stageFile } from './stageFile';
 import { compareWithStored, markRepeats } from './standings';
 import { deleteSomeBatches } from './storing/importBatches';
 import { beginImport, dropImports, updateImport } from './storing/importStore';
+import { UNFLUSHED, writeInLittleRoom } from './storing/room';
 
 /** Removes imports with their points and cards. If it is cut short, the next launch goes on. */
 export async function removeImports(
@@ -25,7 +22,7 @@ export async function removeImports(
   importIds: readonly number[],
   onProgress?: ImportControls['onProgress']
 ): Promise<void> {
-  await db.write((tx) => dropImports(tx, importIds));
+  await writeInLittleRoom(db, (tx) => dropImports(tx, importIds));
   await clearDroppedImports(db, onProgress);
 }
 

@@ -5,11 +5,11 @@ import { documentsOf, type TrackDocument } from './reading/documents';
 import { readDocument, type ReadDocument } from './reading/readDocument';
 import { MAX_ARCHIVE_BYTES, MAX_TRACKS, Refusal } from './reading/refusal';
 import type { Slices, TrackFile } from './reading/trackFile';
-import { UNFLUSHED } from './settleImports';
 import { shapeTrack } from './shapeTrack';
 import { stageBatches, type TrackBatch } from './storing/importBatches';
 import type { ImportFormat } from './storing/importStore';
 import { saveOutings } from './storing/outings';
+import { requireRoom, UNFLUSHED } from './storing/room';
 
 export interface Staging {
   db: Database;
@@ -69,6 +69,7 @@ async function stageDocument(
       .slice(savedCount)
       .flatMap(({ outing }) => outing ?? []);
     savedCount = file.tracks.length;
+    await requireRoom(staging.db);
     await staging.db.write(async (tx) => {
       await stageBatches(tx, importId, waiting.splice(0));
       await saveOutings(tx, importId, outings);

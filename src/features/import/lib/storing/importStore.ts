@@ -57,7 +57,7 @@ export async function updateImport(
   ]);
 }
 
-/** It writes a few bytes in place, so it works on a full disk. `settleImports` does the rest. */
+/** It only marks them. `settleImports` does the rest. */
 export async function dropImports(
   tx: Transaction,
   importIds: readonly number[]
