@@ -7,7 +7,7 @@ import {
 import type { NewTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { toPieces, type RoutePiece } from '@/entities/trip/lib/routePieces';
 import type { RoutePoint } from '@/entities/trip/lib/routePoint';
-import { unwrapLon } from '@/shared/geo/sphere';
+import type { LocalMoment } from '@/shared/format/dates';
 import { SECOND_MS } from '@/shared/time/clock';
 import { utcOffsetMinAt } from '@/shared/time/zones';
 
@@ -86,22 +86,24 @@ function placeHandle(
       };
 }
 
-/** It settles on the nearest mark within reach. */
+/** To a share of the bar. It settles on the nearest mark within reach. */
 export function dragHandle(
   survey: Survey,
   span: Span,
   handle: Handle,
-  ts: number,
-  reachMs: number
+  share: number,
+  reachShare: number
 ): Span {
-  const [nearest] = survey.marks
-    .filter((mark) => Math.abs(mark - ts) <= reachMs)
-    .sort((a, b) => Math.abs(a - ts) - Math.abs(b - ts));
+  const { marks, scale } = survey;
+  const apart = (mark: number) => Math.abs(scale.shareOf(mark) - share);
+  const [nearest] = marks
+    .filter((mark) => apart(mark) <= reachShare)
+    .sort((a, b) => apart(a) - apart(b));
   return placeHandle(
     survey,
     span,
     handle,
-    nearest ?? Math.round(ts / SECOND_MS) * SECOND_MS
+    nearest ?? Math.round(scale.tsOf(share) / SECOND_MS) * SECOND_MS
   );
 }
 
@@ -126,8 +128,21 @@ export function nudgeHandle(
 
 /** The offset of the place, since the phone may have been in another zone then. */
 export function utcOffsetMinIn({ path }: Survey, ts: number): number {
-  const { lat, lon } = path.pointAt(Math.max(0, path.countUntil(ts) - 1));
-  return utcOffsetMinAt({ lat, lon: unwrapLon(lon, 0) }, ts);
+  return utcOffsetMinAt(path.pointAt(Math.max(0, path.countUntil(ts) - 1)), ts);
+}
+
+/**
+ * The offset that a trip's start or end reads in once it has moved. It follows the place, as to
+ * the far side of a flight, unless the phone's clock did not.
+ */
+export function movedUtcOffsetMin(
+  survey: Survey,
+  { ts, utcOffsetMin }: LocalMoment,
+  movedTs: number
+): number {
+  const followsPlace =
+    survey.path.pointCount > 0 && utcOffsetMinIn(survey, ts) === utcOffsetMin;
+  return followsPlace ? utcOffsetMinIn(survey, movedTs) : utcOffsetMin;
 }
 
 export function newTripOf(survey: Survey, span: Span): NewTrip {

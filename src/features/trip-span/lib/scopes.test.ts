@@ -5,7 +5,13 @@ import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
 import { openJournal } from '@tools/support/testJournal';
 import { make, readCard, spanAt } from '@tools/support/tripSpans';
 
-import { dragHandle, newTripOf, nudgeHandle, NUDGE_MS } from './choice';
+import {
+  dragHandle,
+  movedUtcOffsetMin,
+  newTripOf,
+  nudgeHandle,
+  NUDGE_MS,
+} from './choice';
 import { surveyDay, surveyTrip } from './scopes';
 
 const tsAt = (seconds) => START_TS + seconds * 1000;
@@ -65,7 +71,8 @@ test('a handle settles on a stop, halts there when nudged, and never passes the 
   const { fromTs: arrivalTs } = survey.parts.find(
     ({ kind }) => kind === 'stop'
   );
-  const drag = (span, ts) => dragHandle(survey, span, 'toTs', ts, 60_000);
+  const drag = (span, ts) =>
+    dragHandle(survey, span, 'toTs', survey.scale.shareOf(ts), 0.02);
   expect(drag(survey.range, arrivalTs + 50_000).toTs).toBe(arrivalTs);
   expect(drag(survey.range, tsAt(2000)).toTs).toBe(tsAt(2000));
   expect(drag(survey.range, tsAt(9000))).toEqual(survey.range);
@@ -76,4 +83,19 @@ test('a handle settles on a stop, halts there when nudged, and never passes the 
   expect(nudgeHandle(survey, halted, 'toTs', -NUDGE_MS).toTs).toBe(
     arrivalTs - NUDGE_MS
   );
+});
+
+test('an end that is trimmed back across a flight reads in the zone where it now lies', async () => {
+  const journal = await openJournal();
+  const lisbon = { lat: 38.72, lon: -9.14 };
+  const tripId = await journal.recordTrip([
+    ...walkEast(0, 600),
+    ...walkEast(40_000, 40_600, lisbon),
+  ]);
+  const survey = await surveyTrip(journal.db, tripId);
+  const offsetMin = (utcOffsetMin) =>
+    movedUtcOffsetMin(survey, { ts: tsAt(40_600), utcOffsetMin }, tsAt(600));
+  expect(offsetMin(60)).toBe(120);
+  // The phone was in neither zone.
+  expect(offsetMin(-300)).toBe(-300);
 });

@@ -18,6 +18,8 @@ import type { Database } from '@/shared/db/database';
 import { SECOND_MS } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
 
+import { createTimeScale, type TimeScale } from './timeScale';
+
 const STEPS_MS = 45 * SECOND_MS;
 
 /** All that a trip could hold, as its card would count it. */
@@ -29,6 +31,7 @@ export interface Survey {
   parts: TimelinePart[];
   /** The times at which a handle settles, in order. */
   marks: number[];
+  scale: TimeScale;
 }
 
 interface Scope {
@@ -150,5 +153,6 @@ export async function readSurvey(
   giveStepsToLegs(parts, path);
   const edges = [range, ...parts].flatMap((span) => [span.fromTs, span.toTs]);
   const marks = [...new Set([...edges, ...anchors])].sort((a, b) => a - b);
-  return { range, path, pauses, parts, marks };
+  const scale = createTimeScale(range, parts);
+  return { range, path, pauses, parts, marks, scale };
 }

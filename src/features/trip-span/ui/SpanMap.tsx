@@ -1,4 +1,10 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 
 import { FogLayer } from '@/entities/fog/ui/FogLayer';
 import type { Span } from '@/entities/footprint/lib/span';
@@ -9,11 +15,14 @@ import {
   RouteLines,
   RouteMarks,
 } from '@/entities/trip/ui/RouteLayers';
-import type { EdgesPx } from '@/shared/map/mapTypes';
+import type { EdgesPx, MapHandle } from '@/shared/map/mapTypes';
 import { MapView } from '@/shared/map/MapView';
 
 import { routeOfSpan } from '../lib/choice';
 import type { Survey } from '../lib/survey';
+
+/** The map waits this long for the handles to rest. */
+const REST_MS = 500;
 
 interface Props {
   survey: Survey;
@@ -21,7 +30,7 @@ interface Props {
   coveredPx: Partial<EdgesPx>;
 }
 
-/** The chosen part of the route, over a ghost of all that could be chosen. */
+/** The chosen part of the route, over a ghost of all that could be chosen. It follows the choice until the user moves it. */
 export function SpanMap({ survey, span, coveredPx }: Props): ReactElement {
   const drawnSpan = useDeferredValue(span);
   const chosen = useMemo(
@@ -35,14 +44,26 @@ export function SpanMap({ survey, span, coveredPx }: Props): ReactElement {
     }),
     [survey]
   );
+  const map = useRef<MapHandle>(null);
+  const movedIn = useRef<Survey>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const around = boundsOf(chosen);
+      if (around && movedIn.current !== survey)
+        map.current?.moveTo({ bounds: around });
+    }, REST_MS);
+    return () => clearTimeout(timer);
+  }, [survey, chosen]);
   const cover = <RouteCover pieces={chosen} />;
   if (!bounds) return cover;
   return (
     <MapView
       key={`${survey.range.fromTs} ${survey.range.toTs}`}
+      ref={map}
       label="Route map"
       initialCamera={{ bounds }}
       coveredPx={coveredPx}
+      onUserMove={() => (movedIn.current = survey)}
       fallback={cover}
     >
       <FogLayer thin />

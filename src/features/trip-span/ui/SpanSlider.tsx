@@ -1,13 +1,16 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import type { Span } from '@/entities/footprint/lib/span';
+import type { TimelinePart } from '@/entities/trip/lib/timeline';
 import { colors, floatingShadow, spacingPx } from '@/shared/ui/tokens';
 
 import { dragHandle, nudgeHandle, type Handle } from '../lib/choice';
 import type { Survey } from '../lib/survey';
 
-const HANDLE_PX = spacingPx[7];
+/** Each handle lies just outside the span, so that neither hides it or the other. */
+const HANDLE_PX = spacingPx[5];
 const SETTLE_PX = 7;
 const LEG_PX = spacingPx[3];
 const STAND_PX = 3;
@@ -36,17 +39,16 @@ export function SpanSlider({
   timeText,
   onChange,
 }: Props): ReactElement {
-  const { range } = survey;
+  const { range, scale } = survey;
   const [widthPx, setWidthPx] = useState(0);
   const grip = useRef<{
     handle: Handle;
     offsetPx: number;
     startPx: number;
   } | null>(null);
-  const barPx = Math.max(1, widthPx - HANDLE_PX);
+  const barPx = Math.max(1, widthPx - 2 * HANDLE_PX);
   const rangeMs = Math.max(1, range.toTs - range.fromTs);
-  const msPerPx = rangeMs / barPx;
-  const pxOf = (ts: number) => (ts - range.fromTs) / msPerPx;
+  const pxOf = (ts: number) => scale.shareOf(ts) * barPx;
   const [fromPx, toPx] = [pxOf(span.fromTs), pxOf(span.toTs)];
 
   function drag({ nativeEvent: { pageX } }: GestureResponderEvent): void {
@@ -55,16 +57,17 @@ export function SpanSlider({
     // A touch that has not moved must not pull a nudged handle back to a mark.
     if (pageX === startPx) return;
     grip.current.startPx = NaN;
-    const ts = range.fromTs + (pageX + offsetPx) * msPerPx;
-    onChange(dragHandle(survey, span, handle, ts, SETTLE_PX * msPerPx));
+    const share = (pageX + offsetPx) / barPx;
+    onChange(dragHandle(survey, span, handle, share, SETTLE_PX / barPx));
   }
 
   function take(event: GestureResponderEvent): boolean {
     const { locationX, pageX } = event.nativeEvent;
-    const touchPx = locationX - HANDLE_PX / 2;
+    const touchPx = locationX - HANDLE_PX;
     const handle = touchPx < (fromPx + toPx) / 2 ? 'fromTs' : 'toTs';
     const handlePx = pxOf(span[handle]);
-    const isOnHandle = Math.abs(touchPx - handlePx) <= spacingPx.touch / 2;
+    const isOnHandle =
+      Math.abs(touchPx - handlePx) <= (spacingPx.touch + HANDLE_PX) / 2;
     grip.current = {
       handle,
       offsetPx: (isOnHandle ? handlePx : touchPx) - pageX,
@@ -89,9 +92,9 @@ export function SpanSlider({
       <View
         pointerEvents="none"
         className="absolute inset-y-0"
-        style={{ left: HANDLE_PX / 2, width: barPx }}
+        style={{ left: HANDLE_PX, width: barPx }}
       >
-        <Bar survey={survey} msPerPx={msPerPx} color={colors['line-firm']} />
+        <Bar survey={survey} widthPx={barPx} color={colors['line-firm']} />
         <View
           className="absolute inset-y-0 overflow-hidden"
           style={{ left: fromPx, width: toPx - fromPx }}
@@ -100,7 +103,7 @@ export function SpanSlider({
             className="absolute inset-y-0"
             style={{ left: -fromPx, width: barPx }}
           >
-            <Bar survey={survey} msPerPx={msPerPx} color={colors.accent} />
+            <Bar survey={survey} widthPx={barPx} color={colors.accent} />
           </View>
         </View>
       </View>
@@ -127,47 +130,48 @@ export function SpanSlider({
             );
           }}
           pointerEvents="none"
-          className="absolute rounded-full border-2 border-page"
+          className="absolute items-center justify-center rounded-full"
           style={[
             floatingShadow,
             {
-              left: pxOf(span[handle]),
+              left: handle === 'fromTs' ? fromPx : toPx + HANDLE_PX,
               width: HANDLE_PX,
-              height: HANDLE_PX,
+              height: spacingPx[8],
               backgroundColor: color,
             },
           ]}
-        />
+        >
+          <View className="h-3 rounded-full border-l-2 border-page" />
+        </View>
       ))}
     </View>
   );
 }
 
 const Bar = memo(function Bar({
-  survey: { range, parts },
-  msPerPx,
+  survey: { parts, scale },
+  widthPx,
   color,
 }: {
   survey: Survey;
-  msPerPx: number;
+  widthPx: number;
   color: string;
 }): ReactElement {
-  const drawn = parts.filter(({ kind }) => kind !== 'pause');
+  const middlePx = spacingPx.touch / 2;
+  const lineOf = (kind: TimelinePart['kind']) =>
+    parts
+      .filter((part) => part.kind === kind)
+      .map(({ fromTs, toTs }) => {
+        const fromPx = scale.shareOf(fromTs) * widthPx;
+        const toPx = Math.max(scale.shareOf(toTs) * widthPx, fromPx + 1);
+        return `M${fromPx} ${middlePx}H${toPx}`;
+      })
+      .join('');
   return (
-    <View className="absolute inset-0 justify-center">
-      <View className="h-px bg-line-firm" />
-      {drawn.map(({ kind, fromTs, toTs }, at) => (
-        <View
-          key={at}
-          className="absolute rounded-full"
-          style={{
-            left: (fromTs - range.fromTs) / msPerPx,
-            width: Math.max(1, (toTs - fromTs) / msPerPx),
-            height: kind === 'leg' ? LEG_PX : STAND_PX,
-            backgroundColor: color,
-          }}
-        />
-      ))}
-    </View>
+    <Svg width={widthPx} height={spacingPx.touch}>
+      <Path d={`M0 ${middlePx}H${widthPx}`} stroke={colors['line-firm']} />
+      <Path d={lineOf('stop')} stroke={color} strokeWidth={STAND_PX} />
+      <Path d={lineOf('leg')} stroke={color} strokeWidth={LEG_PX} />
+    </Svg>
   );
 });

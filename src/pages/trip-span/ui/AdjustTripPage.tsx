@@ -7,7 +7,12 @@ import type { Span } from '@/entities/footprint/lib/span';
 import { setTripSpan, spanOf } from '@/entities/footprint/lib/moving/tripSpan';
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { endOf, startOf } from '@/entities/trip/lib/trip';
-import { measureSpan } from '@/features/trip-span/lib/choice';
+import { updateTrip } from '@/entities/trip/lib/tripStore';
+import {
+  measureSpan,
+  movedUtcOffsetMin,
+  type Handle,
+} from '@/features/trip-span/lib/choice';
 import { surveyTrip } from '@/features/trip-span/lib/scopes';
 import { useSpanSave } from '@/features/trip-span/model/useSpanSave';
 import { useDatabase } from '@/shared/db/DatabaseContext';
@@ -37,13 +42,25 @@ export function AdjustTripPage({
     structuralSharing: false,
     placeholderData: keepPreviousData,
   });
+  const survey = query.data;
+  const offsetOf = (span: Span, handle: Handle) =>
+    movedUtcOffsetMin(
+      survey!,
+      (handle === 'fromTs' ? startOf : endOf)(survey!.trip),
+      span[handle]
+    );
   const save = useSpanSave(
     'Could not adjust the trip',
-    (tx, span) => setTripSpan(tx, tripId, span),
+    async (tx, span) => {
+      await setTripSpan(tx, tripId, span);
+      await updateTrip(tx, tripId, {
+        startUtcOffsetMin: offsetOf(span, 'fromTs'),
+        endUtcOffsetMin: offsetOf(span, 'toTs'),
+      });
+    },
     () => navigation.isFocused() && navigation.goBack()
   );
 
-  const survey = query.data;
   if (survey === undefined)
     return <UnreadPage state={unreadOf(query)} what="the route" />;
   if (survey === null)
@@ -67,9 +84,7 @@ export function AdjustTripPage({
       survey={survey}
       span={span}
       formats={formats}
-      utcOffsetMinOf={(handle) =>
-        (handle === 'fromTs' ? startOf : endOf)(trip).utcOffsetMin
-      }
+      utcOffsetMinOf={(handle) => offsetOf(span, handle)}
       heading={
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="shrink">
