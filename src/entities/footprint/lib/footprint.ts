@@ -29,6 +29,10 @@ export interface Point extends Fix {
   accepted: 0 | 1;
 }
 
+/** SQL for the id of the first or last accepted point of the segment `s`. */
+export const endPointId = (end: 'min' | 'max', segment = 's'): string =>
+  `(SELECT ${end}(id) FROM points WHERE segmentId = ${segment}.id AND accepted = 1)`;
+
 export const GAP_M = 100;
 
 export function isGap(distanceM: number, unseenMs: number): boolean {

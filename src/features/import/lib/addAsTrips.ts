@@ -1,3 +1,4 @@
+import { endPointId } from '@/entities/footprint/lib/footprint';
 import type { Span } from '@/entities/footprint/lib/span';
 import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { offerSegments } from '@/entities/footprint/lib/moving/tripSpan';
@@ -36,7 +37,7 @@ function readLooseSegments(
 ): Promise<LooseSegment[]> {
   return reader.all(
     `SELECT id, startTs, endTs FROM (
-       SELECT *, (SELECT min(id) FROM points WHERE segmentId = s.id AND accepted = 1) AS firstId
+       SELECT *, ${endPointId('min')} AS firstId
        FROM segments s WHERE startTs BETWEEN ? AND ? AND +importId = ? AND +tripId IS NULL
        AND NOT EXISTS (SELECT 1 FROM stretches WHERE id = s.stretchId AND tripId IS NOT NULL))
      WHERE firstId BETWEEN ? AND ? OR firstId > ? ORDER BY firstId`,

@@ -8,7 +8,12 @@ import { addToBacklog } from '@/entities/region/lib/backlogStore';
 import type { Transaction } from '@/shared/db/database';
 import { insertRows, nextId } from '@/shared/db/insertRows';
 
-import { FOOTPRINTS_TOPIC, type Point, type Segment } from '../footprint';
+import {
+  endPointId,
+  FOOTPRINTS_TOPIC,
+  type Point,
+  type Segment,
+} from '../footprint';
 import { dropLostLeads, pathsOf, retimeSegments } from './segmentUpkeep';
 
 export type NewPoint = Omit<Point, 'id' | 'segmentId'>;
@@ -119,6 +124,16 @@ export async function appendPoints(
   return stored;
 }
 
+/** An empty segment with the same owner, for a part of this one's points to move to. */
+export async function insertSegmentLike(
+  tx: Transaction,
+  segment: Segment
+): Promise<Segment> {
+  const other = { ...segment, id: await nextId(tx, 'segments') };
+  await insertRows(tx, 'segments', SEGMENT_COLUMNS, [other]);
+  return other;
+}
+
 /** Removes points, the segments that this empties, and their fog. The backlog takes back their regions. */
 export async function cutSegments(
   tx: Transaction,
@@ -167,7 +182,7 @@ async function readSegmentEnds(
   >(
     `SELECT s.id AS segmentId, s.tripId, p.id, p.lat, p.lon, p.ts
      FROM json_each(?) CROSS JOIN segments s ON s.id = value
-     LEFT JOIN points p ON p.id = (SELECT max(id) FROM points WHERE segmentId = s.id AND accepted = 1)`,
+     LEFT JOIN points p ON p.id = ${endPointId('max')}`,
     [JSON.stringify(segmentIds)]
   );
   return new Map(

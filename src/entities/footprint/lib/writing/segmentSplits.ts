@@ -2,12 +2,11 @@ import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { moveStamps } from '@/entities/fog/lib/storing/restamp';
 import { addToBacklog } from '@/entities/region/lib/backlogStore';
 import type { Transaction } from '@/shared/db/database';
-import { insertRows, nextId } from '@/shared/db/insertRows';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 
-import { FOOTPRINTS_TOPIC, type Segment } from '../footprint';
+import { endPointId, FOOTPRINTS_TOPIC, type Segment } from '../footprint';
 import { readPath } from '../reading/pointReader';
-import { markEdited, SEGMENT_COLUMNS } from './pointWriter';
+import { insertSegmentLike, markEdited } from './pointWriter';
 import { dropLead, restampAround, retimeSegments } from './segmentUpkeep';
 
 export const POINT_IDS_PER_SHIFT = 8000;
@@ -16,15 +15,12 @@ const LAST_ID = Number.MAX_SAFE_INTEGER;
 /** A segment with the ids of its first and last accepted points. */
 type Extent = Segment & { firstId: number; lastId: number };
 
-const endId = (end: 'min' | 'max', segment: string): string =>
-  `(SELECT ${end}(id) FROM points WHERE segmentId = ${segment}.id AND accepted = 1)`;
-
 /** Two parts of one split segment that have the same owner, `a` before `b`. */
 const SELECT_PAIRS = `
   SELECT a.id AS earlierId, b.id AS laterId
   FROM segments b CROSS JOIN points lead ON lead.id = b.leadPointId CROSS JOIN segments a ON a.id = lead.segmentId
   WHERE b.leadPointId > 0 AND a.tripId IS b.tripId AND a.source = b.source AND a.importId IS b.importId
-    AND lead.id = ${endId('max', 'a')} AND lead.id < ${endId('min', 'b')}`;
+    AND lead.id = ${endPointId('max', 'a')} AND lead.id < ${endPointId('min', 'b')}`;
 
 interface Pair {
   earlierId: number;
@@ -36,7 +32,7 @@ const isHeadShorter = ({ firstId, lastId }: Extent, atId: number): boolean =>
 
 async function readExtent(reader: SqlReader, id: number): Promise<Extent> {
   const [extent] = await reader.all<Extent>(
-    `SELECT *, ${endId('min', 's')} AS firstId, ${endId('max', 's')} AS lastId FROM segments s WHERE id = ?`,
+    `SELECT *, ${endPointId('min')} AS firstId, ${endPointId('max')} AS lastId FROM segments s WHERE id = ?`,
     [id]
   );
   return extent;
@@ -151,10 +147,7 @@ export async function splitStep(
     (movesHead
       ? sideOf(next.endTs) === sideOf(segment.startTs)
       : sideOf(next.startTs) === sideOf(segment.endTs));
-  const other = isBegun
-    ? next
-    : { ...segment, id: await nextId(tx, 'segments') };
-  if (!isBegun) await insertRows(tx, 'segments', SEGMENT_COLUMNS, [other]);
+  const other = isBegun ? next : await insertSegmentLike(tx, segment);
   await (movesHead
     ? moveBorder(
         tx,
@@ -177,8 +170,7 @@ export async function breakSegment(
   atId: number
 ): Promise<Pair> {
   const segment = await readExtent(tx, segmentId);
-  const other = { ...segment, id: await nextId(tx, 'segments') };
-  await insertRows(tx, 'segments', SEGMENT_COLUMNS, [other]);
+  const other = await insertSegmentLike(tx, segment);
   const [earlier, later] = isHeadShorter(segment, atId)
     ? [other, segment]
     : [segment, other];

@@ -1,3 +1,4 @@
+import { endPointId } from '@/entities/footprint/lib/footprint';
 import type { Database } from '@/shared/db/database';
 import { boundsAround } from '@/shared/geo/bounds';
 import { unwrapLon } from '@/shared/geo/sphere';
@@ -22,9 +23,6 @@ type Row = Record<
   number
 >;
 
-const endPoint = (end: 'min' | 'max'): string =>
-  `(SELECT ${end}(id) FROM points WHERE segmentId = s.id AND accepted = 1)`;
-
 function addRun(runs: Run[], next: Run): void {
   const last = runs.at(-1);
   const follows =
@@ -47,7 +45,7 @@ export async function findOldOutings(
       reader.all<Row>(
         `SELECT s.id, s.startTs AS fromTs, s.endTs AS toTs, a.lat, a.lon, z.lat AS endLat, z.lon AS endLon
          FROM imports i CROSS JOIN segments s ON s.importId = i.id
-         CROSS JOIN points a ON a.id = ${endPoint('min')} CROSS JOIN points z ON z.id = ${endPoint('max')}
+         CROSS JOIN points a ON a.id = ${endPointId('min')} CROSS JOIN points z ON z.id = ${endPointId('max')}
          WHERE i.id = ? AND s.id > ? AND ${HAS_OWN_TIMES} ORDER BY s.id LIMIT ${SEGMENTS_PER_PAGE}`,
         [file.id, afterId]
       )

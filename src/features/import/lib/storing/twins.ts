@@ -1,3 +1,4 @@
+import { endPointId } from '@/entities/footprint/lib/footprint';
 import type { Span } from '@/entities/footprint/lib/span';
 import { firstRow, type SqlReader } from '@/shared/db/sql';
 import { unwrapLon, type Bounds, type LatLon } from '@/shared/geo/sphere';
@@ -77,8 +78,7 @@ export async function isStoredEnd(
 ): Promise<boolean> {
   const found = await firstRow(
     reader,
-    `SELECT 1 FROM segments s CROSS JOIN points p ON p.id = (
-       SELECT ${end === 'startTs' ? 'min' : 'max'}(id) FROM points WHERE segmentId = s.id AND accepted = 1)
+    `SELECT 1 FROM segments s CROSS JOIN points p ON p.id = ${endPointId(end === 'startTs' ? 'min' : 'max')}
      WHERE s.${end} = ? AND p.lat = ? AND p.lon = ? AND s.id NOT IN dropped_segments
        AND NOT EXISTS (SELECT 1 FROM imports WHERE id = s.importId AND state = 'dropped') LIMIT 1`,
     [ts, lat, lon]
