@@ -1,4 +1,5 @@
 import type { Connection, SqlReader, SqlWriter } from './sql';
+import { isStorageError } from './storageError';
 
 /** What a commit changed: topics such as `trips`, each with the keys that its writer named. */
 export type Changes = ReadonlyMap<string, ReadonlySet<number>>;
@@ -87,6 +88,9 @@ export function createDatabase(connection: Connection): Database {
     } catch (error) {
       // On a full disk SQLite has rolled back already, and this would hide the cause.
       await connection.exec('ROLLBACK').catch(() => undefined);
+      // A write-ahead log that cannot grow is used again from its start once it is emptied.
+      if (isStorageError(error))
+        await connection.exec('PRAGMA wal_checkpoint').catch(() => undefined);
       throw error;
     }
     if (changes.size > 0) notify(changes);

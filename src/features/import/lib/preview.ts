@@ -2,7 +2,6 @@ import type { LocalMoment } from '@/shared/format/dates';
 
 import { needsJoining } from './shaping/gaps';
 import type { Survey } from './shaping/surveyTrack';
-import type { Dating } from './shaping/trackTimes';
 import type { Import } from './storing/importStore';
 import type { Outing } from './storing/outings';
 
@@ -22,7 +21,6 @@ export interface PreviewTrack extends Omit<Survey, 'lines' | 'batches'> {
   trackNo: number;
   name: string;
   pointCount: number;
-  timing: Dating['timing'];
   /** Null for a track with no times. */
   start: LocalMoment | null;
   /** Null for a track that can never be a card. */

@@ -59,7 +59,6 @@ export async function shapeTrack(
     ...survey,
     name: name || stemOf(document.name),
     pointCount: to - from,
-    timing,
     start:
       timing === 'none'
         ? null

@@ -31,7 +31,7 @@ const onDisk = (work) =>
       async exec(sql) {
         if (sql === 'COMMIT' && logBytes() > disk.mostLogBytes)
           throw new Error('database or disk is full');
-        await connection.exec(sql.replace('RESTART', 'TRUNCATE'));
+        await connection.exec(sql.replace(/wal_checkpoint$/, '$&(TRUNCATE)'));
       },
     });
     await db.maintain((writer) =>

@@ -23,7 +23,7 @@ export async function requireRoom(db: Database): Promise<void> {
     throw new Error('The disk is full.');
 }
 
-/** If the write-ahead log cannot grow, it is emptied into the database and used again. */
+/** A write that finds the disk full empties the write-ahead log, which may make room for a second try. */
 export async function writeInLittleRoom<T>(
   db: Database,
   job: (tx: Transaction) => Promise<T>,
@@ -33,9 +33,6 @@ export async function writeInLittleRoom<T>(
     return await db.write(job, options);
   } catch (error) {
     if (!isStorageError(error)) throw error;
-    await db.maintain((writer) =>
-      writer.exec('PRAGMA wal_checkpoint(RESTART)')
-    );
     return db.write(job, options);
   }
 }
