@@ -80,6 +80,26 @@ describe('removing', () => {
     expect([(await tripsOf(db)).length, await leftOver(db)]).toEqual([1, []]);
   });
 
+  test('takes out runs along one street from both before and after the user’s own', async () => {
+    const runs = (...days) =>
+      days.map((day) =>
+        walkEast(0, 400).map((fix) => ({ ...fix, ts: fix.ts + day * 864e5 }))
+      );
+    await journal.recordTrip(walkEast(0, 200));
+    const ground = await readGround(db);
+    await add(
+      db,
+      zipOf(
+        Object.fromEntries(
+          runs(3, -2, 1, -3, 2, -1).map((run, at) => [`${at}.gpx`, gpxOf(run)])
+        )
+      )
+    );
+    await removeImports(db, [1]);
+    expect(await readGround(db)).toEqual(ground);
+    await expectRebuildable(db);
+  });
+
   test('works while the import settles', async () => {
     const importId = await publish(db, LONG);
     let removing;

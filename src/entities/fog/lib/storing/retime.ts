@@ -117,4 +117,7 @@ export async function retimeCells(
     'lastTs',
     lasts.filter(({ after }) => after)
   );
+  for (const change of lasts) {
+    if (change.after?.lastTs === -Infinity) change.after = null;
+  }
 }

@@ -98,7 +98,10 @@ export async function takeCutStamps(
   return stamps;
 }
 
-/** A page of a tile's stamps that overlap a period: the earliest first, or the latest. */
+/**
+ * A page of a tile's stamps that overlap a period: the earliest first, or the latest. Those that
+ * wait to be removed are left out, or each would take a cell's time over from the one before.
+ */
 export function readStampsFrom(
   reader: SqlReader,
   end: TimeEnd,
@@ -113,7 +116,7 @@ export function readStampsFrom(
   return selectStamps(
     reader,
     `fog_visits INDEXED BY ${index}
-     WHERE tileKey = ? AND lastTs >= ? AND firstTs <= ?
+     WHERE tileKey = ? AND lastTs >= ? AND firstTs <= ? AND segmentId NOT IN dropped_segments
      ORDER BY ${order} LIMIT ${page.limit} OFFSET ${page.offset}`,
     [tileKey, period.firstTs, period.lastTs]
   );

@@ -8,10 +8,11 @@ import { FOOTPRINTS_TOPIC, type Point } from '../footprint';
 import { cutSegments, type Cut } from '../writing/pointWriter';
 import { giveBackSegments } from './segmentOwners';
 
-const POINTS_PER_STEP = 1000;
 const SEGMENTS_PER_STEP = 100;
 /** Each cell's other visits are traced again too. */
-const EFFORT_PER_STEP = STEP_EFFORT / 2;
+const EFFORT_PER_STEP = STEP_EFFORT / 4;
+/** No point takes less effort than 1. */
+const POINTS_PER_STEP = EFFORT_PER_STEP;
 
 /**
  * The trip is gone at once. `removeDroppedSegments` finishes the points and fog of a long one, and
@@ -34,11 +35,17 @@ export async function deleteTrip(
   tx.changed(TRIPS_TOPIC);
 }
 
-/**
- * Hides segments, and removes as much of them as one short step allows. Meanwhile they read as
- * a trip's with no trip, so that no trip, import or day of always-on has them.
- */
+/** Hides segments, and removes as much of them as one short step allows. */
 export async function dropSegments(
+  tx: Transaction,
+  segmentIds: readonly number[]
+): Promise<void> {
+  await hideSegments(tx, segmentIds);
+  await removeDroppedStep(tx);
+}
+
+/** Until they are removed they read as a trip's with no trip, so that no trip, import or day of always-on has them. */
+export async function hideSegments(
   tx: Transaction,
   segmentIds: readonly number[]
 ): Promise<void> {
@@ -53,7 +60,6 @@ export async function dropSegments(
     params
   );
   tx.changed(FOOTPRINTS_TOPIC);
-  await removeDroppedStep(tx);
 }
 
 /** A dropped segment with no points left has a row with no id. */

@@ -1,11 +1,11 @@
 import {
   deleteTrip,
-  dropSegments,
+  hideSegments,
   removeDroppedStep,
 } from '@/entities/footprint/lib/moving/tripDeletion';
 import { MEDIA_TOPIC } from '@/entities/media/lib/mediaItem';
 import type { Transaction } from '@/shared/db/database';
-import { firstRow, type SqlReader, type SqlValue } from '@/shared/db/sql';
+import { firstRow, type SqlReader } from '@/shared/db/sql';
 
 import { deleteSomeBatches } from './importBatches';
 import { IMPORTS_TOPIC } from './importStore';
@@ -13,24 +13,22 @@ import { IMPORTS_TOPIC } from './importStore';
 const SEGMENTS_PER_STEP = 200;
 const OUTINGS_PER_STEP = 500;
 
-async function dropSome(
+async function hideSomeSegments(
   tx: Transaction,
-  condition: string,
-  params: SqlValue[]
+  importId: number
 ): Promise<boolean> {
   const segments = await tx.all<{ id: number }>(
-    `SELECT id FROM segments WHERE ${condition} LIMIT ${SEGMENTS_PER_STEP}`,
-    params
+    `SELECT id FROM segments WHERE importId = ? LIMIT ${SEGMENTS_PER_STEP}`,
+    [importId]
   );
-  if (segments.length > 0)
-    await dropSegments(
-      tx,
-      segments.map(({ id }) => id)
-    );
-  return segments.length > 0;
+  if (segments.length === 0) return false;
+  await hideSegments(
+    tx,
+    segments.map(({ id }) => id)
+  );
+  return true;
 }
 
-/** Its points go first, or deleting the card would give them back. */
 async function removeCardStep(
   tx: Transaction,
   importId: number
@@ -41,9 +39,6 @@ async function removeCardStep(
     [importId]
   );
   if (!card) return false;
-  const ofCard =
-    '+importId = ? AND stretchId IN (SELECT id FROM stretches WHERE tripId = ?)';
-  if (await dropSome(tx, ofCard, [importId, card.tripId])) return true;
   await deleteTrip(tx, card.tripId);
   tx.changed(MEDIA_TOPIC);
   return true;
@@ -63,7 +58,8 @@ async function forgetSomeOutings(
 
 /**
  * One short step in taking out a dropped import. It says whether there was one. The batches go
- * first, since on a full disk their room is what the other steps write in.
+ * first, since on a full disk their room is what the other steps write in. Segments go before
+ * cards, which would give them back.
  */
 export async function removalStep(tx: Transaction): Promise<boolean> {
   const dropped = await tx.all<{ id: number }>(
@@ -72,9 +68,9 @@ export async function removalStep(tx: Transaction): Promise<boolean> {
   if (dropped.length === 0) return false;
   const phases = [
     deleteSomeBatches,
+    hideSomeSegments,
     removeCardStep,
     forgetSomeOutings,
-    (_: Transaction, id: number) => dropSome(tx, 'importId = ?', [id]),
   ];
   for (const phase of phases)
     for (const { id } of dropped) if (await phase(tx, id)) return true;
