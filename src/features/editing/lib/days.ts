@@ -4,6 +4,7 @@ import {
   readPointsBySegment,
   type Only,
   type Period,
+  type ReadPage,
 } from '@/entities/footprint/lib/reading/dayReader';
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
@@ -101,10 +102,11 @@ export async function readDay(
 ): Promise<Day | null> {
   const day = await findDay(db, ts, clock);
   if (!day) return null;
-  const segments = await db.read((reader) => readDaySegments(reader, day));
   const pace = createPace();
+  const read: ReadPage = (job) => pace().then(() => db.read(job));
+  const segments = await readDaySegments(read, day);
   const points = await readPointsBySegment(
-    (job) => pace().then(() => db.read(job)),
+    read,
     segments.map(({ id }) => id)
   );
   return {

@@ -6,15 +6,18 @@ import {
   relabelStretches,
 } from '@/entities/footprint/lib/stretches/stretchEdits';
 import { removeDroppedSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import {
   finishSummaries,
   summariseTrip,
 } from '@/entities/footprint/lib/summaries/tripSummaries';
 import { REGIONS_WANTED_TOPIC } from '@/entities/region/lib/region';
 import type { Database, Transaction } from '@/shared/db/database';
+import { createPace } from '@/shared/time/pace';
 
 import { StaleEditError, withLateChanges } from './lateChanges';
 import { replacePieces } from './pieceWriter';
+import { findBorders, readParts, splitAhead } from './splitAhead';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
 export interface Piece {
@@ -33,7 +36,28 @@ export function changedPieces(
   };
 }
 
-/** Replaces the pieces that an edit changed. `finishEdits` does the rest, if it is long. */
+/** Stores all of the edits or none, in short transactions. `finishEdits` does the rest. */
+export async function saveEdits(
+  db: Database,
+  before: readonly Piece[],
+  after: readonly Piece[]
+): Promise<void> {
+  const { removed, added } = changedPieces(before, after);
+  const pace = createPace();
+  const borders = await findBorders(removed, added, pace);
+  try {
+    await splitAhead(db, borders, pace);
+    await pace();
+    await db.write(async (tx) =>
+      saveDraft(tx, await readParts(tx, before, borders), after)
+    );
+  } catch (error) {
+    if (borders.size > 0) await settleTrips(db);
+    throw error;
+  }
+}
+
+/** Replaces the pieces that an edit changed, in one transaction. */
 export async function saveDraft(
   tx: Transaction,
   before: readonly Piece[],

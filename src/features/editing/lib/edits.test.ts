@@ -12,7 +12,7 @@ import { fileOf, gpxOf } from '@tools/support/trackFiles';
 
 import { readDay } from './days';
 import { canSplit, deleteSelected, splitSelected } from './edits';
-import { saveDraft } from './editWriter';
+import { saveDraft, saveEdits } from './editWriter';
 import { planJoin } from './joins';
 import { selectWithin } from './lasso';
 import { findTripLosses } from './tripLosses';
@@ -306,7 +306,7 @@ test('any edits foretell a trip’s loss, store what the draft showed, and equal
         expect(losses.map((loss) => [loss.trip.id, loss.lostM])).toEqual(
           lostM >= 1 ? [[id, expect.closeTo(lostM, 3)]] : []
         );
-        await journal.db.write((tx) => saveDraft(tx, before, draft));
+        await saveEdits(journal.db, before, draft);
         before = await piecesOf(journal);
         expect(linesOf(before)).toEqual(linesOf(draft));
         expect((await tripOf(journal, id)).distanceM).toBeCloseTo(

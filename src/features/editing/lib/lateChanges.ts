@@ -14,6 +14,24 @@ export class StaleEditError extends Error {
 
 const ACCEPTED = 'FROM points WHERE segmentId = ? AND accepted = 1';
 
+/** The pieces whose segments no longer hold just their points. One query, as there may be thousands. */
+async function findChanged(
+  reader: SqlReader,
+  pieces: readonly Piece[]
+): Promise<Set<Piece>> {
+  const read = pieces.map(({ origin, points }) => [
+    origin.id,
+    points.length,
+    points[points.length - 1].id,
+  ]);
+  const rows = await reader.all<{ key: number }>(
+    `SELECT key FROM json_each(?) WHERE value ->> 0 IN dropped_segments OR (value ->> 1, value ->> 2) IS NOT
+     (SELECT count(*), max(id) FROM points WHERE segmentId = value ->> 0 AND accepted = 1)`,
+    [JSON.stringify(read)]
+  );
+  return new Set(rows.map(({ key }) => pieces[key]));
+}
+
 /** How many of a piece's first points are still stored. Only always-on may have taken the rest back. */
 async function countStillStored(
   reader: SqlReader,
@@ -67,7 +85,12 @@ export async function withLateChanges(
 ): Promise<{ stored: Piece[]; edited: Piece[] }> {
   const stored: Piece[] = [];
   let edited = [...added];
+  const changed = await findChanged(reader, removed);
   for (const piece of removed) {
+    if (!changed.has(piece)) {
+      stored.push(piece);
+      continue;
+    }
     const { origin } = piece;
     const count = await countStillStored(reader, piece);
     const last = piece.points[count - 1];
@@ -75,10 +98,6 @@ export async function withLateChanges(
       `SELECT * ${ACCEPTED} AND id > ? ORDER BY id`,
       [origin.id, last?.id ?? 0]
     );
-    if (count === piece.points.length && late.length === 0) {
-      stored.push(piece);
-      continue;
-    }
     const points = piece.points.slice(0, count).concat(late);
     if (points.length > 0) stored.push({ origin, points });
 

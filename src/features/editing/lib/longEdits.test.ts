@@ -1,16 +1,22 @@
 import * as fc from 'fast-check';
 
+import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { setTripSpan } from '@/entities/footprint/lib/moving/tripSpan';
 import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
+import { readTrip } from '@/entities/trip/lib/tripStore';
+import { offsetBy } from '@/shared/geo/sphere';
 import { gapBetween } from '@tools/support/drafts';
-import { fixAt, START_TS } from '@tools/support/fixes';
+import { fixAt, HOME, START_TS } from '@tools/support/fixes';
+import { importFiles } from '@tools/support/importing';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
+import { fileOf, gpxOf } from '@tools/support/trackFiles';
 
 import { readDay } from './days';
 import { canSplit, deleteSelected, splitSelected } from './edits';
-import { finishEdits, saveDraft } from './editWriter';
+import { finishEdits, saveDraft, saveEdits } from './editWriter';
 import { planJoin } from './joins';
+import { findTripLosses } from './tripLosses';
 
 /** Round a lake more than once, so that cells are shared, with one loss of GPS. */
 const laps = (count) =>
@@ -97,7 +103,7 @@ test('any edits of long segments, trimmed or not, store what the draft showed an
         for (const steps of saves) {
           const before = await piecesOf(journal);
           const draft = steps.reduce(apply, before);
-          await db.write((tx) => saveDraft(tx, before, draft));
+          await saveEdits(db, before, draft);
           expect(linesOf(await piecesOf(journal))).toEqual(linesOf(draft));
           await finishEdits(db);
         }
@@ -108,3 +114,99 @@ test('any edits of long segments, trimmed or not, store what the draft showed an
     ),
     { numRuns: 12 }
   ));
+
+/** More than one short transaction moves, on little ground. */
+const CIRCLES = Array.from({ length: 20_000 }, (_, at) =>
+  fixAt(at, at / 4 + 30 * Math.sin(at / 10), 30 * Math.cos(at / 10))
+);
+
+async function importedCircles() {
+  const journal = await openJournal();
+  await importFiles(journal.db, [fileOf(gpxOf(CIRCLES))], START_TS);
+  const [{ origin }] = await piecesOf(journal);
+  const distanceOf = async () =>
+    (await journal.db.read((reader) => readTrip(reader, origin.tripId)))
+      .distanceM;
+  return { journal, db: journal.db, distanceOf };
+}
+
+test('edits that are split ahead store what the draft showed, and stay that way', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.record({
+          tool: fc.constantFrom('delete', 'delete', 'split', 'join'),
+          which: fc.nat(5),
+          at: fc.noBias(fc.nat(20_000)),
+          count: fc.constantFrom(1, 40, 700),
+        }),
+        { minLength: 4, maxLength: 8 }
+      ),
+      async (steps) => {
+        const { journal, db, distanceOf } = await importedCircles();
+        const before = await piecesOf(journal);
+        const first = { tool: 'split', which: 0, at: 9500, count: 1 };
+        const draft = [first, ...steps].reduce(apply, before);
+        const [loss] = await findTripLosses(db, before, draft);
+        const leftM = (await distanceOf()) - (loss?.lostM ?? 0);
+
+        await saveEdits(db, before, draft);
+        expect(linesOf(await piecesOf(journal))).toEqual(linesOf(draft));
+        await settleTrips(db);
+        await finishEdits(db);
+        expect(linesOf(await piecesOf(journal))).toEqual(linesOf(draft));
+        expect(Math.abs((await distanceOf()) - leftM)).toBeLessThan(2);
+        const { stored, rebuilt } = await storedAndRebuilt(db);
+        expect(stored).toEqual(rebuilt);
+        await db.close();
+      }
+    ),
+    { numRuns: 4 }
+  ));
+
+test('a long save that fails part of the way changes nothing, and can be tried again', async () => {
+  const { journal, db, distanceOf } = await importedCircles();
+  const before = await piecesOf(journal);
+  const [distanceM, cells] = [await distanceOf(), await db.read(readCells)];
+  const draft = apply(before, {
+    tool: 'delete',
+    which: 0,
+    at: 9500,
+    count: 700,
+  });
+  let writeCount = 0;
+  const failing = {
+    ...db,
+    write: (job) =>
+      ++writeCount === 3 ? Promise.reject(new Error('Full')) : db.write(job),
+  };
+  await expect(saveEdits(failing, before, draft)).rejects.toThrow('Full');
+  expect(linesOf(await piecesOf(journal))).toEqual(linesOf(before));
+  expect([await distanceOf(), await db.read(readCells)]).toEqual([
+    distanceM,
+    cells,
+  ]);
+
+  await saveEdits(db, before, draft);
+  expect(linesOf(await piecesOf(journal))).toEqual(linesOf(draft));
+});
+
+test('a lasso across every lap of a track is split ahead, and equals a rebuild', async () => {
+  const journal = await openJournal();
+  const { db } = journal;
+  await journal.recordTrip(CIRCLES.slice(0, 1500));
+  const before = await piecesOf(journal);
+  const isNorth = ({ lat }) => lat > offsetBy(HOME, 0, 15).lat;
+  const draft = deleteSelected(
+    before,
+    new Map(before.map((piece) => [piece, piece.points.filter(isNorth)]))
+  );
+  expect(draft.length).toBeGreaterThan(10);
+  await saveEdits(db, before, draft);
+  await finishEdits(db);
+  await settleTrips(db);
+  expect(idsOf(await piecesOf(journal))).toEqual(idsOf(draft));
+  expect(linesOf(await piecesOf(journal))).toEqual(linesOf(draft));
+  const { stored, rebuilt } = await storedAndRebuilt(db);
+  expect(stored).toEqual(rebuilt);
+});

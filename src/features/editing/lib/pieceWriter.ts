@@ -1,4 +1,7 @@
-import type { Point } from '@/entities/footprint/lib/footprint';
+import {
+  FOOTPRINTS_TOPIC,
+  type Point,
+} from '@/entities/footprint/lib/footprint';
 import {
   appendPoints,
   cutSegments,
@@ -10,7 +13,11 @@ import {
   breakSegment,
   joinSegments,
 } from '@/entities/footprint/lib/writing/segmentSplits';
-import { dropSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import { hideSegments } from '@/entities/footprint/lib/moving/tripDeletion';
+import {
+  dropLead,
+  forgetRejected,
+} from '@/entities/footprint/lib/writing/segmentUpkeep';
 import type { Transaction } from '@/shared/db/database';
 
 import type { Piece } from './editWriter';
@@ -25,7 +32,8 @@ interface Stored {
   keptCount: number;
 }
 
-function countShared(
+/** How many of the stored points come one after another in `points`, from an index on. */
+export function countShared(
   stored: readonly Point[],
   points: readonly Point[],
   at: number
@@ -51,7 +59,7 @@ async function breakAt(
 /** The segments whose first points, one after another, start the piece and need not be inserted again. */
 async function keepInPlace(
   tx: Transaction,
-  stored: Stored[],
+  stored: Map<Point, Stored>,
   { points }: Piece
 ): Promise<Stored[]> {
   const isLong = points.length >= LONG_POINTS;
@@ -60,12 +68,16 @@ async function keepInPlace(
     const point = points[at];
     // Points follow each other by id.
     if (at > 0 && (!isLong || point.id < points[at - 1].id)) break;
-    let segment = stored.find((one) =>
-      isLong ? one.points.includes(point) : one.points[0] === point
-    );
+    let segment = stored.get(point);
+    if (!segment && isLong) {
+      const holder = [...stored.values()].find((one) =>
+        one.points.includes(point)
+      );
+      segment =
+        holder && (await breakAt(tx, holder, holder.points.indexOf(point)));
+    }
     if (!segment) break;
-    const index = segment.points.indexOf(point);
-    if (index > 0) stored.push((segment = await breakAt(tx, segment, index)));
+    stored.set(point, segment);
     segment.keptCount = countShared(segment.points, points, at);
     kept.push(segment);
     at += segment.keptCount;
@@ -73,27 +85,50 @@ async function keepInPlace(
   return kept;
 }
 
-/** Removes all that is not kept. Long runs go in short steps, after the commit. */
+const countLost = ({ points, keptCount }: Stored): number =>
+  points.length - keptCount;
+
+/** Removes all that is not kept: a few points at once, and the rest in short steps after the commit. */
 async function removeTheRest(tx: Transaction, stored: Stored[]): Promise<void> {
   const cuts: Cut[] = [];
   const droppedIds: number[] = [];
+  const isLong =
+    stored.reduce((sum, one) => sum + countLost(one), 0) >= LONG_POINTS;
   for (const segment of stored) {
-    const { points, keptCount } = segment;
-    if (points.length - keptCount >= LONG_POINTS) {
-      const rest =
-        keptCount > 0 ? await breakAt(tx, segment, keptCount) : segment;
-      droppedIds.push(rest.id);
-      if (rest === segment) continue;
+    const { id, points, keptCount } = segment;
+    const lostCount = countLost(segment);
+    if (lostCount === 0) continue;
+    if (isLong && keptCount === 0) droppedIds.push(id);
+    else if (lostCount >= LONG_POINTS)
+      droppedIds.push((await breakAt(tx, segment, keptCount)).id);
+    else {
+      const fromPointId = (points[keptCount - 1]?.id ?? -1) + 1;
+      cuts.push({ segmentId: id, fromPointId, rejectedFromId: 0 });
     }
-    cuts.push({
-      segmentId: segment.id,
-      fromPointId: (points[keptCount - 1]?.id ?? -1) + 1,
-      // Rejected fixes would keep, unseen, the places that the user has just deleted.
-      rejectedFromId: 0,
-    });
   }
+  // They would keep, unseen, the places that the user has just deleted.
+  await forgetRejected(
+    tx,
+    stored.filter(({ keptCount }) => keptCount > 0).map(({ id }) => id)
+  );
   await cutSegments(tx, cuts);
-  if (droppedIds.length > 0) await dropSegments(tx, droppedIds);
+  if (droppedIds.length > 0) await hideSegments(tx, droppedIds);
+}
+
+/** Ends the lines between parts of one split segment that both stay, which would otherwise grow together again. */
+async function partKept(
+  tx: Transaction,
+  removed: readonly Piece[],
+  stored: ReadonlyMap<Point, Stored>
+): Promise<void> {
+  const partOf = ({ points }: Piece) => stored.get(points[0])!;
+  const kept = removed.filter((piece) => partOf(piece).keptCount > 0);
+  const byLastId = new Map(kept.map((one) => [one.points.at(-1)!.id, one]));
+  for (const later of kept) {
+    const earlier = byLastId.get(later.origin.leadPointId!);
+    if (earlier?.origin.tripId === later.origin.tripId)
+      await dropLead(tx, partOf(later).id);
+  }
 }
 
 /** Stores pieces in place of others. Work follows the change: long runs of points stay where they are. */
@@ -102,32 +137,37 @@ export async function replacePieces(
   removed: readonly Piece[],
   added: readonly Piece[]
 ): Promise<void> {
-  const stored = removed.map(({ origin, points }): Stored => ({
-    id: origin.id,
-    points,
-    keptCount: 0,
-  }));
+  const stored = new Map<Point, Stored>(
+    removed.map(({ origin: { id }, points }) => [
+      points[0],
+      { id, points, keptCount: 0 },
+    ])
+  );
   await markEdited(
     tx,
-    stored.map(({ id }) => id)
+    removed.map(({ origin }) => origin.id)
   );
   const keptByPiece: Stored[][] = [];
   for (const piece of added)
     keptByPiece.push(await keepInPlace(tx, stored, piece));
-  await removeTheRest(tx, stored);
+  await removeTheRest(tx, [...stored.values()]);
+  await partKept(tx, removed, stored);
 
   const additions: Addition[] = [];
   for (const [at, { origin, points }] of added.entries()) {
-    const [first, ...others] = keptByPiece[at];
-    for (const { id } of others) await joinSegments(tx, first.id, id);
-    const keptCount = keptByPiece[at].reduce(
-      (sum, one) => sum + one.keptCount,
-      0
-    );
+    let segmentId: number | undefined;
+    let keptCount = 0;
+    for (const part of keptByPiece[at]) {
+      segmentId = segmentId
+        ? await joinSegments(tx, segmentId, part.id)
+        : part.id;
+      keptCount += part.keptCount;
+    }
     additions.push({
-      segment: first?.id ?? { ...origin, edited: 1 },
+      segment: segmentId ?? { ...origin, edited: 1 },
       points: points.slice(keptCount),
     });
   }
   await appendPoints(tx, additions);
+  tx.changed(FOOTPRINTS_TOPIC);
 }

@@ -6,7 +6,7 @@ import type { Formats } from '@/shared/format/measures';
 import { tell } from '@/shared/ui/dialog';
 import { explainError, useAction, type Work } from '@/shared/ui/useAction';
 
-import { finishEdits, saveDraft, type Piece } from '../lib/editWriter';
+import { finishEdits, saveEdits, type Piece } from '../lib/editWriter';
 import { findTripLosses } from '../lib/tripLosses';
 import { confirmLosses } from './confirmLosses';
 
@@ -31,7 +31,7 @@ export function useSave(
   async function save(): Promise<boolean> {
     const losses = await findTripLosses(db, before, after);
     if (!(await confirmLosses(losses, formats))) return false;
-    await db.write((tx) => saveDraft(tx, before, after));
+    await saveEdits(db, before, after);
     await finishSummaries(db).catch(tellUnfinished);
     onSaved();
     finishEdits(db).catch(tellUnfinished);

@@ -37,6 +37,8 @@ async function moveStep(tx: Transaction, trip: Trip): Promise<boolean> {
   for (const claim of await readClaims(tx, trip, span)) {
     const times = claimedTimes(claim, span, pauses);
     const belongsAt = (ts: number) => times.some((time) => holds(time, ts));
+    const isSamePart = (ts: number, otherTs: number) =>
+      belongsAt(ts) === belongsAt(otherTs);
     for (const edgeTs of times.flatMap(({ fromTs, toTs }) => [
       fromTs,
       toTs + 1,
@@ -44,9 +46,9 @@ async function moveStep(tx: Transaction, trip: Trip): Promise<boolean> {
       if (edgeTs <= claim.startTs || edgeTs > claim.endTs) continue;
       const { before, after } = await findCrossing(tx, claim.id, edgeTs);
       // A stand is stored as few points, so a whole span can lie between two.
-      if (belongsAt(before.ts) === belongsAt(after.ts)) continue;
+      if (isSamePart(before.ts, after.ts)) continue;
       await closeStretchesForEdit(tx, [claim]);
-      await splitStep(tx, claim.id, after.id, belongsAt);
+      await splitStep(tx, claim.id, after.id, isSamePart);
       return true;
     }
     const belongs = belongsAt(claim.startTs);

@@ -1,7 +1,7 @@
 import type { SqlReader } from '@/shared/db/sql';
 import type { LatLon } from '@/shared/geo/sphere';
 
-import type { Point, Segment } from '../footprint';
+import { endPointId, type Point, type Segment } from '../footprint';
 
 /** From one time up to, and without, another. */
 export interface Period {
@@ -49,23 +49,44 @@ export async function readNearestTs(
   return found.ts;
 }
 
-export function readDaySegments(
-  reader: SqlReader,
+/** Runs one short read of many. */
+export type ReadPage = <Row>(
+  job: (reader: SqlReader) => Promise<Row[]>
+) => Promise<Row[]>;
+
+/** In the order of their ids. */
+export async function readDaySegments(
+  read: ReadPage,
   { fromTs, toTs }: Period
 ): Promise<DaySegment[]> {
   const day = [fromTs, toTs];
-  return reader.all(
-    `SELECT *,
-       EXISTS (SELECT 1 FROM trips WHERE id = segments.tripId AND state <> 'finished')
-       OR EXISTS (SELECT 1 FROM import_batches WHERE importId = segments.importId)
-       OR EXISTS (SELECT 1 FROM imports WHERE id = segments.importId AND state = 'dropped') AS locked
-     FROM segments WHERE ${HAS_POINTS} AND id IN (
-       SELECT id FROM segments WHERE startTs >= ? AND startTs < ?
+  const found = await read((reader) =>
+    reader.all<{ id: number }>(
+      `SELECT id FROM segments WHERE startTs >= ? AND startTs < ?
        UNION SELECT id FROM segments WHERE endTs >= ? AND endTs < ?
-       UNION SELECT s.id FROM ${LONG_SEGMENTS} AND endTs >= ? AND startTs < ? AND p.ts >= ? AND p.ts < ?)
-     ORDER BY id`,
-    [...day, ...day, ...day, ...day]
+       UNION SELECT s.id FROM ${LONG_SEGMENTS} AND endTs >= ? AND startTs < ? AND p.ts >= ? AND p.ts < ?
+       ORDER BY 1`,
+      [...day, ...day, ...day, ...day]
+    )
   );
+  const segments: DaySegment[] = [];
+  for (let start = 0; start < found.length; start += SEGMENTS_PER_PAGE) {
+    const ids = found
+      .slice(start, start + SEGMENTS_PER_PAGE)
+      .map(({ id }) => id);
+    const page = await read((reader) =>
+      reader.all<DaySegment>(
+        `SELECT *,
+           EXISTS (SELECT 1 FROM trips WHERE id = segments.tripId AND state <> 'finished')
+           OR EXISTS (SELECT 1 FROM import_batches WHERE importId = segments.importId)
+           OR EXISTS (SELECT 1 FROM imports WHERE id = segments.importId AND state = 'dropped') AS locked
+         FROM segments WHERE id IN (SELECT value FROM json_each(?)) AND ${HAS_POINTS} ORDER BY id`,
+        [JSON.stringify(ids)]
+      )
+    );
+    segments.push(...page);
+  }
+  return segments;
 }
 
 /** A segment with the places of its first and last accepted points. */
@@ -76,13 +97,11 @@ export async function readTripLegs(
   reader: SqlReader,
   tripId: number
 ): Promise<Leg[]> {
-  const endId = (end: 'min' | 'max') =>
-    `(SELECT ${end}(id) FROM points WHERE segmentId = s.id AND accepted = 1)`;
   const rows = await reader.all<
     Segment & LatLon & Record<'lastLat' | 'lastLon', number>
   >(
     `SELECT s.*, a.lat, a.lon, z.lat AS lastLat, z.lon AS lastLon FROM segments s
-     CROSS JOIN points a ON a.id = ${endId('min')} CROSS JOIN points z ON z.id = ${endId('max')}
+     CROSS JOIN points a ON a.id = ${endPointId('min')} CROSS JOIN points z ON z.id = ${endPointId('max')}
      WHERE s.tripId = ? ORDER BY s.startTs, s.id`,
     [tripId]
   );
@@ -95,7 +114,7 @@ export async function readTripLegs(
 
 /** The accepted points of segments whose ids ascend. Each page is a read of its own. */
 export async function readPointsBySegment(
-  read: (job: (reader: SqlReader) => Promise<Point[]>) => Promise<Point[]>,
+  read: ReadPage,
   segmentIds: number[]
 ): Promise<Map<number, Point[]>> {
   const found = new Map<number, Point[]>();
@@ -105,7 +124,7 @@ export async function readPointsBySegment(
     do {
       const { segmentId = 0, id = 0 } = page.at(-1) ?? {};
       page = await read((reader) =>
-        reader.all(
+        reader.all<Point>(
           `SELECT p.* FROM segments s CROSS JOIN points p ON p.segmentId = s.id AND p.accepted = 1
            WHERE s.id IN (SELECT value FROM json_each(?) WHERE value >= ?) AND p.id > iif(s.id = ?, ?, 0)
            ORDER BY s.id, p.id LIMIT ${POINTS_PER_PAGE}`,

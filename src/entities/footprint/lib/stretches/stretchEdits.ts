@@ -75,7 +75,7 @@ async function readNewestTs(
   return ts ?? fromTs - 1;
 }
 
-type Timed = Pick<Segment, 'stretchId' | 'startTs' | 'endTs'>;
+type Timed = Pick<Segment, 'importId' | 'stretchId' | 'startTs' | 'endTs'>;
 
 /**
  * Distance runs between neighbouring segments of one stretch. A join can span two, so this gives
@@ -91,9 +91,9 @@ export async function labelByPauses(
     [tripId]
   );
   const byId = new Map(stretches.map((stretch) => [stretch.id, stretch]));
-  // Its own comes first, since those of an imported trip can touch or overlap.
-  function stretchAt({ stretchId }: Timed, ts: number): number {
-    const own = byId.get(stretchId!);
+  // An import's stretches are its file's segments, whose times can touch or overlap.
+  function stretchAt({ importId, stretchId }: Timed, ts: number): number {
+    const own = importId !== null && byId.get(stretchId!);
     return own && own.fromTs <= ts && ts <= own.toTs
       ? own.id
       : stretches.find(({ toTs }) => ts <= toTs)!.id;

@@ -124,13 +124,13 @@ async function moveBorder(
 
 /**
  * One short step in splitting a segment before an accepted point other than its first. The
- * shorter side moves, to the part that an earlier step began unless `sideOf` tells their times apart.
+ * shorter side moves, to the part that an earlier step began if `isSamePart` holds for their facing times.
  */
 export async function splitStep(
   tx: Transaction,
   segmentId: number,
   atId: number,
-  sideOf: (ts: number) => unknown
+  isSamePart: (ts: number, otherTs: number) => boolean
 ): Promise<void> {
   const segment = await readExtent(tx, segmentId);
   const { firstId, lastId } = segment;
@@ -145,8 +145,8 @@ export async function splitStep(
   const isBegun =
     next &&
     (movesHead
-      ? sideOf(next.endTs) === sideOf(segment.startTs)
-      : sideOf(next.startTs) === sideOf(segment.endTs));
+      ? isSamePart(next.endTs, segment.startTs)
+      : isSamePart(next.startTs, segment.endTs));
   const other = isBegun ? next : await insertSegmentLike(tx, segment);
   await (movesHead
     ? moveBorder(
@@ -179,20 +179,24 @@ export async function breakSegment(
   return { earlierId: earlier.id, laterId: later.id };
 }
 
-/** Adds a line and a segment's points to the end of another of the same trip or none, whose ids are all lower. */
+/** Makes one segment, with a line between, of two of the same trip or none whose ids follow each other. It gives its id. */
 export async function joinSegments(
   tx: Transaction,
   earlierId: number,
   laterId: number
-): Promise<void> {
+): Promise<number> {
   await dropLead(tx, laterId);
   const earlier = await readExtent(tx, earlierId);
   const later = await readExtent(tx, laterId);
-  await moveBorder(tx, earlier, later, LAST_ID);
-  const points = await readPath(tx, earlierId, earlier.lastId, later.firstId);
-  await extendFog(tx, [
-    { segmentId: earlierId, tripId: earlier.tripId, points },
-  ]);
+  const movesEarlier =
+    earlier.stretchId === later.stretchId &&
+    earlier.homeStretchId === later.homeStretchId &&
+    earlier.lastId - earlier.firstId < later.lastId - later.firstId;
+  await moveBorder(tx, earlier, later, movesEarlier ? 0 : LAST_ID);
+  const segmentId = movesEarlier ? laterId : earlierId;
+  const points = await readPath(tx, segmentId, earlier.lastId, later.firstId);
+  await extendFog(tx, [{ segmentId, tripId: earlier.tripId, points }]);
+  return segmentId;
 }
 
 /** One short step in making split segments whole where their parts have one owner again. It says whether any were left. */

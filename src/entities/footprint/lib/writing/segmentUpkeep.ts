@@ -40,6 +40,17 @@ export async function retimeSegments(
     );
 }
 
+/** Removes these segments' rejected points. Nothing derives from them. */
+export async function forgetRejected(
+  tx: Transaction,
+  segmentIds: readonly number[]
+): Promise<void> {
+  await tx.run(
+    'DELETE FROM points WHERE segmentId IN (SELECT value FROM json_each(?)) AND accepted = 0',
+    [JSON.stringify(segmentIds)]
+  );
+}
+
 /** Makes a segment's stamps around a point id match its points, and gives the old ones. */
 export async function restampAround(
   tx: Transaction,
