@@ -22,6 +22,7 @@ import {
 } from '../support/journey';
 import { loadHistory } from './loadHistory';
 import { test } from './onDisk';
+import { createStopwatch } from './stopwatch';
 
 const spiral = Array.from({ length: 20_000 }, (_, step) => ({
   ...offsetBy(
@@ -37,15 +38,7 @@ for (const history of ['day', 'decade']) {
     test.setTimeout(1_200_000);
     await loadHistory(page, history);
     await onboard(page, 'Not now');
-    const figures = { history };
-    async function time(name, act, result) {
-      await page.waitForTimeout(1500);
-      const startMs = performance.now();
-      await act();
-      await result.first().waitFor({ timeout: 300_000 });
-      figures[name] = Math.round(performance.now() - startMs);
-    }
-    const tapping = (name) => () => button(page, name).first().click();
+    const { figures, time, tapping } = createStopwatch(page);
 
     await time(
       'footprintsMs',
@@ -134,6 +127,6 @@ for (const history of ['day', 'decade']) {
       () => choose(page, 'Finish trip'),
       page.getByLabel('Trip title')
     );
-    console.log(JSON.stringify(figures));
+    console.log(JSON.stringify({ history, ...figures }));
   });
 }

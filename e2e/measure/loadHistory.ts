@@ -11,6 +11,10 @@ export async function loadHistory(page: Page, history: string): Promise<void> {
     ['tools/run.mjs', 'tools/bench/history/locate.ts', history],
     { encoding: 'utf8' }
   ).trim();
+  await loadDatabase(page, path);
+}
+
+export async function loadDatabase(page: Page, path: string): Promise<void> {
   await page.goto('/');
   await button(page, 'Continue').waitFor();
   // A page of the same origin that does not hold the database open.
