@@ -77,6 +77,7 @@ export async function renderTripScreens(
       </RecordingContext>
     </ClockContext>
   );
+  return service;
 }
 
 /** It waits for buttons that ignore the second tap of a double tap. */

@@ -52,7 +52,7 @@ export const TripListCard = memo(function TripListCard({
             {places ?? '\u00a0'}
           </Text>
         )}
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 gap-y-1">
           <Text size="label" tone="faint">
             {text.dates}
           </Text>
