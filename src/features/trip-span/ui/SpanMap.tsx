@@ -3,6 +3,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
 } from 'react';
 
@@ -30,7 +31,7 @@ interface Props {
   coveredPx: Partial<EdgesPx>;
 }
 
-/** The chosen part of the route, over a ghost of all that could be chosen. It follows the choice until the user moves it. */
+/** The chosen part of the route, over a ghost of all that could be chosen. It follows a change until the user moves the map. */
 export function SpanMap({ survey, span, coveredPx }: Props): ReactElement {
   const drawnSpan = useDeferredValue(span);
   const chosen = useMemo(
@@ -45,25 +46,27 @@ export function SpanMap({ survey, span, coveredPx }: Props): ReactElement {
     [survey]
   );
   const map = useRef<MapHandle>(null);
-  const movedIn = useRef<Survey>(null);
+  const isMovedByUser = useRef(false);
+  const [firstSpan] = useState(span);
+  const isFirstSpan =
+    drawnSpan.fromTs === firstSpan.fromTs && drawnSpan.toTs === firstSpan.toTs;
   useEffect(() => {
     const timer = setTimeout(() => {
-      const around = boundsOf(chosen);
-      if (around && movedIn.current !== survey)
+      const around = isFirstSpan ? bounds : boundsOf(chosen);
+      if (around && !isMovedByUser.current)
         map.current?.moveTo({ bounds: around });
     }, REST_MS);
     return () => clearTimeout(timer);
-  }, [survey, chosen]);
+  }, [bounds, chosen, isFirstSpan]);
   const cover = <RouteCover pieces={chosen} />;
   if (!bounds) return cover;
   return (
     <MapView
-      key={`${survey.range.fromTs} ${survey.range.toTs}`}
       ref={map}
       label="Route map"
       initialCamera={{ bounds }}
       coveredPx={coveredPx}
-      onUserMove={() => (movedIn.current = survey)}
+      onUserMove={() => (isMovedByUser.current = true)}
       fallback={cover}
     >
       <FogLayer thin />

@@ -158,20 +158,26 @@ const Bar = memo(function Bar({
   color: string;
 }): ReactElement {
   const middlePx = spacingPx.touch / 2;
-  const lineOf = (kind: TimelinePart['kind']) =>
+  const lineOf = (kind: TimelinePart['kind'], capPx = 0) =>
     parts
       .filter((part) => part.kind === kind)
       .map(({ fromTs, toTs }) => {
         const fromPx = scale.shareOf(fromTs) * widthPx;
-        const toPx = Math.max(scale.shareOf(toTs) * widthPx, fromPx + 1);
-        return `M${fromPx} ${middlePx}H${toPx}`;
+        const lengthPx = scale.shareOf(toTs) * widthPx - fromPx;
+        const insetPx = Math.min(capPx, lengthPx / 2);
+        return `M${fromPx + insetPx} ${middlePx}h${Math.max(lengthPx - 2 * insetPx, 0.1)}`;
       })
       .join('');
   return (
     <Svg width={widthPx} height={spacingPx.touch}>
       <Path d={`M0 ${middlePx}H${widthPx}`} stroke={colors['line-firm']} />
       <Path d={lineOf('stop')} stroke={color} strokeWidth={STAND_PX} />
-      <Path d={lineOf('leg')} stroke={color} strokeWidth={LEG_PX} />
+      <Path
+        d={lineOf('leg', LEG_PX / 2)}
+        strokeLinecap="round"
+        stroke={color}
+        strokeWidth={LEG_PX}
+      />
     </Svg>
   );
 });

@@ -72,7 +72,12 @@ export function SpanScreen({
       lead={<BackButton />}
       mapNotice={<BaseMapNotice />}
       renderMap={(coveredPx) => (
-        <SpanMap survey={survey} span={span} coveredPx={coveredPx} />
+        <SpanMap
+          key={`${survey.range.fromTs} ${survey.range.toTs}`}
+          survey={survey}
+          span={span}
+          coveredPx={coveredPx}
+        />
       )}
     >
       <View className="gap-1" pointerEvents={save.busy ? 'none' : 'auto'}>
