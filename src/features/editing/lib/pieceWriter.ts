@@ -106,11 +106,10 @@ async function removeTheRest(tx: Transaction, stored: Stored[]): Promise<void> {
       cuts.push({ segmentId: id, fromPointId, rejectedFromId: 0 });
     }
   }
+  const keptIds = stored.filter((one) => one.keptCount > 0).map(({ id }) => id);
+  await markEdited(tx, keptIds);
   // They would keep, unseen, the places that the user has just deleted.
-  await forgetRejected(
-    tx,
-    stored.filter(({ keptCount }) => keptCount > 0).map(({ id }) => id)
-  );
+  await forgetRejected(tx, keptIds);
   await cutSegments(tx, cuts);
   if (droppedIds.length > 0) await hideSegments(tx, droppedIds);
 }
@@ -142,10 +141,6 @@ export async function replacePieces(
       points[0],
       { id, points, keptCount: 0 },
     ])
-  );
-  await markEdited(
-    tx,
-    removed.map(({ origin }) => origin.id)
   );
   const keptByPiece: Stored[][] = [];
   for (const piece of added)
