@@ -1,4 +1,4 @@
-import type { Point } from '@/entities/footprint/lib/footprint';
+import { endPointId, type Point } from '@/entities/footprint/lib/footprint';
 import type { SqlReader } from '@/shared/db/sql';
 
 import type { Piece } from './editWriter';
@@ -14,19 +14,19 @@ export class StaleEditError extends Error {
 
 const ACCEPTED = 'FROM points WHERE segmentId = ? AND accepted = 1';
 
-/** The pieces whose segments no longer hold just their points. One query, as there may be thousands. */
+/** The pieces whose segments have changed, which they do only at their ends. One query, as there may be thousands. */
 async function findChanged(
   reader: SqlReader,
   pieces: readonly Piece[]
 ): Promise<Set<Piece>> {
   const read = pieces.map(({ origin, points }) => [
     origin.id,
-    points.length,
+    points[0].id,
     points[points.length - 1].id,
   ]);
   const rows = await reader.all<{ key: number }>(
-    `SELECT key FROM json_each(?) WHERE value ->> 0 IN dropped_segments OR (value ->> 1, value ->> 2) IS NOT
-     (SELECT count(*), max(id) FROM points WHERE segmentId = value ->> 0 AND accepted = 1)`,
+    `SELECT key FROM json_each(?) LEFT JOIN segments s ON s.id = value ->> 0
+     WHERE s.id IN dropped_segments OR value ->> 1 IS NOT ${endPointId('min')} OR value ->> 2 IS NOT ${endPointId('max')}`,
     [JSON.stringify(read)]
   );
   return new Set(rows.map(({ key }) => pieces[key]));
