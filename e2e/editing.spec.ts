@@ -121,6 +121,7 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   await expect(
     shown(page, /^“Tuesday.*” loses 32\d m, which leaves 2[34]\d m/)
   ).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await reviewScreen(page, 'edit-shorten');
   await choose(page, 'Keep editing');
   await button(page, 'Save').click();
@@ -260,6 +261,7 @@ test('Join draws and adds the line between the chosen ends, by lasso or by two t
   await expect(
     shown(page, 'Join with a straight line of 200 m?')
   ).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await reviewScreen(page, 'edit-join');
   await choose(page, 'Cancel');
 

@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 
-import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
-import { makeTrip } from '@/entities/footprint/lib/moving/tripSpan';
 import { haversineM, offsetBy } from '@/shared/geo/sphere';
 import { START_TS, unrulyFixes, walkEast } from '@tools/support/fixes';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
+import { make } from '@tools/support/tripSpans';
 
 import { readDay } from './days';
 import { deleteSelected } from './edits';
@@ -64,17 +63,7 @@ test.each([
 test('making a trip of always-on loses no fix either', async () => {
   const walk = walkEast(0, 100);
   const journal = await alwaysOn(walk);
-  const span = { fromTs: walk[10].ts, toTs: walk[60].ts };
-  await journal.db.write((tx) =>
-    makeTrip(tx, {
-      origin: 'made',
-      title: null,
-      stretches: [span],
-      startUtcOffsetMin: 0,
-      endUtcOffsetMin: 0,
-    })
-  );
-  await settleTrips(journal.db);
+  await make(journal.db, { fromTs: walk[10].ts, toTs: walk[60].ts });
   await switchOff(journal);
   expect((await linesOf(journal)).flat()).toEqual(
     (await uneditedLines(walk)).flat()
