@@ -133,7 +133,7 @@ test('check 8: deleting a stray loop brings back its fog and corrects the trip',
   await reviewScreen(page, 'edit-saved');
   await button(page, 'Back').click();
   await openTab(page, 'Trips');
-  await expect(shown(page, /^2[34]\d m/)).toBeVisible();
+  await expect(shown(page, /^2[34]\d m · /)).toBeVisible();
 
   await page.evaluate(() => {
     const distances = (window['distances'] = new Set());

@@ -40,13 +40,14 @@ export function changedPieces(
 export async function saveEdits(
   db: Database,
   before: readonly Piece[],
-  after: readonly Piece[]
+  after: readonly Piece[],
+  onProgress?: (share: number) => void
 ): Promise<void> {
   const { removed, added } = changedPieces(before, after);
   const pace = createPace();
   const borders = await findBorders(removed, added, pace);
   try {
-    await splitAhead(db, borders, pace);
+    await splitAhead(db, borders, pace, onProgress);
     await pace();
     await db.write(async (tx) =>
       saveDraft(tx, await readParts(tx, before, borders), after)

@@ -201,8 +201,10 @@ test('a lasso across every lap of a track is split ahead, and equals a rebuild',
     before,
     new Map(before.map((piece) => [piece, piece.points.filter(isNorth)]))
   );
-  expect(draft.length).toBeGreaterThan(10);
-  await saveEdits(db, before, draft);
+  const shares: number[] = [];
+  await saveEdits(db, before, draft, (share) => shares.push(share));
+  expect(shares.length).toBeGreaterThan(10);
+  expect(shares.at(-1)).toBeCloseTo(1, 1);
   await finishEdits(db);
   await settleTrips(db);
   expect(idsOf(await piecesOf(journal))).toEqual(idsOf(draft));

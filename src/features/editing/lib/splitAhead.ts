@@ -80,13 +80,17 @@ async function readHolders(
 export async function splitAhead(
   db: Database,
   borders: Borders,
-  pace: Pace
+  pace: Pace,
+  onProgress?: (share: number) => void
 ): Promise<void> {
+  const borderCount = [...borders.values()].flat().length;
+  let doneCount = 0;
   for (const [piece, indexes] of borders) {
     const { origin, points } = piece;
     // Bounded, since `settleTrips` may be making the parts whole meanwhile.
     const mostSteps = (points.at(-1)!.id - points[0].id) / POINT_IDS_PER_SHIFT;
     for (const index of indexes) {
+      onProgress?.(doneCount++ / borderCount);
       const sides = points.slice(index - 1, index + 1);
       const step = async (tx: Transaction, isBegun: boolean) => {
         const [earlier, later] = await readHolders(tx, piece, sides);

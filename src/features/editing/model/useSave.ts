@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { finishSummaries } from '@/entities/footprint/lib/summaries/tripSummaries';
 import { useDatabase } from '@/shared/db/DatabaseContext';
@@ -11,6 +11,8 @@ import { findTripLosses } from '../lib/tripLosses';
 import { confirmLosses } from './confirmLosses';
 
 export interface Save extends Work {
+  /** How far a long save has come. Null before there is anything to tell. */
+  percent: number | null;
   /** Waits for the save that is under way, and says whether it stored the edits. */
   outcome(): Promise<boolean>;
 }
@@ -26,12 +28,15 @@ export function useSave(
   onSaved: () => void
 ): Save {
   const db = useDatabase();
+  const [percent, setPercent] = useState<number | null>(null);
   const underWay = useRef(Promise.resolve(false));
 
   async function save(): Promise<boolean> {
     const losses = await findTripLosses(db, before, after);
     if (!(await confirmLosses(losses, formats))) return false;
-    await saveEdits(db, before, after);
+    await saveEdits(db, before, after, (share) =>
+      setPercent(Math.floor(100 * share) || null)
+    ).finally(() => setPercent(null));
     await finishSummaries(db).catch(tellUnfinished);
     onSaved();
     finishEdits(db).catch(tellUnfinished);
@@ -42,5 +47,9 @@ export function useSave(
     () => (underWay.current = save())
   );
   // The action tells of a failure.
-  return { ...work, outcome: () => underWay.current.catch(() => false) };
+  return {
+    ...work,
+    percent,
+    outcome: () => underWay.current.catch(() => false),
+  };
 }

@@ -138,7 +138,7 @@ export function DayEditor({ day, isLoading, onOpenDay }: Props): ReactElement {
                 />
               </View>
               <Button
-                label="Save"
+                label={save.percent === null ? 'Save' : `${save.percent}%`}
                 className="grow"
                 busy={isBusy}
                 disabled={!draft.isChanged}
