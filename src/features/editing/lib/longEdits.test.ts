@@ -212,3 +212,30 @@ test('a lasso across every lap of a track is split ahead, and equals a rebuild',
   const { stored, rebuilt } = await storedAndRebuilt(db);
   expect(stored).toEqual(rebuilt);
 });
+
+test.each([
+  [0, 0],
+  [0, -1],
+  [-1, 0],
+  [-1, -1],
+])(
+  'long untimed lines joined at their ends %i and %i are stored as drafted',
+  async (...ends) => {
+    const journal = await openJournal();
+    const { db } = journal;
+    const places = CIRCLES.map(({ lat, lon }) => ({ lat, lon }));
+    const gpx = gpxOf(places.slice(0, 600), places.slice(1000, 1700));
+    await importFiles(db, [fileOf(gpx)], START_TS);
+    const before = await piecesOf(journal);
+    const { pieces } = planJoin(
+      before,
+      new Map(before.map((piece, at) => [piece, [piece.points.at(ends[at])]]))
+    );
+    await saveEdits(db, before, pieces);
+    await finishEdits(db);
+    const latsOf = ({ points }) => points.map(({ lat }) => lat);
+    expect((await piecesOf(journal)).map(latsOf)).toEqual([latsOf(pieces[0])]);
+    const { stored, rebuilt } = await storedAndRebuilt(db);
+    expect(stored).toEqual(rebuilt);
+  }
+);
