@@ -28,6 +28,8 @@ const settingsSchema = z.object({
   lastBackupIsOwn: z.boolean().catch(true),
   /** The backup on this drive that this journal was last saved to, or restored from. */
   journalBackup: journalBackupSchema.nullable().catch(null),
+  /** The last one that this install made. No listing changes it, since a search can miss a new backup. */
+  confirmedBackupName: z.string().nullable().catch(null),
   /** When the reminder to back up was last put off. */
   backupPutOffAt: z.number().nullable().catch(null),
   /** Names the passphrase's key among the secrets. It is the key's salt, which is public. */

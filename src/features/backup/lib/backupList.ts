@@ -80,10 +80,10 @@ export async function pruneBackups(
   { db, drive, signal }: DriveWork,
   keptCount: number
 ): Promise<void> {
-  const { backupInstallId, lastBackupAt } = await db.read(readSettings);
+  const { backupInstallId, confirmedBackupName } = await db.read(readSettings);
   const others = findBackups(await drive.list(signal)).filter(
-    ({ installId, createdAt }) =>
-      installId === backupInstallId && createdAt !== lastBackupAt
+    ({ installId, name }) =>
+      installId === backupInstallId && name !== confirmedBackupName
   );
   const kept = others.filter(({ complete }) => complete).slice(0, keptCount);
   for (const backup of others)

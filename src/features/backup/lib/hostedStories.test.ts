@@ -92,6 +92,22 @@ describe.each(HOSTED_DRIVES)('on %s', (_, service, makeApi) => {
     expect(await next.originalHashes()).toEqual([sha256(PHOTOS[0])]);
   });
 
+  test.each([1, 2, 3, 4])(
+    'the only backup outlasts a sign-in %i searches after it, and backups that then fail',
+    async (searchCount) => {
+      await backUpAt(phone, 200);
+      for (let count = 0; count < searchCount; count++)
+        await phone.service.listBackups();
+      await phone.service.connect(hosted.choice, jest.fn());
+      spoil('full', isUpload);
+      for (const seconds of [301, 302])
+        await expect(backUpAt(phone, seconds)).rejects.toThrow('full');
+      const next = await reinstall();
+      await restoreNewest(next);
+      expect(await next.originalHashes()).toEqual([sha256(PHOTOS[0])]);
+    }
+  );
+
   test('a backup outlasts twenty seconds offline in its middle', async () => {
     const { pausesMs } = hosted.server;
     const waitedMs = () => pausesMs.reduce((sum, ms) => sum + ms, 0);

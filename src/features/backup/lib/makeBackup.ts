@@ -104,6 +104,7 @@ export async function makeBackup(
     changeSettings(tx, {
       lastBackupAt: createdAt,
       lastBackupIsOwn: true,
+      confirmedBackupName: name,
       journalBackup: {
         name,
         madeBy,

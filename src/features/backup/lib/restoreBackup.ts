@@ -150,13 +150,14 @@ function swap(
 ): Promise<void> {
   return job.db.maintain(async (live) => {
     await refuseOpenTrip(live);
-    const { onboarding, backupProvider, backupInstallId } =
+    const { onboarding, backupProvider, backupInstallId, confirmedBackupName } =
       await readSettings(live);
     await next.write(async (tx) => {
       await changeSettings(tx, {
         onboarding,
         backupProvider,
         backupInstallId,
+        confirmedBackupName,
         ...backupSettings,
       });
       for (const table of job.deviceTables) {
