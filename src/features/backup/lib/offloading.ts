@@ -89,8 +89,8 @@ export async function uploadOriginals(job: DriveWork): Promise<void> {
   }
 }
 
-/** Its owner may have cleared the drive since. */
-async function isJournalBackupThere(job: DriveWork): Promise<boolean> {
+/** Its owner may have cleared the drive since, or the phone that made it replaced it. One that has gone is forgotten. */
+export async function isJournalBackupThere(job: DriveWork): Promise<boolean> {
   const { journalBackup } = await job.db.read(readSettings);
   if (journalBackup && (await isListed(job, journalBackup.name))) return true;
   await job.db.write((tx) => changeSettings(tx, { journalBackup: null }));

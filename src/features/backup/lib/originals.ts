@@ -35,16 +35,20 @@ function readOffloaded(reader: SqlReader): Promise<Uploaded[]> {
   return reader.all('SELECT * FROM media_items WHERE offloaded');
 }
 
+export async function hasOffloadedOriginals(
+  reader: SqlReader
+): Promise<boolean> {
+  const sql = 'SELECT 1 FROM media_items WHERE offloaded LIMIT 1';
+  return (await firstRow(reader, sql)) !== null;
+}
+
 /** Off the phone, with no backup on this drive known to name them: after a change of drive, or as release 0.1 left them. */
 export async function hasStrandedOriginals(
   reader: SqlReader
 ): Promise<boolean> {
   return (
     (await readSettings(reader)).journalBackup === null &&
-    (await firstRow(
-      reader,
-      'SELECT 1 FROM media_items WHERE offloaded LIMIT 1'
-    )) !== null
+    (await hasOffloadedOriginals(reader))
   );
 }
 

@@ -146,6 +146,22 @@ test('originals that release 0.1 moved with no backup get one, even with the sav
   expect(await restoredHashes()).toEqual([sha256(PHOTO)]);
 });
 
+test('it looks once a day for the backup that names what has left, and makes another if that has gone', async () => {
+  await saver.run();
+  await saver.turn(false);
+  const names = await backupNames();
+  phone.journal.clock.ts += DAY_MS;
+  await saver.run();
+  expect(await backupNames()).toEqual(names);
+
+  clearDrive('backup-');
+  await saver.run();
+  expect(await backupNames()).toEqual([]);
+  phone.journal.clock.ts += DAY_MS;
+  await saver.run();
+  expect(await restoredHashes()).toEqual([sha256(PHOTO)]);
+});
+
 test('whatever happens and wherever the connection drops, the newest backup gives back each original that left', async () => {
   let photoCount = 0;
   const moves = {

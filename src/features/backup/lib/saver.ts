@@ -6,11 +6,12 @@ import { makeBackup } from './makeBackup';
 import {
   findMovable,
   findNamed,
+  isJournalBackupThere,
   releaseAllOriginals,
   releaseOriginals,
   uploadOriginals,
 } from './offloading';
-import { hasStrandedOriginals } from './originals';
+import { hasOffloadedOriginals } from './originals';
 import { stepOf, type BackupParts, type DriveWork } from './parts';
 
 /** Each round needs a whole backup, which is too much for every photo. */
@@ -43,19 +44,28 @@ type Step = (job: DriveWork) => Promise<unknown>;
 
 const backUpUnasked: Step = (job) => makeBackup(job, 'saver');
 
-async function dueSteps(parts: BackupParts, isAsked: boolean): Promise<Step[]> {
+const isWithinRound = ({ clock }: BackupParts, ts: number | null) =>
+  ts !== null && Math.abs(clock.now() - ts) < BETWEEN_ROUNDS_MS;
+
+/** `lookSteps` look for the backup that names the originals which have left. */
+async function dueSteps(
+  parts: BackupParts,
+  isAsked: boolean,
+  lookSteps: Step[]
+): Promise<Step[]> {
   const { storageSaverOn, backupKeyId, journalBackup, lastBackupAt } =
     await parts.db.read(readSettings);
   if (backupKeyId === null) return [];
   if (storageSaverOn) {
     if ((await findNamed(parts)).length > 0) return [releaseOriginals];
     const isResting =
-      journalBackup?.madeBy === 'saver' &&
-      Math.abs(parts.clock.now() - (lastBackupAt ?? 0)) < BETWEEN_ROUNDS_MS;
+      journalBackup?.madeBy === 'saver' && isWithinRound(parts, lastBackupAt);
     if ((isAsked || !isResting) && (await findMovable(parts)).length > 0)
       return [uploadOriginals, backUpUnasked, releaseAllOriginals];
   }
-  return (await parts.db.read(hasStrandedOriginals)) ? [backUpUnasked] : [];
+  if (!(await parts.db.read(hasOffloadedOriginals))) return [];
+  if (journalBackup === null) return [backUpUnasked];
+  return isWithinRound(parts, lastBackupAt) ? [] : lookSteps;
 }
 
 export function createSaver(parts: BackupParts, host: SaverHost): Saver {
@@ -63,17 +73,31 @@ export function createSaver(parts: BackupParts, host: SaverHost): Saver {
   let running: Promise<void> | null = null;
   let isAsked = false;
   let mayBeDue = false;
+  let lookedAt: number | null = null;
 
   const setStop = (next: SaverStop | null) => host.onStop((stop = next));
+
+  function lookForBackup(job: DriveWork): Promise<unknown> {
+    // Before the answer, so that a drive which refuses is not asked at every change.
+    lookedAt = parts.clock.now();
+    return isJournalBackupThere(job);
+  }
+
+  const stepsDue = () =>
+    dueSteps(
+      parts,
+      isAsked,
+      isWithinRound(parts, lookedAt) ? [] : [lookForBackup]
+    );
 
   /** Goes round until nothing is due, unless it fails or is cancelled. */
   async function work(): Promise<void> {
     while (mayBeDue && stop?.by !== 'user') {
       mayBeDue = false;
-      if ((await dueSteps(parts, isAsked)).length > 0) {
+      if ((await stepsDue()).length > 0) {
         const isDone = await host.runJob(async (job) => {
           // The jobs ahead of this one may have changed what is due.
-          const steps = await dueSteps(parts, isAsked);
+          const steps = await stepsDue();
           for (const [index, step] of steps.entries())
             await step(stepOf(job, index, steps.length));
         });
