@@ -13,7 +13,7 @@ import { test } from './onDisk';
 import { createStopwatch } from './stopwatch';
 
 /** A `fog-map.db` that an earlier release wrote. */
-const { RELEASED_DATABASE } = process.env;
+const RELEASED_DATABASE = process.env.RELEASED_DATABASE;
 
 const OPENINGS = {
   ...Object.fromEntries(
