@@ -1,6 +1,6 @@
 import type { Point } from '@/entities/footprint/lib/footprint';
 import type { DaySegment } from '@/entities/footprint/lib/reading/dayReader';
-import type { Piece } from '@/features/editing/lib/editWriter';
+import type { DraftPiece } from '@/features/editing/lib/editWriter';
 import type { Selection } from '@/features/editing/lib/selection';
 import { offsetBy, type LatLon } from '@/shared/geo/sphere';
 
@@ -12,7 +12,7 @@ let lastId = 0;
 export function pieceOf(
   places: readonly (LatLon & { ts?: number })[],
   origin: Partial<DaySegment> = {}
-): Piece {
+): DraftPiece {
   const segmentId = ++lastId;
   const points = places.map((place): Point => ({
     ts: START_TS,
@@ -52,7 +52,7 @@ export const loopAround = (fromM: number, toM: number, from = HOME): LatLon[] =>
   ].map(([eastM, northM]) => offsetBy(from, eastM, northM));
 
 /** The last point of one piece and the first of another. */
-export const gapBetween = (earlier: Piece, later: Piece): Selection =>
+export const gapBetween = (earlier: DraftPiece, later: DraftPiece): Selection =>
   new Map([
     [earlier, earlier.points.slice(-1)],
     [later, later.points.slice(0, 1)],

@@ -8,13 +8,14 @@ import {
 import type { FogPart } from '@/entities/fog/lib/drawing/fogShape';
 import { createFogView } from '@/entities/fog/lib/drawing/fogView';
 import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
-import { cellAt, tileKeyOfCell } from '@/entities/fog/lib/grid';
+import { cellAt } from '@/entities/fog/lib/grid';
 import { noise } from '@/entities/fog/lib/drawing/noise';
 import type { Database } from '@/shared/db/database';
 import type { LatLon } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
 import { viewportOf } from '@/shared/map/projection';
 
+import { tileKeyOfCell } from './fogCells';
 import { openNodeConnection } from './nodeConnection';
 
 export const CELL_LAT = 180 / 2 ** 20;

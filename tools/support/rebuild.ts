@@ -1,4 +1,3 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { extendFog } from '@/entities/fog/lib/storing/fogWriter';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Point, Segment } from '@/entities/footprint/lib/footprint';
@@ -26,6 +25,7 @@ import { insertRows } from '@/shared/db/insertRows';
 import type { SqlReader } from '@/shared/db/sql';
 
 import { atlas } from './boundaryFiles';
+import { readCells } from './fogCells';
 import { openJournal } from './testJournal';
 
 const SELECT_TRIPS =

@@ -1,4 +1,3 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readNewGroundM2 } from '@/entities/fog/lib/storing/newGround';
 import type { Span } from '@/entities/footprint/lib/span';
 import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
@@ -15,6 +14,7 @@ import { SECOND_MS } from '@/shared/time/clock';
 
 import { atlas } from './boundaryFiles';
 import { START_TS } from './fixes';
+import { readCells } from './fogCells';
 
 /** In seconds after START_TS. */
 export const spanAt = (fromS: number, toS: number): Span => ({

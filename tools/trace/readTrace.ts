@@ -1,4 +1,3 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import type { Point } from '@/entities/footprint/lib/footprint';
 import type { Region } from '@/entities/region/lib/region';
 import { readVisits } from '@/entities/region/lib/visitStore';
@@ -8,6 +7,7 @@ import type { Trip } from '@/entities/trip/lib/trip';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import type { Problem } from '@/features/import/lib/preview';
 import type { SqlReader } from '@/shared/db/sql';
+import { readCells } from '@tools/support/fogCells';
 
 export type TracedTrip = Trip & { timeline: Timeline };
 

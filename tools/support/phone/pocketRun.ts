@@ -1,8 +1,8 @@
 import { createRecordingService } from '@/features/recording/lib/recordingService';
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import type { Fix } from '@/shared/location/locationSource';
 import { createScriptedLocation } from '@/shared/location/scriptedLocation';
 import { UPDATE_RATES } from '@/shared/location/updateRates';
+import { readCells } from '@tools/support/fogCells';
 import { openJournal, type Journal } from '@tools/support/testJournal';
 
 import { createFakeReceiver } from './fakeReceiver';

@@ -57,10 +57,6 @@ export function tileOfKey(tileKey: number): Tile {
   };
 }
 
-export function tileKeyOfCell({ col, row }: Cell): number {
-  return tileKeyOf(0, col >> TILE_BITS, row >> TILE_BITS);
-}
-
 /** A slot numbers a cell within its tile, row by row from the south-west. */
 export function cellInTile(tileKey: number, slot: number): Cell {
   const { col, row } = tileOfKey(tileKey);
@@ -95,10 +91,6 @@ export function tileIdOf(tileKey: number): string {
 
 export function cellIdInTile(tileId: string, slot: number): string {
   return tileId + LETTERS_BY_SLOT[slot];
-}
-
-export function cellIdOf(cell: Cell): string {
-  return tileIdOf(tileKeyOfCell(cell)) + lettersOf(cell.col, cell.row);
 }
 
 const RADIANS_PER_ROW = RADIANS_PER_DEGREE / ROWS_PER_DEGREE;

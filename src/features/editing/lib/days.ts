@@ -14,7 +14,7 @@ import { MINUTE_MS, type Clock } from '@/shared/time/clock';
 import { createPace } from '@/shared/time/pace';
 
 import { boundsOfLines } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 
 export type Unit = 'year' | 'month' | 'day';
 
@@ -30,7 +30,7 @@ export interface FoundDay extends Period {
 }
 
 export interface Day extends FoundDay {
-  pieces: Piece[];
+  pieces: DraftPiece[];
   bounds: Bounds | null;
 }
 

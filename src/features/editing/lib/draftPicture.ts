@@ -4,7 +4,7 @@ import { unwrapLon } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
 
 import type { Line, Pace } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { kindOf, KINDS, type Kind } from './kinds';
 import { runsOf, type Selection } from './selection';
 import { sketchLines, type Sketch } from './sketch';
@@ -46,7 +46,7 @@ function featuresOf(ink: Ink, { paths, ends }: Sketch): Feature[] {
 }
 
 export async function drawPieces(
-  pieces: readonly Piece[],
+  pieces: readonly DraftPiece[],
   viewport: Viewport,
   pace: Pace
 ): Promise<FeatureCollection> {

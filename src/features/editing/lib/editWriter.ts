@@ -20,16 +20,16 @@ import { replacePieces } from './pieceWriter';
 import { findBorders, readParts, splitAhead } from './splitAhead';
 
 /** A segment in the editor: as it is stored, or as an edit left it. It is never empty. */
-export interface Piece {
+export interface DraftPiece {
   /** The stored segment that it was made from, whose trip or import it keeps. */
   origin: DaySegment;
   points: readonly Point[];
 }
 
 export function changedPieces(
-  before: readonly Piece[],
-  after: readonly Piece[]
-): Record<'removed' | 'added', Piece[]> {
+  before: readonly DraftPiece[],
+  after: readonly DraftPiece[]
+): Record<'removed' | 'added', DraftPiece[]> {
   return {
     removed: without(before, after).sort((a, b) => a.origin.id - b.origin.id),
     added: without(after, before),
@@ -39,8 +39,8 @@ export function changedPieces(
 /** Stores all of the edits or none, in short transactions. `finishEdits` does the rest. */
 export async function saveEdits(
   db: Database,
-  before: readonly Piece[],
-  after: readonly Piece[],
+  before: readonly DraftPiece[],
+  after: readonly DraftPiece[],
   onProgress?: (share: number) => void
 ): Promise<void> {
   const { removed, added } = changedPieces(before, after);
@@ -61,8 +61,8 @@ export async function saveEdits(
 /** Replaces the pieces that an edit changed, in one transaction. */
 export async function saveDraft(
   tx: Transaction,
-  before: readonly Piece[],
-  after: readonly Piece[]
+  before: readonly DraftPiece[],
+  after: readonly DraftPiece[]
 ): Promise<void> {
   const { removed, added } = changedPieces(before, after);
   const origins = removed.map(({ origin }) => origin);
@@ -98,7 +98,10 @@ export async function finishEdits(db: Database): Promise<void> {
   await removeDroppedSegments(db);
 }
 
-function without(pieces: readonly Piece[], others: readonly Piece[]): Piece[] {
+function without(
+  pieces: readonly DraftPiece[],
+  others: readonly DraftPiece[]
+): DraftPiece[] {
   const known = new Set(others);
   return pieces.filter((piece) => !known.has(piece));
 }

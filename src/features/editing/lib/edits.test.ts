@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM } from '@/shared/geo/sphere';
 import { gapBetween, loopAround } from '@tools/support/drafts';
 import { fixAt, START_TS, unrulyFixes } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import { importFiles } from '@tools/support/importing';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal, type Journal } from '@tools/support/testJournal';

@@ -1,12 +1,12 @@
 import type { Line } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { kindOf } from './kinds';
 import { runsOf, type Selection } from './selection';
 
-type Pieces = readonly Piece[];
+type Pieces = readonly DraftPiece[];
 
 /** A bridge's ends are copies of other points, and mean nothing without its line. */
-function partsOf({ origin, points }: Piece, lines: Line[]): Piece[] {
+function partsOf({ origin, points }: DraftPiece, lines: Line[]): DraftPiece[] {
   if (kindOf(origin) === 'bridge' && points.length === 2) return [];
   return lines.map((line) => ({ origin, points: line }));
 }

@@ -2,7 +2,7 @@ import type { Point } from '@/entities/footprint/lib/footprint';
 import { haversineM } from '@/shared/geo/sphere';
 
 import type { Line } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { kindOf } from './kinds';
 import type { Selection } from './selection';
 
@@ -10,11 +10,11 @@ export const MAX_JOIN_M = 50_000;
 /** Untimed lines that would have to be stored again, past this many points, get a bridge instead. */
 const MOST_REWRITTEN_POINTS = 2000;
 
-type Pieces = readonly Piece[];
+type Pieces = readonly DraftPiece[];
 
 /** A piece, and the end of it that is to be joined. */
 interface End {
-  piece: Piece;
+  piece: DraftPiece;
   point: Point;
 }
 
@@ -141,7 +141,7 @@ function merge(pieces: Pieces, [from, to]: Pair): Pieces {
 }
 
 /** Owned by neither, so that no trip's card changes. */
-function bridgeOf(pair: Pair): Piece {
+function bridgeOf(pair: Pair): DraftPiece {
   return {
     origin: {
       ...pair[0].piece.origin,

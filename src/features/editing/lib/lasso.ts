@@ -4,7 +4,7 @@ import { unwrapLon, type Bounds, type LatLon } from '@/shared/geo/sphere';
 import { createPace } from '@/shared/time/pace';
 
 import { chunksOf } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import type { Selection } from './selection';
 
 /** A point is tested only against the loop's edges that cross its band of latitude. */
@@ -56,12 +56,12 @@ function shapeOf(drawn: readonly LatLon[]): {
 
 /** The editable points inside a drawn loop, which closes itself. It works in short steps. */
 export async function selectWithin(
-  pieces: readonly Piece[],
+  pieces: readonly DraftPiece[],
   drawn: readonly LatLon[]
 ): Promise<Selection> {
   const { bounds, encloses } = shapeOf(drawn);
   const pace = createPace();
-  const selection = new Map<Piece, Point[]>();
+  const selection = new Map<DraftPiece, Point[]>();
   for (const piece of pieces) {
     if (piece.origin.locked) continue;
     const { points } = piece;

@@ -1,7 +1,7 @@
 import { endPointId, type Point } from '@/entities/footprint/lib/footprint';
 import type { SqlReader } from '@/shared/db/sql';
 
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { runsOf } from './selection';
 
 export class StaleEditError extends Error {
@@ -17,8 +17,8 @@ const ACCEPTED = 'FROM points WHERE segmentId = ? AND accepted = 1';
 /** The pieces whose segments have changed, which they do only at their ends. One query, as there may be thousands. */
 async function findChanged(
   reader: SqlReader,
-  pieces: readonly Piece[]
-): Promise<Set<Piece>> {
+  pieces: readonly DraftPiece[]
+): Promise<Set<DraftPiece>> {
   const read = pieces.map(({ origin, points }) => [
     origin.id,
     points[0].id,
@@ -35,7 +35,7 @@ async function findChanged(
 /** How many of a piece's first points are still stored. Only always-on may have taken the rest back. */
 async function countStillStored(
   reader: SqlReader,
-  { origin, points }: Piece
+  { origin, points }: DraftPiece
 ): Promise<number> {
   const last = points[points.length - 1];
   const [{ count, lastId, hasLast }] = await reader.all<{
@@ -57,9 +57,9 @@ async function countStillStored(
 
 /** The pieces without these points, and the times of those that the user had deleted already. */
 function withoutPoints(
-  pieces: Piece[],
+  pieces: DraftPiece[],
   points: readonly Point[]
-): { rest: Piece[]; deletedTimes: Set<number> } {
+): { rest: DraftPiece[]; deletedTimes: Set<number> } {
   const unmet = new Set(points);
   const rest =
     points.length === 0
@@ -80,10 +80,10 @@ function withoutPoints(
  */
 export async function withLateChanges(
   reader: SqlReader,
-  removed: readonly Piece[],
-  added: readonly Piece[]
-): Promise<{ stored: Piece[]; edited: Piece[] }> {
-  const stored: Piece[] = [];
+  removed: readonly DraftPiece[],
+  added: readonly DraftPiece[]
+): Promise<{ stored: DraftPiece[]; edited: DraftPiece[] }> {
+  const stored: DraftPiece[] = [];
   let edited = [...added];
   const changed = await findChanged(reader, removed);
   for (const piece of removed) {

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { setTripSpan } from '@/entities/footprint/lib/moving/tripSpan';
 import { settleTrips } from '@/entities/footprint/lib/moving/tripMoves';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { offsetBy } from '@/shared/geo/sphere';
 import { gapBetween } from '@tools/support/drafts';
 import { fixAt, HOME, START_TS } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import { importFiles } from '@tools/support/importing';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';

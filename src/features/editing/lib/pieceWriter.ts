@@ -20,7 +20,7 @@ import {
 } from '@/entities/footprint/lib/writing/segmentUpkeep';
 import type { Transaction } from '@/shared/db/database';
 
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 
 /** Fewer points than this are quicker to insert again, or to remove at once, than to leave in place. */
 const LONG_POINTS = 500;
@@ -60,7 +60,7 @@ async function breakAt(
 async function keepInPlace(
   tx: Transaction,
   stored: Map<Point, Stored>,
-  { points }: Piece
+  { points }: DraftPiece
 ): Promise<Stored[]> {
   const isLong = points.length >= LONG_POINTS;
   const kept: Stored[] = [];
@@ -117,10 +117,10 @@ async function removeTheRest(tx: Transaction, stored: Stored[]): Promise<void> {
 /** Ends the lines between parts of one split segment that both stay, which would otherwise grow together again. */
 async function partKept(
   tx: Transaction,
-  removed: readonly Piece[],
+  removed: readonly DraftPiece[],
   stored: ReadonlyMap<Point, Stored>
 ): Promise<void> {
-  const partOf = ({ points }: Piece) => stored.get(points[0])!;
+  const partOf = ({ points }: DraftPiece) => stored.get(points[0])!;
   const kept = removed.filter((piece) => partOf(piece).keptCount > 0);
   const byLastId = new Map(kept.map((one) => [one.points.at(-1)!.id, one]));
   for (const later of kept) {
@@ -133,8 +133,8 @@ async function partKept(
 /** Stores pieces in place of others. Work follows the change: long runs of points stay where they are. */
 export async function replacePieces(
   tx: Transaction,
-  removed: readonly Piece[],
-  added: readonly Piece[]
+  removed: readonly DraftPiece[],
+  added: readonly DraftPiece[]
 ): Promise<void> {
   const stored = new Map<Point, Stored>(
     removed.map(({ origin: { id }, points }) => [

@@ -1,9 +1,9 @@
 import type { Line } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { kindOf, KINDS, type Kind } from './kinds';
 
 /** The chosen points of each piece that has any, in the piece's order. */
-export type Selection = ReadonlyMap<Piece, Line>;
+export type Selection = ReadonlyMap<DraftPiece, Line>;
 
 export const NO_SELECTION: Selection = new Map();
 

@@ -8,7 +8,7 @@ import type { Database, Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
 
 import type { Pace } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { kindOf } from './kinds';
 import { StaleEditError } from './lateChanges';
 import { countShared } from './pieceWriter';
@@ -17,16 +17,16 @@ import { countShared } from './pieceWriter';
 const MOST_BORDERS_AT_ONCE = 6;
 
 /** For a stored piece, the indexes of the points before which an edit parts it, in order. */
-export type Borders = ReadonlyMap<Piece, readonly number[]>;
+export type Borders = ReadonlyMap<DraftPiece, readonly number[]>;
 
 /** None for an edit that one short transaction holds. Always-on's segments are the recorder's until then. */
 export async function findBorders(
-  removed: readonly Piece[],
-  added: readonly Piece[],
+  removed: readonly DraftPiece[],
+  added: readonly DraftPiece[],
   pace: Pace
 ): Promise<Borders> {
   const sources = new Map(removed.map((piece) => [piece.origin.id, piece]));
-  const found = new Map<Piece, Set<number>>();
+  const found = new Map<DraftPiece, Set<number>>();
   for (const { points } of added)
     for (let at = 0, count = 1; at < points.length; at += count || 1) {
       await pace();
@@ -40,7 +40,7 @@ export async function findBorders(
       found.set(source!, indexes.add(index).add(index + count));
     }
 
-  const borders = new Map<Piece, number[]>();
+  const borders = new Map<DraftPiece, number[]>();
   let [pointCount, borderCount] = [0, 0];
   for (const [piece, indexes] of found) {
     const { length } = piece.points;
@@ -61,7 +61,7 @@ export async function findBorders(
 /** The segments that now hold these points of a piece, which must still have its owner. */
 async function readHolders(
   reader: SqlReader,
-  { origin }: Piece,
+  { origin }: DraftPiece,
   points: Point[]
 ): Promise<Segment[]> {
   const holders = await reader.all<Segment>(
@@ -110,10 +110,10 @@ export async function splitAhead(
 /** The pieces as they are stored after `splitAhead`. */
 export async function readParts(
   reader: SqlReader,
-  pieces: readonly Piece[],
+  pieces: readonly DraftPiece[],
   borders: Borders
-): Promise<Piece[]> {
-  const parts: Piece[] = [];
+): Promise<DraftPiece[]> {
+  const parts: DraftPiece[] = [];
   for (const piece of pieces) {
     const indexes = borders.get(piece);
     if (!indexes) {

@@ -4,7 +4,7 @@ import { clamp, fromWorldPx, toWorldPx } from '@/shared/map/projection';
 import { createPace } from '@/shared/time/pace';
 
 import { chunksOf, type Line } from './chunks';
-import type { Piece } from './editWriter';
+import type { DraftPiece } from './editWriter';
 import { isOneEnd } from './joins';
 import { NO_SELECTION, type Selection } from './selection';
 
@@ -26,7 +26,7 @@ export function tapAt(place: LatLon, beside: LatLon): Tap {
 
 interface Hit {
   scorePx: number;
-  piece: Piece;
+  piece: DraftPiece;
   points: Line;
   isEnd: boolean;
 }
@@ -41,9 +41,9 @@ function distanceToLinePx(from: PointPx, to: PointPx): number {
 
 /** The ends of `passedOver` count as mere points, so that the other side of a narrow gap wins. */
 async function findHit(
-  pieces: readonly Piece[],
+  pieces: readonly DraftPiece[],
   { place, zoom }: Tap,
-  passedOver?: Piece
+  passedOver?: DraftPiece
 ): Promise<Hit | null> {
   const finger = toWorldPx(place, zoom);
   const cornerAt = (px: number) =>
@@ -93,7 +93,7 @@ async function findHit(
  * of one other segment's end, so that two taps choose a join.
  */
 export async function selectTapped(
-  pieces: readonly Piece[],
+  pieces: readonly DraftPiece[],
   tap: Tap,
   selection: Selection
 ): Promise<Selection> {

@@ -10,7 +10,7 @@ import { haversineM } from '@/shared/geo/sphere';
 import { createPace } from '@/shared/time/pace';
 
 import { chunksOf, type Pace } from './chunks';
-import { changedPieces, type Piece } from './editWriter';
+import { changedPieces, type DraftPiece } from './editWriter';
 
 /** Less does not show on a card. */
 const LEAST_LOSS_M = 1;
@@ -20,7 +20,7 @@ export interface TripLoss {
   lostM: number;
 }
 
-async function sumLengthsM(pieces: Piece[], pace: Pace): Promise<number> {
+async function sumLengthsM(pieces: DraftPiece[], pace: Pace): Promise<number> {
   let sumM = 0;
   for (const { points } of pieces)
     for (const { from, to } of await chunksOf(points, pace)) {
@@ -42,7 +42,7 @@ function sumGapsM(legs: Leg[], stretchIds: (number | null)[]): number {
   );
 }
 
-function legOf({ origin, points }: Piece): Leg {
+function legOf({ origin, points }: DraftPiece): Leg {
   const [first, last] = [points[0], points[points.length - 1]];
   return { ...origin, startTs: first.ts, endTs: last.ts, first, last };
 }
@@ -50,8 +50,8 @@ function legOf({ origin, points }: Piece): Leg {
 /** The trips that saving these edits would shorten. Nothing is written. */
 export async function findTripLosses(
   db: Database,
-  before: readonly Piece[],
-  after: readonly Piece[]
+  before: readonly DraftPiece[],
+  after: readonly DraftPiece[]
 ): Promise<TripLoss[]> {
   const { removed, added } = changedPieces(before, after);
   const pace = createPace();

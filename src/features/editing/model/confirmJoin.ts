@@ -1,14 +1,14 @@
 import { formatDistance, type Formats } from '@/shared/format/measures';
 import { confirm, tell } from '@/shared/ui/dialog';
 
-import type { Piece } from '../lib/editWriter';
+import type { DraftPiece } from '../lib/editWriter';
 import { MAX_JOIN_M, type Join } from '../lib/joins';
 
 /** Gives the joined pieces once the user agrees, or tells why there can be no such join. */
 export async function confirmJoin(
   join: Join,
   formats: Formats
-): Promise<readonly Piece[] | null> {
+): Promise<readonly DraftPiece[] | null> {
   if (join.kind === 'out-of-order') {
     await tell(
       'These are not neighbours',

@@ -6,7 +6,7 @@ import type { Formats } from '@/shared/format/measures';
 import { tell } from '@/shared/ui/dialog';
 import { explainError, useAction, type Work } from '@/shared/ui/useAction';
 
-import { finishEdits, saveEdits, type Piece } from '../lib/editWriter';
+import { finishEdits, saveEdits, type DraftPiece } from '../lib/editWriter';
 import { findTripLosses } from '../lib/tripLosses';
 import { confirmLosses } from './confirmLosses';
 
@@ -22,8 +22,8 @@ const tellUnfinished = (error: unknown): void =>
 
 /** It lasts until a long trip's figures have followed, so that no card opens on the old ones. */
 export function useSave(
-  before: readonly Piece[],
-  after: readonly Piece[],
+  before: readonly DraftPiece[],
+  after: readonly DraftPiece[],
   formats: Formats,
   onSaved: () => void
 ): Save {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatNumber } from '@/shared/format/measures';
 import { Text } from '@/shared/ui/Text';
 
-import type { Piece } from '../lib/editWriter';
+import type { DraftPiece } from '../lib/editWriter';
 import { kindOf, KINDS, type Kind } from '../lib/kinds';
 import type { Holding } from '../lib/selection';
 import { INK_COLORS } from './inks';
@@ -17,7 +17,7 @@ const NAMES: Record<Kind, string> = {
 };
 
 interface Props {
-  pieces: readonly Piece[];
+  pieces: readonly DraftPiece[];
   holdings: readonly Holding[];
   locale: string;
 }

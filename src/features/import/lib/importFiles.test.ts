@@ -1,8 +1,8 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { durationMs } from '@/entities/trip/lib/trip';
 import { renameTrip } from '@/entities/trip/lib/tripStore';
 import { fixAt, START_TS, walkEast } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import { importFiles } from '@tools/support/importing';
 import {
   add,

@@ -1,6 +1,6 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readLatestPlace } from '@/entities/footprint/lib/reading/pointReader';
 import { fixAt, walkEast } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import {
   add,
   expectRebuildable,

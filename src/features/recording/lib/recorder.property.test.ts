@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import ngeohash from 'ngeohash';
 
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import { haversineM } from '@/shared/geo/sphere';
 import { START_TS, unrulyFixes } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import { gpsScripts } from '@tools/support/gpsScript';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';

@@ -6,6 +6,7 @@ import {
   RADIANS_PER_DEGREE,
   unwrapLon,
 } from '@/shared/geo/sphere';
+import { readCells } from '@tools/support/fogCells';
 import {
   draw,
   ON_180,
@@ -16,7 +17,6 @@ import {
 } from '@tools/support/fogScenes';
 
 import { formatExploredShare } from './exploredShare';
-import { readCells } from '../storing/fogCells';
 
 test('the explored share is the cleared area in view over the area of the view', async () => {
   const sin = (lat) => Math.sin((lat * Math.PI) / 180);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { offsetBy, unwrapLon } from '@/shared/geo/sphere';
+import { cellIdOf, readCells } from '@tools/support/fogCells';
 import {
   draw,
   ON_180,
@@ -13,9 +14,8 @@ import {
 } from '@tools/support/fogScenes';
 
 import { traceFog } from './contour';
-import { readCells } from '../storing/fogCells';
 import { FULL_FOG } from './fogShape';
-import { cellAt, cellCenter, cellIdOf } from '../grid';
+import { cellAt, cellCenter } from '../grid';
 
 function isInRing(ring, lon, lat) {
   let inside = false;

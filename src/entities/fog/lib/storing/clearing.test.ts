@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import geohash from 'ngeohash';
 
 import { METRES_PER_DEGREE, unwrapLon } from '@/shared/geo/sphere';
+import { cellIdOf, readCells } from '@tools/support/fogCells';
 import { CELL_LAT, CELL_LON, openDb } from '@tools/support/fogScenes';
 import { between, places, steps, walk } from '@tools/support/randomWalks';
 
-import { readCells } from './fogCells';
 import { extendFog } from './fogWriter';
-import { cellAt, cellIdOf } from '../grid';
+import { cellAt } from '../grid';
 
 // Globals are slow to reach in Jest, and the oracle is all arithmetic.
 const { cos, hypot, max, PI } = Math;

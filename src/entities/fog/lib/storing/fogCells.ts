@@ -7,12 +7,6 @@ import { emptyMask, flipSlot } from '../mask';
 import { addNewGround } from './newGround';
 import { type TileChange, updateSummary } from './summary';
 
-export interface FogCell {
-  cellId: string;
-  firstTs: number;
-  lastTs: number;
-}
-
 /** One cell as it is stored and as it should be. Null is fog. */
 export interface CellChange {
   tileKey: number;
@@ -20,12 +14,6 @@ export interface CellChange {
   cellId: string;
   before: CellTimes | null;
   after: CellTimes | null;
-}
-
-export function readCells(reader: SqlReader): Promise<FogCell[]> {
-  return reader.all(
-    'SELECT cellId, firstTs, lastTs FROM fog_cells ORDER BY cellId'
-  );
 }
 
 /** Reads the given cells, each with `after` as it is stored. */

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import geohash from 'ngeohash';
 
 import { METRES_PER_DEGREE } from '@/shared/geo/sphere';
+import { readCells } from '@tools/support/fogCells';
 import { CELL_LAT, CELL_LON, openDb } from '@tools/support/fogScenes';
 import { BERLIN, places, steps, walk } from '@tools/support/randomWalks';
 
-import { readCells } from './fogCells';
 import { extendFog, restoreFog } from './fogWriter';
 import { cellAt, tileOfKey } from '../grid';
 import { readNewGroundM2 } from './newGround';

@@ -1,10 +1,10 @@
-import { readCells } from '@/entities/fog/lib/storing/fogCells';
 import { readVisits } from '@/entities/region/lib/visitStore';
 import { readFinishedTrips } from '@/entities/trip/lib/tripStore';
 import { readDay } from '@/features/editing/lib/days';
 import { catchUpRegions } from '@/features/regions/lib/regionBacklog';
 import { atlas } from '@tools/support/boundaryFiles';
 import { fixAt, START_TS } from '@tools/support/fixes';
+import { readCells } from '@tools/support/fogCells';
 import { storedAndRebuilt } from '@tools/support/rebuild';
 import { openJournal } from '@tools/support/testJournal';
 

@@ -9,7 +9,7 @@ import { cutSegments, type Cut } from '../writing/pointWriter';
 import { giveBackSegments } from './segmentOwners';
 
 const SEGMENTS_PER_STEP = 100;
-/** Each cell's other visits are traced again too. */
+/** Each cell's other stamps are traced again too. */
 const EFFORT_PER_STEP = STEP_EFFORT / 4;
 /** No point takes less effort than 1. */
 const POINTS_PER_STEP = EFFORT_PER_STEP;

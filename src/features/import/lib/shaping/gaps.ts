@@ -4,7 +4,12 @@ import { isGap } from '@/entities/footprint/lib/footprint';
 import type { LatLon } from '@/shared/geo/sphere';
 
 /** What leads to a point from the one before. These numbers are stored. */
-export const Link = { longGap: 0, line: 1, shortGap: 2, break: 3 } as const;
+export const ImportLink = {
+  longGap: 0,
+  line: 1,
+  shortGap: 2,
+  break: 3,
+} as const;
 
 export const JOINABLE_GAP_M = 2000;
 /** Only beside a pole does a short step cross so many meridians, and so thousands of slivers of cells. */
@@ -19,8 +24,8 @@ export function linkOf(
   unseenMs: number
 ): number {
   if (distanceM > JOINABLE_GAP_M || lonApart(from, to) > WIDEST_LINE_DEGREES)
-    return Link.longGap;
-  return isGap(distanceM, unseenMs) ? Link.shortGap : Link.line;
+    return ImportLink.longGap;
+  return isGap(distanceM, unseenMs) ? ImportLink.shortGap : ImportLink.line;
 }
 
 /** The points at a gap's ends clear a part of it. */

@@ -1,7 +1,7 @@
 import type { LonLat, RoutePiece } from '@/entities/trip/lib/routePieces';
 import { unwrapLon } from '@/shared/geo/sphere';
 
-import { Link } from './gaps';
+import { ImportLink } from './gaps';
 
 /** A track in a bounded number of corners, packed: each one's longitude, latitude and link. */
 export type Outline = Float32Array;
@@ -25,7 +25,7 @@ function addCorner(corners: Corner[], next: Corner, spacingM: number): void {
     return void corners.push(next);
   [last.lon, last.lat] = [next.lon, next.lat];
   last.lengthM += next.lengthM;
-  for (let link = 0; link <= Link.break; link++)
+  for (let link = 0; link <= ImportLink.break; link++)
     last.linksM[link] += next.linksM[link];
 }
 
@@ -76,8 +76,8 @@ export function drawOutlines(
       const here: LonLat = [outline[at] + shift, outline[at + 1]];
       const link = outline[at + 2];
       const isSolid =
-        link === Link.line || (link === Link.shortGap && joinsGaps);
-      if (previous && link !== Link.break && !isSolid)
+        link === ImportLink.line || (link === ImportLink.shortGap && joinsGaps);
+      if (previous && link !== ImportLink.break && !isSolid)
         pieces.push({ kind: 'gap', coordinates: [previous, here] });
       if (piece && isSolid) piece.coordinates.push(here);
       else pieces.push((piece = { kind: 'line', coordinates: [here] }));

@@ -3,7 +3,7 @@ import type { Span } from '@/entities/footprint/lib/span';
 import { haversineM, unwrapLon, type Bounds } from '@/shared/geo/sphere';
 
 import { FIELDS, LINK, TS } from '../reading/trackPoints';
-import { Link, linkOf, unclearedM } from './gaps';
+import { ImportLink, linkOf, unclearedM } from './gaps';
 import { startOutline, type Outline } from './outline';
 import { placeAt, POINTS_PER_PACE } from './trackTimes';
 
@@ -53,7 +53,7 @@ export async function surveyTrack(
     const place = placeAt(points, index);
     const ts = points[at + TS];
     const stepM = haversineM(previous, place);
-    let link: number = Link.break;
+    let link: number = ImportLink.break;
     if (points[at + LINK] === 1) lines.push({ fromTs: ts, toTs: ts });
     else {
       const line = lines[lines.length - 1];
@@ -62,10 +62,10 @@ export async function surveyTrack(
       link = linkOf(previous, place, stepM, Math.abs(unseenMs));
       line.toTs = ts;
       sums.distanceM += stepM;
-      if (link !== Link.line) {
+      if (link !== ImportLink.line) {
         sums.gapCount++;
         sums.unclearedM += unclearedM(stepM);
-        if (link === Link.shortGap) sums.joinableGapCount++;
+        if (link === ImportLink.shortGap) sums.joinableGapCount++;
       }
     }
     points[at + LINK] = link;
@@ -78,8 +78,8 @@ export async function surveyTrack(
     outline.add(lon, place.lat, link, stepM);
 
     // The join switch is set later, so a short gap counts both ways.
-    if (link !== Link.line) effort += clearingEffort(null, place);
-    if (link === Link.line || link === Link.shortGap)
+    if (link !== ImportLink.line) effort += clearingEffort(null, place);
+    if (link === ImportLink.line || link === ImportLink.shortGap)
       effort += clearingEffort(previous, place);
     if (effort >= STEP_EFFORT || index === count - 1) {
       const batch = points.subarray(batchFrom, at + FIELDS);

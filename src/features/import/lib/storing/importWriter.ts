@@ -10,7 +10,7 @@ import type { Transaction } from '@/shared/db/database';
 import { firstRow } from '@/shared/db/sql';
 
 import { FIELDS, LAT, LINK, LON, TS } from '../reading/trackPoints';
-import { Link } from '../shaping/gaps';
+import { ImportLink } from '../shaping/gaps';
 import { takeBatches, type TakenBatch } from './importBatches';
 import { IMPORTS_TOPIC, updateImport, type Import } from './importStore';
 import { makeCard, readOutingFrom, updateOuting } from './outings';
@@ -76,9 +76,9 @@ async function addPoints(
     let line = lineCount - 1;
     for (let at = 0; at < points.length; at += FIELDS) {
       const link = points[at + LINK];
-      if (link === Link.break) line++;
-      const joins = link === Link.shortGap && file.joinsGaps === 1;
-      const goesOn = joins || link === Link.line;
+      if (link === ImportLink.break) line++;
+      const joins = link === ImportLink.shortGap && file.joinsGaps === 1;
+      const goesOn = joins || link === ImportLink.line;
       if (!goesOn || additions.length === 0)
         additions.push({
           segment: (goesOn && (await readOpenSegmentId(tx, file))) || {
