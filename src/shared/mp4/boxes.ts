@@ -1,3 +1,4 @@
+import { viewOf } from '@/shared/crypto/bytes';
 import { CHUNK_BYTES } from '@/shared/files/chunks';
 
 export interface ByteSource {
@@ -27,9 +28,6 @@ const LONG_HEADER_BYTES = 16;
 /** Days of video have smaller tables. */
 const MAX_BODY_BYTES = 32 << 20;
 const MAX_SIBLINGS = 200_000;
-
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export const uint64At = (view: DataView, offset: number): number =>
   view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4);

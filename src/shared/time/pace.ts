@@ -1,10 +1,9 @@
 const WORK_MS = 30;
 
+export type Pace = () => Promise<void>;
+
 /** For long jobs: await the result often, and the screen and the recorder get their turns. */
-export function createPace(
-  signal?: AbortSignal,
-  workMs = WORK_MS
-): () => Promise<void> {
+export function createPace(signal?: AbortSignal, workMs = WORK_MS): Pace {
   let restedAt = performance.now();
   return async () => {
     if (performance.now() - restedAt >= workMs) {

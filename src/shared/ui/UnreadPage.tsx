@@ -1,15 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { MapPinOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { Page, PageBody } from './Page';
 import { Skeleton } from './Skeleton';
-import { ReadFailed } from './StateMessage';
+import { ReadFailed, StateMessage } from './StateMessage';
 
-/** The states of a screen whose read has not answered. */
-export type Unread = { kind: 'loading' } | { kind: 'failed'; retry(): void };
+/** The states of a screen whose read has not answered, or has answered null. */
+export type Unread =
+  { kind: 'loading' | 'deleted' } | { kind: 'failed'; retry(): void };
 
-export const unreadOf = ({ isError, refetch }: UseQueryResult): Unread =>
-  isError ? { kind: 'failed', retry: refetch } : { kind: 'loading' };
+export function unreadOf({ data, isError, refetch }: UseQueryResult): Unread {
+  if (isError) return { kind: 'failed', retry: refetch };
+  return { kind: data === null ? 'deleted' : 'loading' };
+}
 
 export function UnreadPage({
   state,
@@ -22,7 +26,13 @@ export function UnreadPage({
     <Page title="" back>
       <PageBody>
         {state.kind === 'failed' ? (
-          <ReadFailed what={what} onRetry={state.retry} />
+          <ReadFailed what={`the ${what}`} onRetry={state.retry} />
+        ) : state.kind === 'deleted' ? (
+          <StateMessage
+            icon={MapPinOff}
+            title={`This ${what} was deleted`}
+            detail="Go back to see the others."
+          />
         ) : (
           <Skeleton blocks={['h-cover', 'h-8 w-2/3', 'h-emblem']} />
         )}

@@ -18,8 +18,6 @@ export const colors = {
   scrim: '#000000',
 } as const;
 
-export type ColorToken = keyof typeof colors;
-
 export const FOG_OPACITY = 0.75;
 /** The fog on a trip's card, where the place must be readable. */
 export const THIN_FOG_OPACITY = 0.24;

@@ -1,9 +1,9 @@
 import type { Point } from '@/entities/footprint/lib/footprint';
 import { boundsAround, boundsMeet } from '@/shared/geo/bounds';
 import { unwrapLon, type Bounds } from '@/shared/geo/sphere';
+import type { Pace } from '@/shared/time/pace';
 
 export type Line = readonly Point[];
-export type Pace = () => Promise<void>;
 
 /** A short run of a line, by its first and last index. It starts where the one before it ends. */
 export interface Chunk extends Bounds {

@@ -1,9 +1,10 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
+import type { Pace } from '@/shared/time/pace';
 
 import { unwrapLon } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
 
-import type { Line, Pace } from './chunks';
+import type { Line } from './chunks';
 import type { DraftPiece } from './editWriter';
 import { kindOf, KINDS, type Kind } from './kinds';
 import { runsOf, type Selection } from './selection';

@@ -2,8 +2,9 @@ import type { LonLat } from '@/entities/trip/lib/routePieces';
 import { unwrapLon, type Bounds } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
 import { fromWorldPx, toWorldPx } from '@/shared/map/projection';
+import type { Pace } from '@/shared/time/pace';
 
-import { chunksOf, type Line, type Pace } from './chunks';
+import { chunksOf, type Line } from './chunks';
 
 export const MOST_VERTICES = 12_000;
 const FINEST_CELL_PX = 1;

@@ -6,8 +6,8 @@ import {
 } from '@/entities/footprint/lib/writing/segmentSplits';
 import type { Database, Transaction } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
+import type { Pace } from '@/shared/time/pace';
 
-import type { Pace } from './chunks';
 import type { DraftPiece } from './editWriter';
 import { kindOf } from './kinds';
 import { StaleEditError } from './lateChanges';

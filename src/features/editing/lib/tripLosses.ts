@@ -7,9 +7,9 @@ import type { Trip } from '@/entities/trip/lib/trip';
 import { readTrip } from '@/entities/trip/lib/tripStore';
 import type { Database } from '@/shared/db/database';
 import { haversineM } from '@/shared/geo/sphere';
-import { createPace } from '@/shared/time/pace';
+import { createPace, type Pace } from '@/shared/time/pace';
 
-import { chunksOf, type Pace } from './chunks';
+import { chunksOf } from './chunks';
 import { changedPieces, type DraftPiece } from './editWriter';
 
 /** Less does not show on a card. */

@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 
 import type { Viewport } from '@/shared/map/mapTypes';
 import { useViewport } from '@/shared/map/viewport';
-import { createPace } from '@/shared/time/pace';
+import { createPace, type Pace } from '@/shared/time/pace';
 import { tell } from '@/shared/ui/dialog';
 import { explainError } from '@/shared/ui/useAction';
 
-import type { Pace } from '../lib/chunks';
 import { NO_PICTURE } from '../lib/draftPicture';
 
 /** What the enclosing map's view shows of a subject. The last picture stays until the next is whole. */

@@ -6,7 +6,7 @@ import type { FileStore } from '@/shared/files/fileStore';
 import { outgoingFolder, outgoingPath } from '@/shared/files/outgoing';
 import { formatIsoDay } from '@/shared/format/dates';
 import type { Clock } from '@/shared/time/clock';
-import { createPace } from '@/shared/time/pace';
+import { createPace, type Pace } from '@/shared/time/pace';
 
 import { everyTrack, type Folder } from './everyTrack';
 import { writeGpx, type Track } from './gpx';
@@ -31,10 +31,7 @@ interface ExportWork {
   onProgress(share: number): void;
 }
 
-async function countPoints(
-  db: Database,
-  pace: () => Promise<void>
-): Promise<number> {
+async function countPoints(db: Database, pace: Pace): Promise<number> {
   const [{ lastId }] = await db.read((reader) =>
     reader.all<{ lastId: number }>(
       'SELECT coalesce(max(id), 0) AS lastId FROM points'

@@ -1,12 +1,11 @@
 import type { Database } from '@/shared/db/database';
 import type { SqlReader } from '@/shared/db/sql';
+import type { Pace } from '@/shared/time/pace';
 
 import type { PreviewFile, PreviewTrack } from './preview';
 import { readEarlierImport, type Import } from './storing/importStore';
 import { readOutingFrom } from './storing/outings';
 import { findTwinTrip, isSameActivity } from './storing/twins';
-
-type Pace = () => Promise<void>;
 
 /** The tracks that an earlier import's cards would pass to, or null if a card would be left with none. */
 async function findHeirs(

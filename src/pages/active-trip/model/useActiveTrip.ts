@@ -8,8 +8,7 @@ type ActiveTripState =
 export function useActiveTrip(): ActiveTripState {
   const query = useOpenTrip();
   if (query.data) return { kind: 'open', trip: query.data };
+  if (query.data === undefined) return unreadOf(query);
   // Just after Start, the answer from before it is still at hand.
-  return query.data === null && !query.isFetching
-    ? { kind: 'closed' }
-    : unreadOf(query);
+  return { kind: query.isFetching ? 'loading' : 'closed' };
 }

@@ -43,9 +43,7 @@ export function ActiveTripPage({
   }, [state, navigation]);
 
   if (state.kind === 'open') return <OpenTrip trip={state.trip} />;
-  return (
-    state.kind !== 'closed' && <UnreadPage state={state} what="the trip" />
-  );
+  return state.kind !== 'closed' && <UnreadPage state={state} what="trip" />;
 }
 
 function OpenTrip({ trip }: { trip: Trip }): ReactElement {

@@ -13,11 +13,10 @@ import { useShare } from '@/features/media/model/useShare';
 import { TripGate } from '@/features/media/ui/TripGate';
 import type { PageProps } from '@/shared/navigation/routes';
 import { Button } from '@/shared/ui/Button';
-import { Page, PageBody } from '@/shared/ui/Page';
+import { Page } from '@/shared/ui/Page';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { ReadFailed } from '@/shared/ui/StateMessage';
 import { Text } from '@/shared/ui/Text';
+import { unreadOf, UnreadPage } from '@/shared/ui/UnreadPage';
 
 import { Pager } from './Pager';
 import { Stage } from './Stage';
@@ -27,7 +26,8 @@ export function MediaViewerPage({
   navigation,
 }: PageProps<'MediaViewer'>): ReactElement {
   const { tripId, itemId } = route.params;
-  const { data: items, isError, refetch } = useTripMedia(tripId);
+  const media = useTripMedia(tripId);
+  const items = media.data;
   const isEmpty = items?.length === 0;
   useEffect(() => {
     if (isEmpty) navigation.goBack();
@@ -40,17 +40,7 @@ export function MediaViewerPage({
       </TripGate>
     );
   }
-  return (
-    <Page title="" back>
-      <PageBody>
-        {isError ? (
-          <ReadFailed what="the photos" onRetry={refetch} />
-        ) : (
-          <Skeleton blocks={['h-cover']} />
-        )}
-      </PageBody>
-    </Page>
-  );
+  return <UnreadPage state={unreadOf(media)} what="photos" />;
 }
 
 function Viewer({

@@ -24,13 +24,8 @@ export function useShareable(
 ): Unread | ({ kind: 'ready' } & Shareable) {
   const db = useDatabase();
   const media = useTripMedia(tripId);
-  const stored = useStored(
-    [TRIPS_TOPIC, 'to-share', tripId],
-    async (reader) => {
-      const trip = await readTrip(reader, tripId);
-      if (!trip) throw new Error('This trip was deleted.');
-      return trip;
-    }
+  const stored = useStored([TRIPS_TOPIC, 'to-share', tripId], (reader) =>
+    readTrip(reader, tripId)
   );
   const trip = stored.data;
   const routes = useQuery({
@@ -43,7 +38,7 @@ export function useShareable(
         routeWithoutEnds: await hideEnds(route, secret, deviceCrypto),
       };
     },
-    enabled: trip !== undefined,
+    enabled: Boolean(trip),
   });
   if (!trip) return unreadOf(stored);
   if (!media.data) return unreadOf(media);

@@ -28,7 +28,7 @@ export function ShareTripPage({ route }: PageProps<'ShareTrip'>): ReactElement {
   return state.kind === 'ready' ? (
     <Composer {...state} />
   ) : (
-    <UnreadPage state={state} what="the trip" />
+    <UnreadPage state={state} what="trip" />
   );
 }
 

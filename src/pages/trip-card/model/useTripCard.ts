@@ -26,8 +26,7 @@ export interface TripCard {
   timeline: Timeline | null;
 }
 
-type CardState =
-  Unread | { kind: 'deleted' } | { kind: 'ready'; card: TripCard };
+type CardState = Unread | { kind: 'ready'; card: TripCard };
 
 export function useTripCard(tripId: number): CardState {
   const query = useStored([TRIPS_TOPIC, 'card', tripId], async (reader) => {
@@ -40,8 +39,7 @@ export function useTripCard(tripId: number): CardState {
       }
     );
   });
-  if (query.data === undefined) return unreadOf(query);
-  return query.data ? { kind: 'ready', card: query.data } : { kind: 'deleted' };
+  return query.data ? { kind: 'ready', card: query.data } : unreadOf(query);
 }
 
 /** It changes with other footprints too, such as an import of an earlier walk. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlaskConical, MapPinOff, Maximize2 } from 'lucide-react-native';
+import { FlaskConical, Maximize2 } from 'lucide-react-native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -25,8 +25,6 @@ import { BackButton } from '@/shared/ui/BackButton';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MapPage } from '@/shared/ui/MapPage';
 import { Notice } from '@/shared/ui/Notice';
-import { Page } from '@/shared/ui/Page';
-import { StateMessage } from '@/shared/ui/StateMessage';
 import { UnreadPage } from '@/shared/ui/UnreadPage';
 import { useAction } from '@/shared/ui/useAction';
 
@@ -52,17 +50,7 @@ export function TripCardPage({ route }: PageProps<'TripCard'>): ReactElement {
   const state = useTripCard(route.params.tripId);
   if (state.kind === 'ready')
     return <Card key={state.card.trip.id} {...state.card} />;
-  if (state.kind !== 'deleted')
-    return <UnreadPage state={state} what="the trip" />;
-  return (
-    <Page title="" back>
-      <StateMessage
-        icon={MapPinOff}
-        title="This trip was deleted"
-        detail="Go back to see your other trips."
-      />
-    </Page>
-  );
+  return <UnreadPage state={state} what="trip" />;
 }
 
 function Card(card: TripCard): ReactElement {

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { MapPinOff } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,8 +17,6 @@ import { useSpanSave } from '@/features/trip-span/model/useSpanSave';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import type { PageProps } from '@/shared/navigation/routes';
 import { Button } from '@/shared/ui/Button';
-import { Page } from '@/shared/ui/Page';
-import { StateMessage } from '@/shared/ui/StateMessage';
 import { Text } from '@/shared/ui/Text';
 import { unreadOf, UnreadPage } from '@/shared/ui/UnreadPage';
 
@@ -61,18 +58,7 @@ export function AdjustTripPage({
     () => navigation.isFocused() && navigation.goBack()
   );
 
-  if (survey === undefined)
-    return <UnreadPage state={unreadOf(query)} what="the route" />;
-  if (survey === null)
-    return (
-      <Page title="" back>
-        <StateMessage
-          icon={MapPinOff}
-          title="This trip was deleted"
-          detail="Go back to see your other trips."
-        />
-      </Page>
-    );
+  if (!survey) return <UnreadPage state={unreadOf(query)} what="trip" />;
 
   const { trip } = survey;
   const span = chosen ?? spanOf(trip);

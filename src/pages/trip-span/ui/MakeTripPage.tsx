@@ -57,7 +57,7 @@ export function MakeTripPage({
   );
 
   if (query.data === undefined)
-    return <UnreadPage state={unreadOf(query)} what="the footprints" />;
+    return <UnreadPage state={unreadOf(query)} what="footprints" />;
   if (query.data === null)
     return (
       <Page title="Make a trip" back>

@@ -5,6 +5,8 @@ import {
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 
+import type { Pace } from '@/shared/time/pace';
+
 import { Refusal } from './refusal';
 import type { Slices } from './trackFile';
 import { TrackListener } from './trackListener';
@@ -27,7 +29,7 @@ function encodingOf(start: Uint8Array): string {
 /** The tracks of one GPX or KML text, with its own times. Throws a Refusal if it has none. */
 export async function readDocument(
   slices: Slices,
-  pace: () => Promise<void>
+  pace: Pace
 ): Promise<ReadDocument> {
   const listener = new TrackListener();
   const xml = new XmlSlices(listener);

@@ -1,4 +1,5 @@
 import { joinBytes } from '@/shared/crypto/bytes';
+import type { Pace } from '@/shared/time/pace';
 
 /** A chosen file, or one that was inside it. */
 export interface TrackFile {
@@ -28,10 +29,7 @@ export function fileInMemory(name: string, bytes: Uint8Array): TrackFile {
   };
 }
 
-export async function gather(
-  slices: Slices,
-  pace: () => Promise<void>
-): Promise<Uint8Array> {
+export async function gather(slices: Slices, pace: Pace): Promise<Uint8Array> {
   const pieces: Uint8Array[] = [];
   for await (const slice of slices) {
     pieces.push(slice);

@@ -1,4 +1,5 @@
 import { isOnEarth } from '@/shared/geo/sphere';
+import type { Pace } from '@/shared/time/pace';
 
 /** A packed point is four numbers. As read, its link is 1 at the start of a `trkseg`, a `LineString` or a `gx:Track`. */
 export const [LAT, LON, TS, LINK] = [0, 1, 2, 3];
@@ -57,7 +58,7 @@ export class TrackPoints {
   }
 
   /** The same for the same points, whatever the file's layout. It goes on from that of an archive's files before it. */
-  async fingerprint(pace: () => Promise<void>, before = ''): Promise<string> {
+  async fingerprint(pace: Pace, before = ''): Promise<string> {
     const { imul } = Math;
     let [count, low, high] = (before || '0,1,2').split(',').map(Number);
     for (const block of this.blocks) {

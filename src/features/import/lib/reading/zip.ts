@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import { viewOf } from '@/shared/crypto/bytes';
 import { crc32 } from '@/shared/files/crc32';
+import type { Pace } from '@/shared/time/pace';
 
 import { inflate } from './inflate';
 import { MAX_ARCHIVE_ENTRIES, MAX_FILE_BYTES, Refusal } from './refusal';
@@ -84,10 +85,7 @@ function widen(entry: ZipEntry, extra: DataView): void {
 }
 
 /** Lists a zip by its directory, so that what is not wanted is never read. */
-export async function listZip(
-  zip: TrackFile,
-  pace: () => Promise<void>
-): Promise<ZipEntry[]> {
+export async function listZip(zip: TrackFile, pace: Pace): Promise<ZipEntry[]> {
   const { count, offset, sizeBytes } = await findDirectory(zip);
   if (count > MAX_ARCHIVE_ENTRIES || sizeBytes > MAX_FILE_BYTES)
     throw new Refusal('tooManyEntries');

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/shared/time/clock';
+import type { Pace } from '@/shared/time/pace';
 
 const YEAR_MS = 365 * DAY_MS;
 const MOST_STRAYS_IN_A_ROW = 30;
@@ -51,7 +52,7 @@ function countAstray(
 /** Finds the times of one line that do not fit. Where time goes back, the side with fewer gives way. */
 export async function findDisorder(
   times: Float64Array,
-  pace: () => Promise<void>
+  pace: Pace
 ): Promise<Disorder> {
   const unset = findUnset(times);
   const isUnset = new Set(unset);

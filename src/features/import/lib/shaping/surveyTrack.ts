@@ -1,6 +1,7 @@
 import { clearingEffort, STEP_EFFORT } from '@/entities/fog/lib/storing/effort';
 import type { Span } from '@/entities/footprint/lib/span';
 import { haversineM, unwrapLon, type Bounds } from '@/shared/geo/sphere';
+import type { Pace } from '@/shared/time/pace';
 
 import { FIELDS, LINK, TS } from '../reading/trackPoints';
 import { ImportLink, linkOf, unclearedM } from './gaps';
@@ -32,7 +33,7 @@ export interface Survey {
 export async function surveyTrack(
   points: Float64Array,
   isOwn: Uint8Array,
-  pace: () => Promise<void>
+  pace: Pace
 ): Promise<Survey> {
   const count = points.length / FIELDS;
   const outline = startOutline();

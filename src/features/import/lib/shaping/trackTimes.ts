@@ -1,4 +1,5 @@
 import { haversineM, type LatLon } from '@/shared/geo/sphere';
+import type { Pace } from '@/shared/time/pace';
 
 import type { Period } from '../reading/trackListener';
 import { FIELDS, LAT, LINK, LON, TS } from '../reading/trackPoints';
@@ -14,7 +15,6 @@ export interface Dating {
 
 /** Indexes of points, from one up to the other. */
 type Range = [from: number, to: number];
-type Pace = () => Promise<void>;
 
 export const POINTS_PER_PACE = 2048;
 /** With more of its times out of order than this share, a track was not recorded in its order. */

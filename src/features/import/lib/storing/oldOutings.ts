@@ -3,6 +3,7 @@ import type { Database } from '@/shared/db/database';
 import { boundsAround } from '@/shared/geo/bounds';
 import { unwrapLon } from '@/shared/geo/sphere';
 import { HOUR_MS } from '@/shared/time/clock';
+import type { Pace } from '@/shared/time/pace';
 
 import { FIRST_REAL_TS } from '../reading/values';
 import { stemOf } from '../shapeTrack';
@@ -37,7 +38,7 @@ function addRun(runs: Run[], next: Run): void {
 export async function findOldOutings(
   db: Database,
   file: Import,
-  pace: () => Promise<void>
+  pace: Pace
 ): Promise<Outing[]> {
   const inFileOrder: Run[] = [];
   for (let afterId = 0; ; await pace()) {
