@@ -93,6 +93,13 @@ test('released migrations never change, because users’ files have had them', (
     'fd46c9abc55a',
     '470a736d7745',
     '5405dd432a11',
+    '033d797a24ce',
+    'a0e73eacc3bc',
+    '8e607bc01ebc',
+    '53f054903b31',
+    'd59c348c0556',
+    'ded2a82d8d75',
+    'c22c932aa768',
   ];
   const digests = MIGRATIONS.map((sql) =>
     createHash('sha256').update(sql).digest('hex').slice(0, 12)
