@@ -1,8 +1,8 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
-import type { Pace } from '@/shared/time/pace';
 
 import { unwrapLon } from '@/shared/geo/sphere';
 import type { Viewport } from '@/shared/map/mapTypes';
+import type { Pace } from '@/shared/time/pace';
 
 import type { Line } from './chunks';
 import type { DraftPiece } from './editWriter';
