@@ -26,6 +26,7 @@ export function tileKeyOfCell({ col, row }: Cell): number {
 }
 
 export function cellIdOf(cell: Cell): string {
-  const slot = (cell.row % TILE_SIDE) * TILE_SIDE + (cell.col % TILE_SIDE);
+  const inTile = TILE_SIDE - 1;
+  const slot = (cell.row & inTile) * TILE_SIDE + (cell.col & inTile);
   return cellIdInTile(tileIdOf(tileKeyOfCell(cell)), slot);
 }

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 
 import { cutSegments } from '@/entities/footprint/lib/writing/pointWriter';
-import { deleteTrip } from '@/entities/footprint/lib/moving/tripDeletion';
+import {
+  deleteTrip,
+  removeDroppedSegments,
+} from '@/entities/footprint/lib/moving/tripDeletion';
 import { createAtlas } from '@/entities/region/lib/atlas';
 import { countBacklog } from '@/entities/region/lib/backlogStore';
 import { isCounted } from '@/entities/region/lib/region';
@@ -55,6 +58,7 @@ test('a trip over a border names both sides, and its streets stay on their own',
     .map(([lon]) => lon);
   expect(Math.min(...lons)).toBeCloseTo(-94.607, 2);
   await journal.db.write((tx) => deleteTrip(tx, tripId));
+  await removeDroppedSegments(journal.db);
   await catchUpRegions(journal.db, atlas);
   expect(await idsOf(journal)).toEqual([]);
 });
