@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { canContinue } from '@/entities/footprint/lib/moving/tripReopening';
-import { TRIPS_TOPIC } from '@/entities/trip/lib/trip';
 import { useOpenTrip } from '@/entities/trip/model/useTrips';
 import { useRecording } from '@/features/recording/model/RecordingContext';
-import { useStored } from '@/shared/db/useStored';
 import type { PageProps } from '@/shared/navigation/routes';
 import { ask, tell } from '@/shared/ui/dialog';
 import { useAction, type Work } from '@/shared/ui/useAction';
@@ -12,14 +9,13 @@ import { useAction, type Work } from '@/shared/ui/useAction';
 const FAILURE = 'Could not continue the trip';
 
 /** Null unless this card can be continued. */
-export function useContinueTrip(tripId: number): Work | null {
+export function useContinueTrip(
+  tripId: number,
+  isContinuable: boolean
+): Work | null {
   const navigation = useNavigation<PageProps<'TripCard'>['navigation']>();
   const { service } = useRecording();
   const isOneOpen = Boolean(useOpenTrip().data);
-  const { data: isOffered } = useStored(
-    [TRIPS_TOPIC, 'can-continue', tripId, isOneOpen],
-    (reader) => canContinue(reader, tripId)
-  );
   const work = useAction(FAILURE, async () => {
     const sure = await ask({
       title: 'Continue this trip?',
@@ -35,5 +31,5 @@ export function useContinueTrip(tripId: number): Work | null {
         'Recording needs precise location. Allow it in the phone’s settings.'
       );
   });
-  return isOffered ? work : null;
+  return isContinuable && !isOneOpen ? work : null;
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { canContinue } from '@/entities/footprint/lib/moving/tripReopening';
 import { addTimeline } from '@/entities/footprint/lib/summaries/missingTimelines';
 import { useTripMedia } from '@/entities/media/model/useTripMedia';
 import type { Timeline } from '@/entities/trip/lib/timeline';
@@ -24,6 +25,8 @@ export interface TripCard {
   trip: Trip;
   pauses: TripPause[];
   timeline: Timeline | null;
+  /** Read with the card, since a menu that opens at once must have it. */
+  isContinuable: boolean;
 }
 
 type CardState = Unread | { kind: 'ready'; card: TripCard };
@@ -36,6 +39,7 @@ export function useTripCard(tripId: number): CardState {
         trip,
         pauses: await readPauses(reader, tripId),
         timeline: await readTimeline(reader, tripId),
+        isContinuable: await canContinue(reader, tripId),
       }
     );
   });

@@ -9,7 +9,6 @@ import {
 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import type { Trip } from '@/entities/trip/lib/trip';
 import { useExportGpx } from '@/features/export/model/useExportGpx';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MoreMenu } from '@/shared/ui/MoreMenu';
@@ -17,12 +16,13 @@ import { MoreMenu } from '@/shared/ui/MoreMenu';
 import { useContinueTrip } from '../model/useContinueTrip';
 import { useDeleteTrip } from '../model/useDeleteTrip';
 import { useEditFootprints } from '../model/useEditFootprints';
+import type { TripCard } from '../model/useTripCard';
 
 /** The round controls at the map's top right. */
-export function CardActions({ trip }: { trip: Trip }): ReactElement {
+export function CardActions({ trip, isContinuable }: TripCard): ReactElement {
   const navigation = useNavigation();
   const remove = useDeleteTrip(trip, navigation.goBack);
-  const goOn = useContinueTrip(trip.id);
+  const goOn = useContinueTrip(trip.id, isContinuable);
   const edit = useEditFootprints(trip.id);
   const exportGpx = useExportGpx(trip);
   return (

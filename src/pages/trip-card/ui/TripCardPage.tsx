@@ -111,7 +111,7 @@ function Card(card: TripCard): ReactElement {
         )
       }
       lead={<BackButton />}
-      actions={<CardActions trip={trip} />}
+      actions={<CardActions {...card} />}
       mapNotice={bounds && <BaseMapNotice />}
       controls={
         isAway && (
