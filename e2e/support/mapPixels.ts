@@ -57,6 +57,9 @@ function readMap(page: Page) {
 
 type VisibleMap = Awaited<ReturnType<typeof readMap>>;
 
+const isFogOn = (color: Rgb, { isCard }: VisibleMap) =>
+  (isCard ? isThinFog : isFog)(color);
+
 /** A screenshot, taken while the camera stood still. */
 async function photograph(page: Page) {
   let map!: VisibleMap;
@@ -105,19 +108,23 @@ export async function isFoggedAt(page: Page, place: LatLon): Promise<boolean> {
   if (!isInView) {
     throw new Error(`The map is not in view at ${point.x}, ${point.y}.`);
   }
-  return (map.isCard ? isThinFog : isFog)(colorAt(point));
+  return isFogOn(colorAt(point), map);
 }
 
-async function shareOfMap(page: Page, matches: (color: Rgb) => boolean) {
+async function shareOfMap(
+  page: Page,
+  matches: (color: Rgb, map: VisibleMap) => boolean
+) {
   const { map, colorAt } = await photograph(page);
   return (
-    map.openPoints.map(colorAt).filter(matches).length / map.openPoints.length
+    map.openPoints.filter((point) => matches(colorAt(point), map)).length /
+    map.openPoints.length
   );
 }
 
 /** How much of the uncovered map is fog, from 0 to 1. */
 export function foggedShare(page: Page): Promise<number> {
-  return shareOfMap(page, isFog);
+  return shareOfMap(page, isFogOn);
 }
 
 /** Whether the tile server's town is drawn, under fog or not. */
