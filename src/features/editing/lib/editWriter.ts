@@ -26,6 +26,8 @@ export interface DraftPiece {
   points: readonly Point[];
 }
 
+export type Pieces = readonly DraftPiece[];
+
 export function changedPieces(
   before: readonly DraftPiece[],
   after: readonly DraftPiece[]

@@ -1,9 +1,7 @@
 import type { Line } from './chunks';
-import type { DraftPiece } from './editWriter';
+import type { DraftPiece, Pieces } from './editWriter';
 import { kindOf } from './kinds';
 import { runsOf, type Selection } from './selection';
-
-type Pieces = readonly DraftPiece[];
 
 /** A bridge's ends are copies of other points, and mean nothing without its line. */
 function partsOf({ origin, points }: DraftPiece, lines: Line[]): DraftPiece[] {

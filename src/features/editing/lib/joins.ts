@@ -2,15 +2,13 @@ import type { Point } from '@/entities/footprint/lib/footprint';
 import { haversineM } from '@/shared/geo/sphere';
 
 import type { Line } from './chunks';
-import type { DraftPiece } from './editWriter';
+import type { DraftPiece, Pieces } from './editWriter';
 import { kindOf } from './kinds';
 import type { Selection } from './selection';
 
 export const MAX_JOIN_M = 50_000;
 /** Untimed lines that would have to be stored again, past this many points, get a bridge instead. */
 const MOST_REWRITTEN_POINTS = 2000;
-
-type Pieces = readonly DraftPiece[];
 
 /** A piece, and the end of it that is to be joined. */
 interface End {

@@ -1,6 +1,7 @@
+import { distanceToStep } from '@/shared/geo/plane';
 import { unwrapLon, type LatLon } from '@/shared/geo/sphere';
 import type { PointPx } from '@/shared/map/mapTypes';
-import { clamp, fromWorldPx, toWorldPx } from '@/shared/map/projection';
+import { fromWorldPx, toWorldPx } from '@/shared/map/projection';
 import { createPace } from '@/shared/time/pace';
 
 import { chunksOf, type Line } from './chunks';
@@ -31,13 +32,8 @@ interface Hit {
   isEnd: boolean;
 }
 
-/** From the origin to the straight line between two places. */
-function distanceToLinePx(from: PointPx, to: PointPx): number {
-  const [acrossX, acrossY] = [to.x - from.x, to.y - from.y];
-  const squared = acrossX * acrossX + acrossY * acrossY || 1;
-  const along = clamp(-(from.x * acrossX + from.y * acrossY) / squared, 0, 1);
-  return Math.hypot(from.x + along * acrossX, from.y + along * acrossY);
-}
+const distanceToLinePx = (from: PointPx, to: PointPx): number =>
+  distanceToStep(from.x, from.y, to.x - from.x, to.y - from.y);
 
 /** The ends of `passedOver` count as mere points, so that the other side of a narrow gap wins. */
 async function findHit(

@@ -1,6 +1,6 @@
 import {
-  readTripLegs,
-  type Leg,
+  readTripSegments,
+  type PlacedSegment,
 } from '@/entities/footprint/lib/reading/dayReader';
 import { labelByPauses } from '@/entities/footprint/lib/stretches/stretchEdits';
 import type { Trip } from '@/entities/trip/lib/trip';
@@ -31,18 +31,21 @@ async function sumLengthsM(pieces: DraftPiece[], pace: Pace): Promise<number> {
   return sumM;
 }
 
-/** Distance runs across the gap between two legs of one stretch. */
-function sumGapsM(legs: Leg[], stretchIds: (number | null)[]): number {
-  return legs.reduce(
+/** Distance runs across the gap between two segments of one stretch. */
+function sumGapsM(
+  segments: PlacedSegment[],
+  stretchIds: (number | null)[]
+): number {
+  return segments.reduce(
     (sumM, { first }, at) =>
       at > 0 && stretchIds[at] === stretchIds[at - 1]
-        ? sumM + haversineM(legs[at - 1].last, first)
+        ? sumM + haversineM(segments[at - 1].last, first)
         : sumM,
     0
   );
 }
 
-function legOf({ origin, points }: DraftPiece): Leg {
+function segmentOf({ origin, points }: DraftPiece): PlacedSegment {
   const [first, last] = [points[0], points[points.length - 1]];
   return { ...origin, startTs: first.ts, endTs: last.ts, first, last };
 }
@@ -64,17 +67,20 @@ export async function findTripLosses(
       pieces.filter(({ origin }) => origin.tripId === tripId)
     );
     const goneIds = new Set(gone.map(({ origin }) => origin.id));
-    const legs = await db.read((reader) => readTripLegs(reader, tripId));
-    const newLegs = legs
+    const segments = await db.read((reader) =>
+      readTripSegments(reader, tripId)
+    );
+    const newSegments = segments
       .filter(({ id }) => !goneIds.has(id))
-      .concat(made.map(legOf))
+      .concat(made.map(segmentOf))
       .sort((a, b) => a.startTs - b.startTs);
     const newIds = await db.read((reader) =>
-      labelByPauses(reader, tripId, newLegs)
+      labelByPauses(reader, tripId, newSegments)
     );
-    const oldIds = legs.map(({ stretchId }) => stretchId);
-    const oldM = sumGapsM(legs, oldIds) + (await sumLengthsM(gone, pace));
-    const newM = sumGapsM(newLegs, newIds) + (await sumLengthsM(made, pace));
+    const oldIds = segments.map(({ stretchId }) => stretchId);
+    const oldM = sumGapsM(segments, oldIds) + (await sumLengthsM(gone, pace));
+    const newM =
+      sumGapsM(newSegments, newIds) + (await sumLengthsM(made, pace));
     if (oldM - newM >= LEAST_LOSS_M) losses.push({ trip, lostM: oldM - newM });
   }
   return losses;

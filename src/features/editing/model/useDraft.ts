@@ -3,13 +3,12 @@ import { useMemo, useRef, useState } from 'react';
 import type { LatLon } from '@/shared/geo/sphere';
 import { useAction } from '@/shared/ui/useAction';
 
-import type { DraftPiece } from '../lib/editWriter';
+import type { Pieces } from '../lib/editWriter';
 import { planJoin, type Join } from '../lib/joins';
 import { selectWithin } from '../lib/lasso';
 import { NO_SELECTION, type Selection } from '../lib/selection';
 import { selectTapped, type Tap } from '../lib/tap';
 
-type Pieces = readonly DraftPiece[];
 type Gesture = Tap | { loop: LatLon[] };
 
 export interface Draft {

@@ -1,4 +1,5 @@
 import type { LonLat } from '@/entities/trip/lib/routePieces';
+import { distanceToStep } from '@/shared/geo/plane';
 import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
@@ -21,9 +22,7 @@ function isNearStep(
   const y = from[1] - lat;
   const dx = (to[0] - from[0]) * eastScale;
   const dy = to[1] - from[1];
-  const share = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
-  const along = Math.max(0, Math.min(1, share));
-  return Math.hypot(x + along * dx, y + along * dy) <= reachDegrees;
+  return distanceToStep(x, y, dx, dy) <= reachDegrees;
 }
 
 function withinBounds<Place extends LatLon>(

@@ -1,6 +1,6 @@
 import { useFormats } from '@/entities/settings/model/useSettings';
 import { readTrip } from '@/entities/trip/lib/tripStore';
-import { defaultTitle } from '@/entities/trip/lib/tripTitle';
+import { titleOf } from '@/entities/trip/lib/tripTitle';
 import type { MissingMedia } from '@/features/backup/lib/missingMedia';
 import { useDatabase } from '@/shared/db/DatabaseContext';
 import { formatCount } from '@/shared/format/counts';
@@ -15,7 +15,7 @@ export function useMissingText(): (missing: MissingMedia) => Promise<string> {
     const titles: string[] = [];
     for (const tripId of tripIds.slice(0, NAMED_TRIPS)) {
       const trip = await db.read((reader) => readTrip(reader, tripId));
-      if (trip) titles.push(`“${trip.title ?? defaultTitle(trip)}”`);
+      if (trip) titles.push(`“${titleOf(trip)}”`);
     }
     const otherCount = tripIds.length - titles.length;
     if (otherCount > 0)

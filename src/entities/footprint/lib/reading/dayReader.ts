@@ -90,13 +90,13 @@ export async function readDaySegments(
 }
 
 /** A segment with the places of its first and last accepted points. */
-export type Leg = Segment & Record<'first' | 'last', LatLon>;
+export type PlacedSegment = Segment & Record<'first' | 'last', LatLon>;
 
 /** A trip's segments in order, whichever days they lie on. */
-export async function readTripLegs(
+export async function readTripSegments(
   reader: SqlReader,
   tripId: number
-): Promise<Leg[]> {
+): Promise<PlacedSegment[]> {
   const rows = await reader.all<
     Segment & LatLon & Record<'lastLat' | 'lastLon', number>
   >(
